@@ -1,0 +1,55 @@
+/** Angles are in degrees, so that a whole turn comes off exactly. */
+import { Fault } from './fault';
+import { ONE, PI, Real, real } from './real';
+
+/** The arc of one degree on a radius of one. */
+export const ARC_K = PI.over(180);
+
+export const complement = (angle: Real): Real => real(90).minus(angle);
+
+export const hypotenuse = (a: Real, b: Real): Real =>
+  a.squared().plus(b.squared()).sqrt();
+
+export function sin(angle: Real): Real {
+  const turns = new Real(angle.over(360).round());
+  const x = angle.minus(turns.times(360)).checked().times(ARC_K);
+  return x.times(x.squared().series(k => [-1n, 2n * k * (2n * k + 1n)]));
+}
+
+export const cos = (angle: Real): Real => sin(complement(angle));
+
+export function tan(angle: Real): Real {
+  const cosine = cos(angle);
+  if (cosine.sign() === 0) {
+    throw new Fault('noTangent');
+  }
+  return sin(angle).over(cosine);
+}
+
+/** Euler's series, which gains a bit a term for slopes up to one. */
+export function atan(slope: Real): Real {
+  if (slope.abs().exceeds(1)) {
+    return real(90 * slope.sign()).minus(atan(ONE.over(slope)));
+  }
+  const first = slope.over(slope.squared().plus(1));
+  const sum = first.times(slope).series(k => [2n * k, 2n * k + 1n]);
+  return first.times(sum).over(ARC_K);
+}
+
+/** The direction of the point (x, y), above −180° and up to 180°. */
+export function direction(x: Real, y: Real): Real {
+  if (x.sign() === 0) {
+    return real(90 * y.sign());
+  }
+  const angle = atan(y.over(x));
+  return x.sign() > 0 ? angle : angle.plus(y.sign() < 0 ? -180 : 180);
+}
+
+export function asin(sine: Real): Real {
+  if (sine.abs().exceeds(1)) {
+    throw new Fault('beyondOne');
+  }
+  return direction(ONE.minus(sine.squared()).sqrt(), sine);
+}
+
+export const acos = (cosine: Real): Real => complement(asin(cosine));
