@@ -1,0 +1,24 @@
+import { DIMENSIONS } from '../math/dimension';
+import { quantity } from '../math/quantity';
+import { Settings } from '../settings';
+import { AIRFLOW } from './measures';
+import { Sheet, withInput } from './sheet';
+import { Solution } from './solve';
+import { recalledInput } from './typing';
+
+/** Takes a traverse to the fan laws: measured airflow as Now, and design as New. */
+export function carryAirflow(
+  traverse: Solution,
+  fan: Sheet,
+  settings: Settings,
+): Sheet {
+  const measured = traverse.values.get('cfm');
+  const now =
+    measured &&
+    recalledInput(quantity(measured, DIMENSIONS.flow), AIRFLOW, settings);
+  return withInput(
+    withInput(fan, { id: 'cfm1' }, now ?? null),
+    { id: 'cfm2' },
+    traverse.sheet.typed.designCfm ?? null,
+  );
+}

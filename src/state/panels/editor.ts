@@ -1,0 +1,201 @@
+/** A form on screen, as a pure reducer: the docked keypad, the focus and Solve. */
+import { Refusal } from '../calculator/entry';
+import { EntryKey, isUnitKey } from '../calculator/keys';
+import { Quantity } from '../math/quantity';
+import { Settings } from '../settings';
+import type { FoldId } from '../strings/types';
+import { Block, Field, Form } from './form';
+import { hasValue, Input } from './input';
+import { choicesOf, inputsOf } from './layout';
+import {
+  inputAt,
+  MAX_READINGS,
+  Place,
+  READINGS,
+  Sheet,
+  withInput,
+} from './sheet';
+import { Failure, Solution, solve } from './solve';
+import { recalledInput, typeInto } from './typing';
+
+export type PadKey = EntryKey | 'back' | 'clear' | 'next' | 'recall';
+export type PadRefusal = Refusal | 'tooManyReadings' | 'nothingToRecall';
+
+export interface Editor {
+  readonly sheet: Sheet;
+  readonly focus: Place | null;
+  /** The focused value is selected: a new number replaces it. */
+  readonly selected: boolean;
+  readonly openFolds: readonly FoldId[];
+  /** The last Solve, with the sheet that it belongs to. */
+  readonly solved: {
+    readonly sheet: Sheet;
+    readonly outcome: Solution | Failure;
+  } | null;
+}
+
+export const newEditor = (sheet: Sheet): Editor => ({
+  sheet,
+  focus: null,
+  selected: true,
+  openFolds: [],
+  solved: null,
+});
+
+/** An outcome lasts only as long as its sheet, so a stale one can't be shown. */
+export const outcomeOf = ({
+  solved,
+  sheet,
+}: Editor): Solution | Failure | null =>
+  solved?.sheet === sheet ? solved.outcome : null;
+
+function reachable(form: Form, { sheet, openFolds }: Editor): Field[] {
+  const open = form.layout.filter(
+    block => block.type !== 'fold' || openFolds.includes(block.id),
+  );
+  return inputsOf(open, choicesOf(form, sheet.choices));
+}
+
+/** A list is entered at its end. */
+const placeOf = ({ id }: Field, { readings }: Sheet): Place =>
+  id === READINGS ? { id, index: readings.length } : { id };
+
+export interface Focus {
+  readonly field: Field;
+  readonly place: Place;
+}
+
+/** Where keys go. Null after a good Solve, when the keypad is put away. */
+export function focusOf(form: Form, editor: Editor): Focus | null {
+  const { focus, sheet } = editor;
+  const fields = reachable(form, editor);
+  const chosen = fields.find(({ id }) => id === focus?.id);
+  if (chosen && focus) {
+    const inList = (focus.index ?? Infinity) <= sheet.readings.length;
+    return { field: chosen, place: inList ? focus : placeOf(chosen, sheet) };
+  }
+  const outcome = outcomeOf(editor);
+  const field = fields[0];
+  return field && (outcome === null || outcome instanceof Failure)
+    ? { field, place: placeOf(field, sheet) }
+    : null;
+}
+
+export const focusOn = (editor: Editor, focus: Place): Editor => ({
+  ...editor,
+  focus,
+  selected: true,
+});
+
+function next(form: Form, editor: Editor, { field, place }: Focus): Editor {
+  const { sheet } = editor;
+  // From any reading, Next goes to a new one, so that it never overwrites another.
+  if (place.index !== undefined && place.index < sheet.readings.length) {
+    return focusOn(editor, placeOf(field, sheet));
+  }
+  const fields = reachable(form, editor);
+  const following = fields[(fields.indexOf(field) + 1) % fields.length];
+  return focusOn(editor, placeOf(following ?? field, sheet));
+}
+
+function put(
+  editor: Editor,
+  place: Place,
+  input: Input | PadRefusal,
+): Editor | PadRefusal {
+  if (typeof input === 'string') {
+    return input;
+  }
+  if (place.index === MAX_READINGS) {
+    return 'tooManyReadings';
+  }
+  const sheet = withInput(editor.sheet, place, input);
+  return { ...editor, sheet, focus: place, selected: 'recalled' in input };
+}
+
+function clear(editor: Editor, { field, place }: Focus): Editor {
+  const sheet = withInput(editor.sheet, place, null);
+  return focusOn({ ...editor, sheet }, placeOf(field, sheet));
+}
+
+export function pressPad(
+  form: Form,
+  editor: Editor,
+  key: PadKey,
+  settings: Settings,
+  display: Quantity | null,
+): Editor | PadRefusal {
+  const focus = focusOf(form, editor);
+  if (focus === null) {
+    return editor;
+  }
+  const { place, field } = focus;
+  const current = inputAt(editor.sheet, place);
+  switch (key) {
+    case 'next':
+      return next(form, editor, focus);
+    case 'clear':
+      return current ? clear(editor, focus) : editor;
+    case 'recall':
+      return display
+        ? put(editor, place, recalledInput(display, field.measure, settings))
+        : 'nothingToRecall';
+    default: {
+      if (key === 'back' && current === null) {
+        return editor;
+      }
+      const amends = key === 'back' || key === 'neg' || isUnitKey(key);
+      const replaces =
+        editor.selected && !amends && current && hasValue(current);
+      const start = replaces ? null : current;
+      return put(editor, place, typeInto(start, key, field.measure, settings));
+    }
+  }
+}
+
+const foldsHolding = (form: Form, ids: readonly string[]): FoldId[] =>
+  form.layout.flatMap((block: Block) =>
+    block.type === 'fold' &&
+    inputsOf(block.blocks).some(({ id }) => ids.includes(id))
+      ? block.id
+      : [],
+  );
+
+export function submit(form: Form, editor: Editor): Editor {
+  const readings = editor.sheet.readings.filter(hasValue);
+  const tidy = { ...editor.sheet, readings };
+  const outcome = solve(form, tidy);
+  if (outcome instanceof Failure) {
+    const folds = foldsHolding(form, [outcome.place.id]);
+    return {
+      ...focusOn(editor, outcome.place),
+      sheet: tidy,
+      openFolds: [...editor.openFolds, ...folds],
+      solved: { sheet: tidy, outcome },
+    };
+  }
+  const { sheet } = outcome;
+  return {
+    ...editor,
+    sheet,
+    focus: null,
+    selected: true,
+    solved: { sheet, outcome },
+  };
+}
+
+/** Opening a fold while typing moves on to its first field. */
+export function toggleFold(form: Form, editor: Editor, id: FoldId): Editor {
+  const openFolds = editor.openFolds.filter(open => open !== id);
+  if (openFolds.length < editor.openFolds.length) {
+    return { ...editor, openFolds, selected: true };
+  }
+  const opened = { ...editor, openFolds: [...openFolds, id] };
+  const [first] = inputsOf(
+    form.layout.filter(block => block.type === 'fold' && block.id === id),
+    choicesOf(form, editor.sheet.choices),
+  );
+  return first && focusOf(form, editor)
+    ? focusOn(opened, { id: first.id })
+    : opened;
+}

@@ -1,0 +1,50 @@
+/** What a key does to one field. */
+import { Refusal, typeKey } from '../calculator/entry';
+import { EntryKey, joinKeys, splitKeys } from '../calculator/keys';
+import { Quantity } from '../math/quantity';
+import { Settings } from '../settings';
+import { pack } from '../storage/storedQuantity';
+import { entryOf, Input } from './input';
+import { Measure } from './measures';
+import { isConverted } from './present';
+
+const MAX_FIELD_KEYS = 60;
+
+export const recalledInput = (
+  value: Quantity,
+  measure: Measure,
+  settings: Settings,
+): Input => ({ recalled: pack(value), si: measure.usesSi(settings) });
+
+/** A recalled or converted value has no keys on show to edit, so it gives way whole. */
+export function typeInto(
+  current: Input | null,
+  key: EntryKey | 'back',
+  measure: Measure,
+  settings: Settings,
+): Input | Refusal {
+  const editable =
+    current &&
+    'keys' in current &&
+    current.keys !== '' &&
+    !isConverted(current, measure, settings);
+  const start = editable
+    ? current
+    : { keys: '', per: 0, si: measure.usesSi(settings) };
+  const keys = splitKeys(start.keys);
+  if (key === 'back') {
+    return { ...start, keys: joinKeys(keys.slice(0, -1)) };
+  }
+  const per = keys.includes('/') ? start.per : settings.fractionDenominator;
+  const entry = entryOf(start.keys, per);
+  const next = typeKey(entry, key, per);
+  if (typeof next === 'string') {
+    return next;
+  }
+  if (next === entry) {
+    return start;
+  }
+  return keys.length < MAX_FIELD_KEYS
+    ? { ...start, per, keys: joinKeys([...keys, key]) }
+    : 'entryTooLong';
+}

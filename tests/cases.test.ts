@@ -1,0 +1,43 @@
+import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import { replayCase } from '../scripts/replayCase';
+import { figure } from './helpers';
+
+const load = name =>
+  readFileSync(`${__dirname}/cases/${name}.jsonl`, 'utf8')
+    .trim()
+    .split('\n')
+    .map(line => JSON.parse(line))
+    .map(given => [given.keys ?? JSON.stringify(given.inputs), given]);
+
+test.each(load('keypad'))('keypad: %s', (_, given) => {
+  expect(replayCase(given)).toEqual({ display: given.expect });
+});
+
+test.each([...load('fan'), ...load('panels')])('form: %s', (_, given) => {
+  const reply = replayCase(given);
+  expect(reply.error).toBe(given.error);
+  if (given.notes) {
+    expect(reply.notes).toEqual(given.notes);
+  }
+  for (const [id, wanted] of Object.entries(given.expect ?? {})) {
+    if (typeof wanted === 'string') {
+      expect(reply.results[id]).toBe(wanted);
+    } else {
+      const off = Math.abs(figure(reply.results[id]) - wanted.near);
+      expect(off).toBeLessThanOrEqual(wanted.within);
+    }
+  }
+});
+
+test('the replay command writes one line for each case', () => {
+  const input = [
+    '{"keys":"10 ft conv m","settings":{"decimals":2}}',
+    '',
+    '{"panel":"triangle","inputs":{"a":"1","b":"2","c":"5"}}',
+  ].join('\r\n');
+  const output = execFileSync('npm', ['run', '-s', 'replay'], { input });
+  expect(String(output)).toBe(
+    '{"display":"3.05 M"}\n{"error":"Not a triangle"}\n',
+  );
+});
