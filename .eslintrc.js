@@ -16,6 +16,7 @@ module.exports = {
   overrides: [
     {
       files: ['*.ts', '*.tsx'],
+      excludedFiles: ['*.test.*', 'tests/**'],
       rules: {
         '@typescript-eslint/explicit-function-return-type': [
           'error',
@@ -26,7 +27,7 @@ module.exports = {
       },
     },
     {
-      files: ['*.mjs'],
+      files: ['*.mjs', '*.jsx'],
       env: { node: true, browser: true },
       parser: '@typescript-eslint/parser',
       parserOptions: { sourceType: 'module' },

@@ -1,8 +1,7 @@
 /** The lines of the display. */
-import { fractionRounding } from '../format/fraction';
-import { formatExtent, formatQuantity, fractionUnit } from '../format/quantity';
+import { formatQuantity } from '../format/quantity';
 import { Fault } from '../math/fault';
-import { kindOf, Quantity } from '../math/quantity';
+import { kindOf } from '../math/quantity';
 import { Settings } from '../settings';
 import { Draft } from './draft';
 import { entryText } from './entryText';
@@ -32,27 +31,4 @@ export function expressionLine(draft: Draft, settings: Settings): string {
     return expressionText(draft.tokens, settings);
   }
   return draft.worked ? `${expressionText(draft.worked, settings)} =` : '';
-}
-
-export interface LengthDetail {
-  readonly rounded: 'up' | 'down' | null;
-  readonly inches: string;
-  readonly millimetres: string;
-}
-
-/** The small line under a length. An entry reads as typed, so it is never rounded. */
-export function lengthDetail(
-  q: Quantity,
-  settings: Settings,
-  asTyped: boolean,
-): LengthDetail {
-  const rounding =
-    !asTyped && fractionUnit(q, settings)
-      ? fractionRounding(q.value, settings.fractionDenominator)
-      : 0;
-  return {
-    rounded: rounding === 0 ? null : rounding > 0 ? 'up' : 'down',
-    inches: formatExtent(q.value, 'in', 1, settings.decimals),
-    millimetres: formatExtent(q.value, 'mm', 1, settings.decimals),
-  };
 }

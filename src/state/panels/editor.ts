@@ -4,10 +4,11 @@ import { EntryKey, isUnitKey } from '../calculator/keys';
 import { Quantity } from '../math/quantity';
 import { Settings } from '../settings';
 import type { FoldId } from '../strings/types';
-import { Block, Field, Form } from './form';
+import { Choices, Field, Form } from './form';
 import { hasValue, Input } from './input';
-import { choicesOf, inputsOf } from './layout';
+import { choicesOf, flatten, inputsOf } from './layout';
 import {
+  EMPTY_SHEET,
   inputAt,
   MAX_READINGS,
   Place,
@@ -34,13 +35,13 @@ export interface Editor {
   } | null;
 }
 
-export const newEditor = (sheet: Sheet): Editor => ({
-  sheet,
+export const BLANK_EDITOR: Editor = {
+  sheet: EMPTY_SHEET,
   focus: null,
   selected: true,
   openFolds: [],
   solved: null,
-});
+};
 
 /** An outcome lasts only as long as its sheet, so a stale one can't be shown. */
 export const outcomeOf = ({
@@ -48,6 +49,11 @@ export const outcomeOf = ({
   sheet,
 }: Editor): Solution | Failure | null =>
   solved?.sheet === sheet ? solved.outcome : null;
+
+export function solutionOf(editor: Editor): Solution | null {
+  const outcome = outcomeOf(editor);
+  return outcome instanceof Failure ? null : outcome;
+}
 
 function reachable(form: Form, { sheet, openFolds }: Editor): Field[] {
   const open = form.layout.filter(
@@ -74,9 +80,8 @@ export function focusOf(form: Form, editor: Editor): Focus | null {
     const inList = (focus.index ?? Infinity) <= sheet.readings.length;
     return { field: chosen, place: inList ? focus : placeOf(chosen, sheet) };
   }
-  const outcome = outcomeOf(editor);
   const field = fields[0];
-  return field && (outcome === null || outcome instanceof Failure)
+  return field && !solutionOf(editor)
     ? { field, place: placeOf(field, sheet) }
     : null;
 }
@@ -154,12 +159,19 @@ export function pressPad(
 }
 
 const foldsHolding = (form: Form, ids: readonly string[]): FoldId[] =>
-  form.layout.flatMap((block: Block) =>
+  form.layout.flatMap(block =>
     block.type === 'fold' &&
     inputsOf(block.blocks).some(({ id }) => ids.includes(id))
       ? block.id
       : [],
   );
+
+/** Opens the folds that hold any of the sheet's values. */
+export const editorFor = (form: Form, sheet: Sheet): Editor => ({
+  ...BLANK_EDITOR,
+  sheet,
+  openFolds: foldsHolding(form, Object.keys(sheet.typed)),
+});
 
 export function submit(form: Form, editor: Editor): Editor {
   const readings = editor.sheet.readings.filter(hasValue);
@@ -198,4 +210,17 @@ export function toggleFold(form: Form, editor: Editor, id: FoldId): Editor {
   return first && focusOf(form, editor)
     ? focusOn(opened, { id: first.id })
     : opened;
+}
+
+/** Typing goes on at the first field after the choice. */
+export function choose(form: Form, editor: Editor, made: Choices): Editor {
+  const choices = { ...editor.sheet.choices, ...made };
+  const sheet = { ...editor.sheet, choices };
+  const blocks = flatten(form.layout);
+  const at = blocks.findIndex(
+    block => block.type === 'choice' && block.choice.id in made,
+  );
+  const [first] = inputsOf(blocks.slice(at), choicesOf(form, choices));
+  const chosen = { ...editor, sheet };
+  return first ? focusOn(chosen, placeOf(first, sheet)) : chosen;
 }

@@ -57,13 +57,15 @@ export type Block = (
       readonly type: 'answers';
       readonly fields: readonly Field[];
       readonly recap?: readonly string[];
+      /** Offers to take the airflow to the fan laws. */
+      readonly carries?: boolean;
     }
   | {
       readonly type: 'fold';
       readonly id: FoldId;
       readonly blocks: readonly Block[];
     }
-  | { readonly type: 'chart' | 'carry' }
+  | { readonly type: 'chart' }
 ) & { readonly when?: (choices: Choices) => boolean };
 
 export type Pair = readonly [now: Field, next: Field];

@@ -1,7 +1,7 @@
 /** Questions about a form's blocks. */
 import { Block, Choice, Choices, Field, Form } from './form';
 
-const flatten = (blocks: readonly Block[]): Block[] =>
+export const flatten = (blocks: readonly Block[]): Block[] =>
   blocks.flatMap(block =>
     block.type === 'fold' ? flatten(block.blocks) : block,
   );

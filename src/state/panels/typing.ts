@@ -30,7 +30,11 @@ export function typeInto(
     !isConverted(current, measure, settings);
   const start = editable
     ? current
-    : { keys: '', per: 0, si: measure.usesSi(settings) };
+    : {
+        keys: '',
+        per: settings.fractionDenominator,
+        si: measure.usesSi(settings),
+      };
   const keys = splitKeys(start.keys);
   if (key === 'back') {
     return { ...start, keys: joinKeys(keys.slice(0, -1)) };

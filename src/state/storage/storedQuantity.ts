@@ -5,6 +5,8 @@ import { AngleUnit, LengthUnit } from '../math/units';
 
 /** An answer as JSON, with nothing of its accuracy lost. */
 export interface StoredQuantity {
+  /** A near double, for other programs. The app reads `exact`. */
+  readonly value: number;
   /** `top/bottom`. */
   readonly exact: string;
   readonly error: number;
@@ -17,6 +19,7 @@ export interface StoredQuantity {
 export function pack(q: Quantity): StoredQuantity {
   const { top, bottom, error } = q.value.compact();
   return {
+    value: q.value.toNumber(),
     exact: `${top}/${bottom}`,
     error,
     unitKind: kindOf(q) ?? 'none',

@@ -1,6 +1,7 @@
 /** Typed values, put into words. */
 import { Fault } from '../math/fault';
-import { Field, Form } from '../panels/form';
+import { panelOf } from '../panels/catalogue';
+import { Field, Form, FormId } from '../panels/form';
 import { inputsOf } from '../panels/layout';
 import { Failure } from '../panels/solve';
 import type { Strings } from './types';
@@ -36,4 +37,22 @@ export function failureLine(
   const [, needs] = strings.forms[form.id];
   const advice = fault.reason === 'blank' ? ` ${needs}` : '';
   return `${name}: ${causeOf(fault, strings)}.${advice}`;
+}
+
+export const formTitle = (id: FormId, strings: Strings): string =>
+  `${strings.panels[panelOf(id)]}: ${strings.forms[id][0]}`;
+
+const clocks = new Map<string, Intl.DateTimeFormat>();
+
+export function timeOf(timestamp: string, { locale }: Strings): string {
+  const clock =
+    clocks.get(locale) ??
+    new Intl.DateTimeFormat(locale, {
+      month: 'short',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: '2-digit',
+    });
+  clocks.set(locale, clock);
+  return clock.format(new Date(timestamp));
 }

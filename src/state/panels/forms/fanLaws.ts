@@ -41,8 +41,8 @@ export const fanLaws: Form = {
       type: 'answers',
       recap: ['sheave2', 'hz2'],
       fields: [
-        field('speedChange', AIR_PERCENT),
         field('motorLoad', AIR_PERCENT),
+        field('speedChange', AIR_PERCENT),
       ],
     },
     { type: 'chart' },

@@ -1,7 +1,6 @@
 import { countStrong, forward, pitotVelocity, sum } from '../../math/air';
 import { Real, real } from '../../math/real';
 import {
-  answers,
   choice,
   field,
   Form,
@@ -30,21 +29,26 @@ const EVEN_ABOVE_PERCENT = 75;
 
 /** The mean of the velocities: the root of the mean pressure would read high. */
 const pressureRules = (pressures: readonly Real[]): Rule[] => [
-  rule('rootSum', [READINGS], () => sum(pressures.map(vp => vp.sqrt()))),
+  rule(
+    'rootSum',
+    [READINGS],
+    () => sum(pressures.map(vp => vp.sqrt())),
+    'Σ√VP',
+  ),
   rule(
     'velocity',
     ['rootSum', 'count', 'density'],
     (roots, count, density) =>
       pitotVelocity(roots.over(count).squared(), density),
-    (values, si) => pitotWorking('(Σ√VP {rootSum} ÷ {count})', values, si),
+    (values, si) => pitotWorking('({rootSum} ÷ {count})', values, si),
   ),
   rule('strong', [READINGS], () => real(countStrong(pressures))),
 ];
 
 /** Meters correct for density themselves. */
 const velocityRules = (velocities: readonly Real[]): Rule[] => [
-  rule('total', [READINGS], () => sum(velocities)),
-  rule('velocity', ['total', 'count'], quotient, 'Σ {total} ÷ {count}'),
+  rule('total', [READINGS], () => sum(velocities), 'ΣV'),
+  rule('velocity', ['total', 'count'], quotient, '{total} ÷ {count}'),
   rule('strong', [READINGS], () =>
     real(countStrong(velocities.map(velocity => velocity.squared()))),
   ),
@@ -67,13 +71,16 @@ export const traverse: Form = {
       when: ({ reading }) => reading === 'velocity',
       field: field(READINGS, VELOCITY, { range: ANY }),
     },
-    answers(
-      field('velocity', VELOCITY, { label: 'meanVelocity' }),
-      field('cfm', AIRFLOW),
-      field('percentOfDesign', AIR_PERCENT),
-      field('goodReadings', AIR_PERCENT),
-    ),
-    { type: 'carry' },
+    {
+      type: 'answers',
+      carries: true,
+      fields: [
+        field('velocity', VELOCITY, { label: 'meanVelocity' }),
+        field('cfm', AIRFLOW),
+        field('percentOfDesign', AIR_PERCENT),
+        field('goodReadings', AIR_PERCENT),
+      ],
+    },
     AIR_FOLD,
     {
       type: 'fold',
@@ -91,8 +98,8 @@ export const traverse: Form = {
   steps: [
     field('count', RATIO, { label: READINGS }),
     field('strong', RATIO, { label: READINGS }),
-    field('total', VELOCITY, { label: READINGS }),
-    field('rootSum', PRESSURE_ROOT, { label: READINGS }),
+    field('total', VELOCITY),
+    field('rootSum', PRESSURE_ROOT),
   ],
   rules: ({ choices, readings }) => [
     ...ductRules(choices),

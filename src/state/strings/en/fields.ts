@@ -36,6 +36,8 @@ export const fields = each<FieldWords>()({
   insideDiameter: ['Diameter', 'inside'],
   designCfm: ['Design airflow', 'optional'],
   readings: ['Readings'],
+  total: ['Sum of the readings'],
+  rootSum: ["Sum of the readings' roots"],
   percentOfDesign: ['Percent of design'],
   goodReadings: ['Good readings', 'VP above a tenth of the highest'],
   tolerance: ['Tolerance', 'either side of design'],

@@ -15,7 +15,6 @@ export const screens = {
     roundedDown: 'rounded down',
     convPrompt: 'Convert to which unit?',
     helpPrompt: 'Press a key for its help, or Help for all topics',
-    saveHint: 'Long-press to save',
   },
   notices: {
     tooManyDigits: 'A number holds 15 digits',
@@ -42,7 +41,7 @@ export const screens = {
   history: {
     title: 'History',
     empty: 'No calculations yet.',
-    emptyHint: 'Every answer and every Solve is listed here.',
+    emptyHint: 'Each answer and Solve is kept here.',
     clearAll: 'Clear All',
     clearQuestion: 'Clear all history?',
     clearWarning: "This can't be undone. Saved items stay.",

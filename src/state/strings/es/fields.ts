@@ -36,6 +36,8 @@ export const fields = each<FieldWords>()({
   insideDiameter: ['Diámetro', 'interior'],
   designCfm: ['Caudal de diseño', 'opcional'],
   readings: ['Lecturas'],
+  total: ['Suma de las lecturas'],
+  rootSum: ['Suma de las raíces de las lecturas'],
   percentOfDesign: ['Porcentaje del diseño'],
   goodReadings: ['Lecturas buenas', 'presión mayor que un décimo de la máxima'],
   tolerance: ['Tolerancia', 'a cada lado del diseño'],

@@ -17,7 +17,6 @@ export const screens: typeof english = {
     roundedDown: 'redondeo abajo',
     convPrompt: '¿Convertir a qué unidad?',
     helpPrompt: 'Pulse una tecla, o Ayuda para ver todos los temas',
-    saveHint: 'Mantenga pulsado para guardar',
   },
   notices: {
     tooManyDigits: 'Un número admite 15 cifras',

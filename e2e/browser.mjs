@@ -1,0 +1,130 @@
+/** Drives the built app in Chromium, for the browser tests, benchmarks and screenshots. */
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import { chromium } from 'playwright-core';
+import { preview } from 'vite';
+
+export function launch(args = []) {
+  const onPath = process.env.PATH.split(delimiter).flatMap(folder =>
+    ['chromium', 'chromium-browser', 'google-chrome'].map(name =>
+      join(folder, name),
+    ),
+  );
+  const executablePath = process.env.CHROMIUM ?? onPath.find(existsSync);
+  if (!executablePath) {
+    throw new Error('Put chromium on PATH, or set CHROMIUM to its full path');
+  }
+  return chromium.launch({ executablePath, args: ['--disable-quic', ...args] });
+}
+
+export async function serve(config = {}) {
+  const server = await preview({
+    logLevel: 'silent',
+    preview: { host: '127.0.0.1', port: 0 },
+    ...config,
+  });
+  return { url: server.resolvedUrls.local[0], close: () => server.close() };
+}
+
+export const PHONE = {
+  viewport: { width: 360, height: 640 },
+  hasTouch: true,
+  isMobile: true,
+  locale: 'en-US',
+  serviceWorkers: 'block',
+};
+
+const splitKeys = text => text.match(/[\d.]|[^\s\d.]+/g) ?? [];
+const SHIFTED = /^(cube|cbrt|pi|arck|a?(sin|cos|tan)|ee|dms)$/;
+
+/** A user's hands and eyes. */
+export function userOf(page) {
+  const find = id => page.getByTestId(id).filter({ visible: true });
+  const tap = async (...ids) => {
+    for (const id of ids) {
+      await find(id).first().tap();
+    }
+  };
+  const pad = text => tap(...splitKeys(text).map(key => `pad-${key}`));
+  const touch = async steps => {
+    const session = await page.context().newCDPSession(page);
+    for (const [type, touchPoints, pause = 0] of steps) {
+      await session.send('Input.dispatchTouchEvent', { type, touchPoints });
+      await page.waitForTimeout(pause);
+    }
+    await session.detach();
+  };
+  const centre = async id => {
+    const { x, y, width, height } = await find(id).first().boundingBox();
+    return { x: x + width / 2, y: y + height / 2 };
+  };
+  return {
+    page,
+    find,
+    tap,
+    pad,
+    touch,
+    centre,
+    read: id => find(id).first().textContent(),
+    keys: text =>
+      tap(
+        ...splitKeys(text).flatMap(key =>
+          SHIFTED.test(key) ? ['key-fn', `key-${key}`] : `key-${key}`,
+        ),
+      ),
+    async fill(values) {
+      for (const [id, keys] of Object.entries(values)) {
+        await tap(`field-${id}`);
+        await pad(keys);
+      }
+    },
+    async hold(id) {
+      await touch([
+        ['touchStart', [await centre(id)], 800],
+        ['touchEnd', []],
+      ]);
+    },
+    async swipe(id, distance) {
+      const { x, y } = await centre(id);
+      const moves = [1, 2, 3, 4, 5, 6].map(step => [
+        'touchMove',
+        [{ x: x + (distance * step) / 6, y }],
+        20,
+      ]);
+      await touch([
+        ['touchStart', [{ x, y }]],
+        ...moves,
+        ['touchEnd', [], 250],
+      ]);
+    },
+    /** Reads a stored key, or writes it. */
+    stored: (key, text) =>
+      page.evaluate(
+        ([name, value]) =>
+          new Promise((resolve, reject) => {
+            const opening = indexedDB.open('trade-math');
+            opening.onerror = reject;
+            opening.onsuccess = () => {
+              const work = opening.result.transaction('entries', 'readwrite');
+              const entries = work.objectStore('entries');
+              const request = value
+                ? entries.put(value, name)
+                : entries.get(name);
+              work.oncomplete = () => resolve(request.result);
+            };
+          }),
+        [key, text],
+      ),
+  };
+}
+
+export async function openApp(browser, url, options = {}) {
+  const context = await browser.newContext({ ...PHONE, ...options });
+  const page = await context.newPage();
+  page.setDefaultTimeout(15_000);
+  const problems = [];
+  page.on('pageerror', error => problems.push(String(error)));
+  await page.goto(url);
+  await page.getByTestId('display').waitFor();
+  return { ...userOf(page), context, problems };
+}

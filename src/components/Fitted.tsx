@@ -1,0 +1,64 @@
+import { ReactElement } from 'react';
+import { Text } from 'react-native';
+import { textScale } from './platform/textScale';
+import { emsOf } from './textWidth';
+import { useTheme } from './theme';
+import { Words, WordsProps } from './Words';
+
+/** Below this, text wraps and shrinks no further. */
+const SMALLEST = 10;
+/** Text in a fixed space grows only this far with the system's text size. */
+const MOST_GROWTH = 1.25;
+
+interface Props extends WordsProps {
+  readonly children: string;
+  readonly size: number;
+  /** The room that it has, in dp. */
+  readonly width: number;
+}
+
+export const grown = (size: number): number =>
+  size * Math.min(textScale(), MOST_GROWTH);
+
+const fit = (size: number, width: number, ems: number): number =>
+  Math.floor(Math.max(SMALLEST, Math.min(grown(size), width / ems)));
+
+/** One line that shrinks to its room. */
+export function Fitted({ size, width, ...rest }: Props): ReactElement {
+  const fitted = fit(size, width, emsOf(rest.children));
+  return <Words {...rest} size={fitted} allowFontScaling={false} />;
+}
+
+/** Splits a value's text into figures, at even places, and units. */
+const UNITS = /( °[FC]| [A-Z](?:[A-Z/ ]*[A-Z])?)/;
+
+/** A value, with its units smaller than its figures. */
+export function Figure({
+  children,
+  size,
+  width,
+  ...rest
+}: Props): ReactElement {
+  const { muted } = useTheme();
+  const parts = children.split(UNITS);
+  const unitShare = size > 30 ? 0.48 : 0.6;
+  const ems = parts.reduce(
+    (sum, part, index) => sum + emsOf(part) * (index % 2 ? unitShare : 1),
+    0,
+  );
+  const fitted = fit(size, width, ems);
+  const unit = { color: muted, fontSize: fitted * unitShare };
+  return (
+    <Words {...rest} size={fitted} allowFontScaling={false}>
+      {parts.map((part, index) =>
+        index % 2 ? (
+          <Text key={index} style={unit}>
+            {part}
+          </Text>
+        ) : (
+          part
+        ),
+      )}
+    </Words>
+  );
+}

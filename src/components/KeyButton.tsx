@@ -1,0 +1,122 @@
+import { memo, ReactElement, useRef } from 'react';
+import { GestureResponderEvent, StyleSheet } from 'react-native';
+import { useKeyClick, useStrings } from '../state/stores/data';
+import { Tappable } from './Button';
+import { Fitted } from './Fitted';
+import { Icon } from './Icon';
+import { faceOf, KeyLook, KeyName, lookOf, spokenName } from './keyLooks';
+import { playKeyClick } from './platform/keyClick';
+import { RADIUS, useTheme } from './theme';
+import { Words } from './Words';
+
+/** A press this soon after a touch is that same touch. */
+const SAME_TOUCH_MS = 500;
+/** Half the gap between keys. It is part of the key, so no tap falls between two. */
+const MARGIN = 2;
+
+interface Props<Name> {
+  readonly name: Name;
+  readonly testID: string;
+  readonly onKey: (name: Name) => void;
+  /** In dp. */
+  readonly width: number;
+  readonly corner?: KeyName;
+  readonly look?: KeyLook;
+  readonly lit?: boolean;
+  /** For a key that changes the screen, which must not happen under the finger. */
+  readonly onRelease?: boolean;
+}
+
+/**
+ * A key acts as the finger lands. A press needs the finger to lift in place
+ * with no other finger down, and so would drop fast or sliding taps.
+ */
+function Key<Name extends KeyName>(props: Props<Name>): ReactElement {
+  const { name, width, corner, look = lookOf(name) } = props;
+  const strings = useStrings();
+  const theme = useTheme();
+  const clicks = useKeyClick();
+  const liftedAt = useRef(-Infinity);
+
+  function act(): void {
+    if (clicks) {
+      playKeyClick();
+    }
+    props.onKey(name);
+  }
+
+  function land(): void {
+    liftedAt.current = props.onRelease ? -Infinity : Infinity;
+    if (!props.onRelease) {
+      act();
+    }
+  }
+
+  function lift({ timeStamp }: GestureResponderEvent): void {
+    liftedAt.current = Math.min(liftedAt.current, timeStamp);
+  }
+
+  // A mouse, a keyboard or a screen reader presses with no touch.
+  function press({ timeStamp }: GestureResponderEvent): void {
+    if (!(timeStamp - liftedAt.current < SAME_TOUCH_MS)) {
+      act();
+    }
+  }
+
+  return (
+    <Tappable
+      testID={props.testID}
+      label={spokenName(name, strings)}
+      aria-expanded={props.lit}
+      android_disableSound={!clicks}
+      onTouchStart={land}
+      onTouchEnd={lift}
+      onTouchCancel={lift}
+      onPress={press}
+      style={[
+        styles.key,
+        { width, backgroundColor: theme[look.fill], borderColor: theme.ground },
+      ]}
+    >
+      {corner && (
+        <Words
+          aria-hidden
+          bold
+          size={11}
+          tone="amber"
+          allowFontScaling={false}
+          style={styles.corner}
+        >
+          {faceOf(corner, strings)}
+        </Words>
+      )}
+      {name === 'back' ? (
+        <Icon name="backspace-outline" />
+      ) : (
+        <Fitted
+          size={look.size}
+          width={width - 4 * MARGIN}
+          tone={look.ink}
+          bold={look.bold}
+          style={corner && styles.underCorner}
+        >
+          {faceOf(name, strings)}
+        </Fitted>
+      )}
+    </Tappable>
+  );
+}
+
+export const KeyButton = memo(Key) as typeof Key;
+
+const styles = StyleSheet.create({
+  key: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: MARGIN,
+    borderRadius: RADIUS + MARGIN,
+  },
+  corner: { position: 'absolute', top: 1, left: 5 },
+  underCorner: { marginTop: 6 },
+});

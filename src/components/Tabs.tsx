@@ -1,0 +1,64 @@
+import { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { Tappable } from './Button';
+import { themed } from './theme';
+import { Words } from './Words';
+
+interface Props<Id> {
+  readonly ids: readonly Id[];
+  readonly chosen: Id;
+  readonly nameOf: (id: Id) => string;
+  readonly onChoose: (id: Id) => void;
+}
+
+export function Tabs<Id extends string>(props: Props<Id>): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      role="tablist"
+      showsHorizontalScrollIndicator={false}
+      style={styles.bar}
+      contentContainerStyle={styles.tabs}
+    >
+      {props.ids.map(id => {
+        const chosen = id === props.chosen;
+        return (
+          <Tappable
+            key={id}
+            testID={`tab-${id}`}
+            role="tab"
+            aria-selected={chosen}
+            label={props.nameOf(id)}
+            onPress={() => props.onChoose(id)}
+            style={[styles.tab, chosen && styles.chosen]}
+          >
+            <Words bold tone={chosen ? 'blue' : 'muted'}>
+              {props.nameOf(id)}
+            </Words>
+          </Tappable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const useStyles = themed(theme => ({
+  bar: {
+    flexGrow: 0,
+    flexShrink: 0,
+    borderBottomWidth: 1,
+    borderColor: theme.line,
+  },
+  tabs: { flexGrow: 1 },
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 6,
+    paddingTop: 3,
+    borderBottomWidth: 3,
+    borderColor: 'transparent',
+  },
+  chosen: { borderColor: theme.blue },
+}));

@@ -1,0 +1,37 @@
+import { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Texts } from '../state/panels/summary';
+import { Words } from './Words';
+
+interface Props {
+  readonly lines: Texts;
+  readonly solved?: boolean;
+}
+
+/** Labels on the left and values on the right, one to a line. */
+export function ValueLines({ lines, solved = false }: Props): ReactElement {
+  return (
+    <View>
+      {lines.map(([label, value]) => (
+        <View key={label} style={styles.line}>
+          <Words size={14} tone={solved ? 'ink' : 'muted'} style={styles.label}>
+            {label}
+          </Words>
+          <Words
+            bold={solved}
+            tone={solved ? 'blue' : 'ink'}
+            style={styles.value}
+          >
+            {value}
+          </Words>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', gap: 10, paddingVertical: 1 },
+  label: { flex: 1 },
+  value: { maxWidth: '60%', textAlign: 'right' },
+});

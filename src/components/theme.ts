@@ -1,0 +1,76 @@
+import { createContext, use } from 'react';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
+
+export const LIGHT = {
+  ground: '#F2F4F6',
+  surface: '#FFFFFF',
+  key: '#DFE3EA',
+  pressed: '#C5CCD8',
+  line: '#CDD3DC',
+  outline: '#848D9B',
+  ink: '#14181F',
+  muted: '#525B69',
+  blue: '#0B57B8',
+  onBlue: '#FFFFFF',
+  blueWash: '#DEEBFC',
+  amber: '#7A4100',
+  amberWash: '#FFE6BD',
+  red: '#B3261E',
+  redWash: '#FCE9E7',
+  scrim: '#14181F99',
+};
+
+export type Theme = typeof LIGHT;
+export type Tone = keyof Theme;
+
+export const DARK: Theme = {
+  ground: '#101318',
+  surface: '#20252D',
+  key: '#313945',
+  pressed: '#4A5464',
+  line: '#363E4A',
+  outline: '#6B7584',
+  ink: '#F1F4F8',
+  muted: '#A9B3C1',
+  blue: '#8AB8FF',
+  onBlue: '#0A1A33',
+  blueWash: '#17294A',
+  amber: '#FFCB7D',
+  amberWash: '#45351A',
+  red: '#FFB4AB',
+  redWash: '#401B19',
+  scrim: '#000000B3',
+};
+
+/** The smallest side of anything that can be tapped, in dp. */
+export const TOUCH = 48;
+export const RADIUS = 10;
+export const GUTTER = 10;
+export const MAX_WIDTH = 480;
+
+const family = (name: string): string =>
+  Platform.OS === 'web' ? `${name}, system-ui, sans-serif` : name;
+
+export const FONTS = {
+  regular: family('Inter-Regular'),
+  bold: family('Inter-SemiBold'),
+};
+
+export const ThemeContext = createContext(LIGHT);
+export const useTheme = (): Theme => use(ThemeContext);
+
+export const usePageWidth = (): number =>
+  Math.min(useWindowDimensions().width, MAX_WIDTH);
+
+/** Makes a hook that gives these styles in the current theme. */
+export function themed<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (theme: Theme) => Styles,
+): () => Styles {
+  const built = new Map<Theme, Styles>();
+  return function useStyles() {
+    const theme = useTheme();
+    const styles = built.get(theme) ?? StyleSheet.create(build(theme));
+    built.set(theme, styles);
+    return styles;
+  };
+}

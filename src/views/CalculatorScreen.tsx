@@ -1,0 +1,91 @@
+import { ReactElement, useCallback, useEffect } from 'react';
+import { IconButton } from '../components/Button';
+import { Display, DisplayFrame } from '../components/Display';
+import { Keypad } from '../components/Keypad';
+import { PanelButtons } from '../components/PanelButtons';
+import { announce } from '../components/platform/screenReader';
+import { displayLines } from '../state/calculator/displayLines';
+import { Key } from '../state/calculator/keys';
+import { topicOfKey } from '../state/help/topics';
+import { PanelId } from '../state/panels/catalogue';
+import { pressKey, useCalculator } from '../state/stores/calculator';
+import { useSettings, useStrings } from '../state/stores/data';
+import { saveDisplay } from '../state/stores/saving';
+import { Page } from './Page';
+import { ScreenProps } from './routes';
+import { SaveDialog } from './SaveDialog';
+import { useKeyboard } from './useKeyboard';
+
+const LINKS = [
+  { id: 'history', route: 'History', icon: 'history' },
+  { id: 'saved', route: 'Saved', icon: 'bookmark-outline' },
+  { id: 'settings', route: 'Settings', icon: 'cog-outline' },
+] as const;
+
+/** The only part of the screen that an ordinary key press redraws. */
+function LiveDisplay(): ReactElement {
+  const lines = displayLines(useCalculator(), useSettings(), useStrings());
+  const news = lines.phase === 'editing' ? '' : lines.spoken;
+  useEffect(() => {
+    if (news) {
+      announce(news);
+    }
+  }, [news]);
+  return <Display lines={lines} onSave={saveDisplay} />;
+}
+
+function LiveKeypad(props: {
+  readonly onKey: (key: Key) => void;
+}): ReactElement {
+  const shifted = useCalculator(state => state.shifted);
+  const awaiting = useCalculator(state => state.awaiting);
+  return <Keypad shifted={shifted} awaiting={awaiting} onKey={props.onKey} />;
+}
+
+export function CalculatorScreen({
+  navigation,
+}: ScreenProps<'Calculator'>): ReactElement {
+  const strings = useStrings();
+  const { angleMode, fractionDenominator } = useSettings();
+  const hasMemory = useCalculator(state => state.memory !== null);
+
+  const onKey = useCallback(
+    (key: Key) => {
+      const asked = pressKey(key);
+      if (asked) {
+        const topic = asked === 'help' ? undefined : topicOfKey(asked);
+        navigation.navigate('Help', { topic });
+      }
+    },
+    [navigation],
+  );
+  const openPanel = useCallback(
+    (panel: PanelId) => navigation.navigate('Panel', { panel }),
+    [navigation],
+  );
+  useKeyboard(onKey);
+
+  return (
+    <Page
+      exit="none"
+      title={strings.appName}
+      subtitle={`${angleMode.toUpperCase()} · 1/${fractionDenominator}${hasMemory ? ' · M' : ''}`}
+      actions={LINKS.map(({ id, route, icon }) => (
+        <IconButton
+          key={id}
+          testID={`open-${id}`}
+          icon={icon}
+          label={strings[id].title}
+          onPress={() => navigation.navigate(route)}
+        />
+      ))}
+    >
+      <DisplayFrame onHold={saveDisplay}>
+        <LiveDisplay />
+      </DisplayFrame>
+      <PanelButtons onOpen={openPanel} />
+      <LiveKeypad onKey={onKey} />
+      <SaveDialog />
+    </Page>
+  );
+}
