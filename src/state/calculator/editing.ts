@@ -11,7 +11,7 @@ import {
   leadingTokens,
   startingPoint,
 } from './draft';
-import { EMPTY_ENTRY, Refusal, typeKey } from './entry';
+import { EMPTY_ENTRY, Refusal, typistOf } from './entry';
 import { closeAllGroups, closeGroup, evaluate } from './evaluate';
 import { ACTIONS } from './functions';
 import { EntryKey, OperatorKey } from './keys';
@@ -31,25 +31,15 @@ const NEGATIVE_ENTRY = { ...EMPTY_ENTRY, negative: true };
 const isNeg = (token: Token | undefined): boolean =>
   token?.type === 'sign' && token.name === 'neg';
 
-/** Adds a key to the entry, starting one if need be. */
-export function type(
-  draft: Draft,
-  key: EntryKey,
-  resolution: number,
-): Draft | Refusal {
-  let start = draft;
-  let { tokens, entry } = draft;
-  if (entry === null) {
-    start = startingPoint(draft);
-    tokens = leadingTokens(start);
-    entry = isNeg(last(tokens)) ? NEGATIVE_ENTRY : EMPTY_ENTRY;
-    tokens = entry.negative ? tokens.slice(0, -1) : tokens;
-  }
-  const next = typeKey(entry, key, resolution);
-  if (typeof next === 'string') {
-    return next;
-  }
-  return next === entry ? draft : edited(start, tokens, next);
+/** A ± that came first becomes the entry's sign. */
+export function startEntry(draft: Draft, key: EntryKey): Draft | Refusal {
+  const start = startingPoint(draft);
+  const tokens = leadingTokens(start);
+  const negative = isNeg(last(tokens));
+  const entry = typistOf(key)(negative ? NEGATIVE_ENTRY : EMPTY_ENTRY, 0);
+  return typeof entry === 'string'
+    ? entry
+    : edited(start, negative ? tokens.slice(0, -1) : tokens, entry);
 }
 
 /** Starts a value that is not typed in digits: a constant, the memory or a `(`. */
@@ -63,16 +53,17 @@ export function begin(draft: Draft, token: Token): Draft {
 export function operate(draft: Draft, name: OperatorKey): Draft {
   const tokens = committed(draft);
   const end = last(tokens);
-  if (name === '-' && end?.type !== 'operand') {
-    const followsSum =
-      end?.type === 'operator' && (end.name === '+' || end.name === '-');
-    if (!followsSum) {
-      return end?.type === 'sign'
-        ? draft
-        : edited(draft, [...tokens, { type: 'sign', name }]);
-    }
-  }
   const operator: Token = { type: 'operator', name };
+  if (end?.type === 'operand') {
+    return edited(draft, [...tokens, operator]);
+  }
+  const followsSum =
+    end?.type === 'operator' && (end.name === '+' || end.name === '-');
+  if (name === '-' && !followsSum) {
+    return end?.type === 'sign'
+      ? draft
+      : edited(draft, [...tokens, { type: 'sign', name }]);
+  }
   const kept = throughLastOperand(tokens);
   if (lastIndexOf(tokens, 'open') >= kept.length) {
     return draft;

@@ -4,7 +4,7 @@
  *   entry = term { term }
  *   term  = digits [ ee digits ] [ / [ digits ] ] [ unit { unit } ]
  */
-import { EntryKey, UnitKey } from './keys';
+import { DIGITS, EntryKey, UNIT_KEYS, UnitKey } from './keys';
 
 export const MAX_DIGITS = 15;
 const MAX_EXPONENT_DIGITS = 3;
@@ -105,31 +105,35 @@ function typeExponent(
     : 'exponentTooLong';
 }
 
-function typeDigit(entry: Entry, key: string): Entry | Refusal {
-  if (entry.unit !== null) {
-    return nextTerm(entry, key === '.' ? '0.' : key, null);
-  }
-  if (entry.exponent !== null && entry.denominator === null) {
-    return typeExponent(entry, entry.exponent, key);
-  }
-  const digits = append(entry.denominator ?? entry.digits, key);
-  if (digits === null) {
-    return 'tooManyDigits';
-  }
-  return entry.denominator === null
-    ? { ...entry, digits }
-    : { ...entry, denominator: digits };
+function digitTypist(key: string): Typist {
+  return entry => {
+    if (entry.unit !== null) {
+      return nextTerm(entry, key === '.' ? '0.' : key, null);
+    }
+    if (entry.exponent !== null && entry.denominator === null) {
+      return typeExponent(entry, entry.exponent, key);
+    }
+    const digits = append(entry.denominator ?? entry.digits, key);
+    if (digits === null) {
+      return 'tooManyDigits';
+    }
+    return entry.denominator === null
+      ? { ...entry, digits }
+      : { ...entry, denominator: digits };
+  };
 }
 
-function typeUnit(entry: Entry, unit: UnitKey): Entry | Refusal {
-  if (entry.unit === null && entry.digits !== '') {
-    return { ...entry, unit };
-  }
-  if (entry.unit === unit) {
-    const canRaise = unit !== 'dms' && entry.power < 3;
-    return canRaise ? { ...entry, power: entry.power + 1 } : entry;
-  }
-  return 'numberFirst';
+function unitTypist(unit: UnitKey): Typist {
+  return entry => {
+    if (entry.unit === null && entry.digits !== '') {
+      return { ...entry, unit };
+    }
+    if (entry.unit === unit) {
+      const canRaise = unit !== 'dms' && entry.power < 3;
+      return canRaise ? { ...entry, power: entry.power + 1 } : entry;
+    }
+    return 'numberFirst';
+  };
 }
 
 function typeSign(entry: Entry): Entry {
@@ -157,30 +161,18 @@ function typeEe(entry: Entry): Entry | Refusal {
     : entry;
 }
 
-/** A key that means nothing here gives back the same entry. */
-export function typeKey(
-  entry: Entry,
-  key: EntryKey,
-  resolution: number,
-): Entry | Refusal {
-  switch (key) {
-    case 'ft':
-    case 'in':
-    case 'm':
-    case 'cm':
-    case 'mm':
-    case 'dms':
-      return typeUnit(entry, key);
-    case '/':
-      return typeSlash(entry, resolution);
-    case 'neg':
-      return typeSign(entry);
-    case 'ee':
-      return typeEe(entry);
-    default:
-      return typeDigit(entry, key);
-  }
-}
+/** Types one key. A key that means nothing there gives back the same entry. */
+type Typist = (entry: Entry, resolution: number) => Entry | Refusal;
+
+const TYPISTS = Object.fromEntries<Typist>([
+  ...[...DIGITS, '.'].map(key => [key, digitTypist(key)] as const),
+  ...UNIT_KEYS.map(key => [key, unitTypist(key)] as const),
+  ['/', typeSlash],
+  ['neg', typeSign],
+  ['ee', typeEe],
+]) as Record<EntryKey, Typist>;
+
+export const typistOf = (key: EntryKey): Typist => TYPISTS[key];
 
 export const isDivisor = (term: Entry): boolean =>
   term.digits === '' && term.denominator !== null;

@@ -1,70 +1,89 @@
 import { Fault } from '../math/fault';
-import {
-  add,
-  angleOf,
-  divide,
-  extent,
-  negate,
-  quantity,
-  Quantity,
-} from '../math/quantity';
-import { decimal, Real, real } from '../math/real';
+import { EXTENTS } from '../math/dimension';
+import { angleOf, quantity, Quantity } from '../math/quantity';
+import { leadingUnit, LengthUnit, unitSize } from '../math/units';
+import { decimal, powerOfTen, Real } from '../math/real';
 import { Entry, isDivisor, unitOf } from './entry';
 import { UnitKey } from './keys';
 
-function amountOf(term: Entry): Real {
-  if (term.denominator === null) {
-    return term.exponent === null
-      ? decimal(term.digits)
-      : decimal(term.digits, Number(term.exponent) || 0);
+function amountOf({ digits, exponent, denominator, resolution }: Entry): Real {
+  const amount = decimal(digits);
+  if (denominator === null) {
+    return exponent === null
+      ? amount
+      : amount.times(powerOfTen(Number(exponent) || 0));
   }
-  const denominator = term.denominator
-    ? decimal(term.denominator)
-    : real(term.resolution);
-  const amount = decimal(term.digits).over(denominator);
+  const fraction = amount.over(denominator ? decimal(denominator) : resolution);
   // 3 1/2 with no Inch key between arrives as 31/2.
-  if (term.digits.length > 1 && amount.compare(1) >= 0) {
+  if (digits.length > 1 && fraction.compare(1) >= 0) {
     throw new Fault('improperFraction');
   }
-  return amount;
+  return fraction;
 }
 
 function hasUnit(term: Entry | null, unit: UnitKey): boolean {
   return term !== null && (term.unit === unit || hasUnit(term.earlier, unit));
 }
 
-function termValue(term: Entry, unit: UnitKey | null): Quantity {
+/** In SI units, or degrees. A number with no unit stays as it is. */
+function sizeOf(term: Entry, unit: UnitKey | null): Real {
   const amount = amountOf(term);
+  const { earlier } = term;
   if (unit === null) {
-    if (term.earlier) {
+    if (earlier) {
       throw new Fault('missingUnit');
     }
-    return quantity(amount.checked());
+    return amount;
   }
   if (unit === 'dms') {
-    if (term.earlier && amount.compare(60) >= 0) {
+    if (earlier && amount.compare(60) >= 0) {
       throw new Fault('sixtieths');
     }
-    return angleOf(amount.checked().over(60 ** term.position), 'dms');
+    return amount.over(60 ** term.position);
   }
-  if (term.denominator === null && hasUnit(term.earlier, unit)) {
+  if (earlier && term.denominator === null && hasUnit(earlier, unit)) {
     throw new Fault('repeatedUnit');
   }
-  return extent(amount.checked(), unit, term.power);
+  return amount.times(unitSize(unit, term.power));
 }
 
-function sumOf(term: Entry, fractionUnit: 'in' | null): Quantity {
-  if (term.earlier === null) {
-    return termValue(term, unitOf(term, fractionUnit));
+/** The running sum of an entry's terms. It is one record, as this runs for every value typed. */
+interface Sum {
+  size: Real;
+  /** 0 for a plain number or an angle. */
+  readonly power: number;
+  readonly isAngle: boolean;
+  unit: LengthUnit | null;
+}
+
+function sumOf(term: Entry, fractionUnit: 'in' | null): Sum {
+  const { earlier } = term;
+  const sum = earlier && sumOf(earlier, fractionUnit);
+  if (sum && isDivisor(term)) {
+    sum.size = sum.size.over(decimal(term.denominator || '1'));
+    return sum;
   }
-  const earlier = sumOf(term.earlier, fractionUnit);
-  return isDivisor(term)
-    ? divide(earlier, quantity(decimal(term.denominator || '1')))
-    : add(earlier, termValue(term, unitOf(term, fractionUnit)));
+  const key = unitOf(term, fractionUnit);
+  const size = sizeOf(term, key);
+  const isAngle = key === 'dms';
+  const unit = isAngle ? null : key;
+  const power = unit ? term.power : 0;
+  if (!sum) {
+    return { size, power, isAngle, unit };
+  }
+  if (sum.power !== power) {
+    throw new Fault('mixedParts');
+  }
+  sum.size = sum.size.plus(size);
+  sum.unit = leadingUnit(sum.unit, unit);
+  return sum;
 }
 
 /** `entry` must not be blank. */
 export function entryValue(entry: Entry, fractionUnit: 'in' | null): Quantity {
-  const size = sumOf(entry, fractionUnit);
-  return entry.negative ? negate(size) : size;
+  const { size, power, isAngle, unit } = sumOf(entry, fractionUnit);
+  const value = (entry.negative ? size.negated() : size).checked();
+  return isAngle
+    ? angleOf(value, 'dms')
+    : quantity(value, EXTENTS[power], unit);
 }

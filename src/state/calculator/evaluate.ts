@@ -13,7 +13,6 @@ import {
   multiply,
   negate,
   Quantity,
-  subtract,
 } from '../math/quantity';
 import { ACTIONS } from './functions';
 import { OperatorKey } from './keys';
@@ -38,38 +37,26 @@ function factor(cursor: Cursor): Quantity {
   }
 }
 
-function take(cursor: Cursor, name: OperatorKey): boolean {
-  const token = cursor.tokens[cursor.at];
-  const found = token?.type === 'operator' && token.name === name;
-  cursor.at += found ? 1 : 0;
-  return found;
-}
-
-function product(cursor: Cursor): Quantity {
-  let value = factor(cursor);
-  for (;;) {
-    if (take(cursor, '*')) {
-      value = multiply(value, factor(cursor));
-    } else if (take(cursor, 'div')) {
-      value = divide(value, factor(cursor));
-    } else {
-      return value;
-    }
-  }
+function nextOperator({ tokens, at }: Cursor): OperatorKey | null {
+  const token = tokens[at];
+  return token?.type === 'operator' ? token.name : null;
 }
 
 function sum(tokens: Tokens): Quantity {
   const cursor = { tokens, at: 0 };
-  let value = product(cursor);
-  for (;;) {
-    if (take(cursor, '+')) {
-      value = add(value, product(cursor));
-    } else if (take(cursor, '-')) {
-      value = subtract(value, product(cursor));
+  let total: Quantity | null = null;
+  let product = factor(cursor);
+  for (let name = nextOperator(cursor); name; name = nextOperator(cursor)) {
+    cursor.at++;
+    const next = factor(cursor);
+    if (name === '+' || name === '-') {
+      total = total ? add(total, product) : product;
+      product = name === '+' ? next : negate(next);
     } else {
-      return value;
+      product = name === '*' ? multiply(product, next) : divide(product, next);
     }
   }
+  return total ? add(total, product) : product;
 }
 
 /** Folds the tokens after the `(` at `open`, which end in an operand. */

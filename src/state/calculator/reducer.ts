@@ -1,20 +1,11 @@
-import { ARC_CONSTANT, quantity, Quantity } from '../math/quantity';
-import { PI } from '../math/real';
+import { Quantity } from '../math/quantity';
 import { Settings } from '../settings';
 import { Draft, EMPTY_DRAFT } from './draft';
-import {
-  apply,
-  begin,
-  changeSign,
-  close,
-  finish,
-  operate,
-  type,
-} from './editing';
-import { hasNumerator, Refusal } from './entry';
+import { finish } from './editing';
+import { Refusal } from './entry';
+import { EDITS } from './keyEdits';
 import { isFunctionKey, isUnitKey, Key, SHIFTED } from './keys';
-import { attachUnit, convert, settle, shownValue } from './shownValue';
-import { operand } from './tokens';
+import { convert, settle, shownValue } from './shownValue';
 
 export const MAX_KEYS = 500;
 
@@ -43,68 +34,19 @@ export const NEW_CALCULATOR: Calculator = {
 
 const WORKED: Effect = { type: 'worked' };
 const STORED: Effect = { type: 'stored' };
-const CONSTANTS = { pi: quantity(PI), arck: ARC_CONSTANT };
 
-type ExpressionKey = Exclude<
-  Key,
-  'fn' | 'help' | 'conv' | 'store' | 'back' | 'clear' | '='
->;
-
-function extend(
+const after = (
   { draft, memory }: Calculator,
-  key: ExpressionKey,
-  settings: Settings,
-): Draft | Refusal {
-  const leavesError = draft.phase === 'error' && !isFunctionKey(key);
-  if (draft.keyCount >= MAX_KEYS && !leavesError) {
-    return 'tooManyKeys';
-  }
-  const { entry } = draft;
-  const resolution = settings.fractionDenominator;
-  if (isUnitKey(key)) {
-    return entry ? type(draft, key, resolution) : attachUnit(draft, key);
-  }
-  switch (key) {
-    case '/':
-      return entry && hasNumerator(entry)
-        ? type(draft, key, resolution)
-        : operate(draft, 'div');
-    case 'neg':
-      return entry ? type(draft, key, resolution) : changeSign(draft);
-    case '+':
-    case '-':
-    case '*':
-    case 'div':
-      return operate(draft, key);
-    case '(':
-      return begin(draft, { type: 'open' });
-    case ')':
-      return close(draft);
-    case 'pi':
-    case 'arck':
-      return begin(
+  next: Draft | Refusal,
+): Calculator =>
+  typeof next === 'string'
+    ? {
+        ...NEW_CALCULATOR,
         draft,
-        operand(CONSTANTS[key], { type: 'constant', name: key }),
-      );
-    case 'recall':
-      return memory ? begin(draft, operand(memory)) : 'emptyMemory';
-    default:
-      return isFunctionKey(key)
-        ? apply(draft, { type: 'prefix', name: key, mode: settings.angleMode })
-        : type(draft, key, resolution);
-  }
-}
-
-function after(state: Calculator, next: Draft | Refusal): Calculator {
-  const refused = typeof next === 'string';
-  return {
-    draft: refused ? state.draft : next,
-    memory: state.memory,
-    shifted: false,
-    awaiting: null,
-    effect: refused ? { type: 'refused', refusal: next } : null,
-  };
-}
+        memory,
+        effect: { type: 'refused', refusal: next },
+      }
+    : { draft: next, memory, shifted: false, awaiting: null, effect: null };
 
 /** For the keys that can finish a calculation. */
 function afterWork(state: Calculator, next: Draft | Refusal): Calculator {
@@ -119,7 +61,29 @@ function store(state: Calculator): Calculator {
   return memory ? { ...result, memory, effect: STORED } : result;
 }
 
-export function press(
+/** The keys that add nothing to an expression. */
+function command(state: Calculator, key: Key): Calculator {
+  const { draft, awaiting } = state;
+  switch (key) {
+    case '=':
+      return afterWork(state, finish(draft));
+    case 'fn':
+      return { ...state, shifted: !state.shifted, effect: null };
+    case 'help':
+      return { ...state, awaiting: key, effect: null };
+    case 'conv':
+      return { ...after(state, draft), awaiting: awaiting ? null : key };
+    case 'back':
+      return after(state, awaiting ? draft : (draft.before ?? draft));
+    case 'store':
+      return store(state);
+    default:
+      return after(state, EMPTY_DRAFT);
+  }
+}
+
+/** A key that follows Fn, Conv or Help. */
+function pressSecond(
   state: Calculator,
   pressed: Key,
   settings: Settings,
@@ -133,22 +97,30 @@ export function press(
   if (awaiting === 'conv' && isUnitKey(key)) {
     return afterWork(state, convert(draft, key, settings));
   }
-  switch (key) {
-    case 'fn':
-      return { ...state, shifted: !shifted, effect: null };
-    case 'help':
-      return { ...state, awaiting: key, effect: null };
-    case 'conv':
-      return { ...after(state, draft), awaiting: awaiting ? null : key };
-    case 'back':
-      return after(state, awaiting ? draft : (draft.before ?? draft));
-    case 'clear':
-      return after(state, EMPTY_DRAFT);
-    case 'store':
-      return store(state);
-    case '=':
-      return afterWork(state, finish(draft));
-    default:
-      return after(state, extend(state, key, settings));
+  return EDITS.has(key)
+    ? press(after(state, draft), key, settings)
+    : command(state, key);
+}
+
+export function press(
+  state: Calculator,
+  key: Key,
+  settings: Settings,
+): Calculator {
+  if (state.shifted || state.awaiting) {
+    return pressSecond(state, key, settings);
   }
+  const edit = EDITS.get(key);
+  if (edit === undefined) {
+    return command(state, key);
+  }
+  const { draft } = state;
+  // Even at the limit, a key may lead out of an error.
+  const full =
+    draft.keyCount >= MAX_KEYS &&
+    (draft.phase !== 'error' || isFunctionKey(key));
+  return after(
+    state,
+    full ? 'tooManyKeys' : edit(draft, settings, state.memory),
+  );
 }

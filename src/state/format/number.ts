@@ -1,11 +1,11 @@
 import { magnitude, tenTo } from '../math/integers';
-import { decimal, Real } from '../math/real';
+import { powerOfTen, Real } from '../math/real';
 
 const SCIENTIFIC_FROM_EXPONENT = 10;
-const SCIENTIFIC_BELOW = decimal('1', -6);
+const SCIENTIFIC_BELOW = powerOfTen(-6);
 
 const roundTo = (size: Real, places: number): bigint =>
-  size.times(decimal('1', places)).round();
+  size.times(powerOfTen(places)).round();
 
 /** Sets the point into a count of 10⁻ᵖˡᵃᶜᵉˢ, and trims trailing zeros. */
 export function withPoint(count: bigint, places: number): string {
@@ -18,7 +18,7 @@ export function withPoint(count: bigint, places: number): string {
 /** The power of ten of the leading digit. */
 function exponentOf(size: Real): number {
   const guess = String(magnitude(size.top)).length - String(size.bottom).length;
-  return decimal('1', guess).exceeds(size) ? guess - 1 : guess;
+  return powerOfTen(guess).exceeds(size) ? guess - 1 : guess;
 }
 
 function scientific(size: Real, decimals: number): string {

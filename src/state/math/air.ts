@@ -10,7 +10,7 @@ import {
 
 export const STANDARD_DENSITY = POUND_PER_CUBIC_FOOT.times(0.075);
 export const STANDARD_TEMPERATURE = fahrenheit(70);
-const LAPSE_PER_METRE = decimal('6.8754', -6).over(METRES.ft);
+const LAPSE_PER_METRE = decimal('0.0000068754').over(METRES.ft);
 const PRESSURE_EXPONENT = decimal('5.2559');
 /** The velocity of standard air at one inch of velocity pressure. */
 const PITOT_CONSTANT = FPM.times(4005);

@@ -26,6 +26,7 @@ const HEADLINES = {
   offsetTooLarge: 'error',
   doesNotFit: 'error',
   addKinds: 'mismatch',
+  mixedParts: 'mismatch',
   unknownKind: 'mismatch',
   rootKind: 'mismatch',
   wrongKind: 'mismatch',

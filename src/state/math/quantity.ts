@@ -2,9 +2,9 @@ import {
   combine,
   Dimension,
   DIMENSIONS,
+  EXTENTS,
   isWhole,
   Kind,
-  KINDS,
   sameDimension,
 } from './dimension';
 import { Fault } from './fault';
@@ -34,15 +34,13 @@ export const quantity = (
   angle: AngleUnit | null = null,
 ): Quantity => ({ value, dimension, unit, angle, style: null });
 
-const EXTENTS = [DIMENSIONS.length, DIMENSIONS.area, DIMENSIONS.volume];
-
 /** So many linear, square or cubic units. */
 export const extent = (
   amount: Real,
   unit: LengthUnit,
   power: number,
 ): Quantity =>
-  quantity(amount.times(unitSize(unit, power)), EXTENTS[power - 1], unit);
+  quantity(amount.times(unitSize(unit, power)), EXTENTS[power], unit);
 
 export const angleOf = (degrees: Real, unit: AngleUnit): Quantity =>
   quantity(
@@ -58,18 +56,8 @@ export const degreesIn = (q: Quantity, assumed: AngleUnit): Real =>
 
 export const ARC_CONSTANT = quantity(ARC_K);
 
-/** Null for what may pass through an expression but cannot be its answer. */
-export function kindOf(q: Quantity): Kind | null {
-  if (q.angle) {
-    return 'angle';
-  }
-  for (const kind of KINDS) {
-    if (sameDimension(DIMENSIONS[kind], q.dimension)) {
-      return kind;
-    }
-  }
-  return null;
-}
+export const kindOf = (q: Quantity): Kind | null =>
+  q.angle ? 'angle' : q.dimension.kind;
 
 /** Passes a plain number, or a quantity of the wanted kind. */
 export function expectKind(q: Quantity, wanted: Kind): Quantity {
@@ -102,9 +90,6 @@ export function add(a: Quantity, b: Quantity): Quantity {
   const unit = leadingUnit(a.unit, b.unit);
   return quantity(sum.checked(), a.dimension, unit, angle);
 }
-
-export const subtract = (a: Quantity, b: Quantity): Quantity =>
-  add(a, negate(b));
 
 function product(
   value: Real,

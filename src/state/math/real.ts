@@ -1,11 +1,5 @@
 import { Fault } from './fault';
-import {
-  bitLength,
-  greatestCommonDivisor,
-  magnitude,
-  tenTo,
-  wholeRoot,
-} from './integers';
+import { bitLength, greatestCommonDivisor, tenTo, wholeRoot } from './integers';
 
 /** Bits kept of a value that no fraction can hold: 48 decimal digits. */
 const PRECISION = 160;
@@ -13,6 +7,7 @@ const FIXED_POINT = BigInt(PRECISION);
 const LAST_BIT = 2 ** -PRECISION;
 /** Fractions stay unreduced below this size, because reducing is the slow step. */
 const ROOMY = 1n << 512n;
+const LEAST_ROOMY = -ROOMY;
 const LARGEST_EXACT_DENOMINATOR = 1n << 2048n;
 const SMALLEST = 1e-308;
 /** A result is refused unless this share of it is beyond doubt. */
@@ -35,14 +30,15 @@ export class Real {
 
   plus(other: Numeric): Real {
     const b = real(other);
+    const { top, bottom } = this;
+    if (bottom < b.bottom) {
+      return b.plus(this);
+    }
     const error = this.error + b.error;
-    return this.bottom === b.bottom
-      ? new Real(this.top + b.top, b.bottom, error)
-      : bounded(
-          this.top * b.bottom + b.top * this.bottom,
-          this.bottom * b.bottom,
-          error,
-        );
+    // One denominator usually divides the other, and then a long sum stays small.
+    return bottom % b.bottom === 0n
+      ? new Real(top + b.top * (bottom / b.bottom), bottom, error)
+      : bounded(top * b.bottom + b.top * bottom, bottom * b.bottom, error);
   }
 
   minus(other: Numeric): Real {
@@ -63,12 +59,13 @@ export class Real {
     if (sign === 0) {
       throw new Fault('divideByZero');
     }
-    const error = b.error && b.error / b.size() / (b.size() - b.error);
-    return this.times(
-      sign > 0
-        ? new Real(b.bottom, b.top, error)
-        : new Real(-b.bottom, -b.top, error),
-    );
+    const spread = this.error + (b.error && b.error * (this.size() / b.size()));
+    const error = spread && spread / (b.size() - b.error);
+    const top = this.top * b.bottom;
+    const bottom = this.bottom * b.top;
+    return sign > 0
+      ? bounded(top, bottom, error)
+      : bounded(-top, -bottom, error);
   }
 
   negated(): Real {
@@ -174,11 +171,8 @@ export class Real {
 
   /** This value as a result: in range, trustworthy, and free of residue. */
   checked(): Real {
-    if (
-      this.error === 0 &&
-      this.bottom < ROOMY &&
-      magnitude(this.top) < ROOMY
-    ) {
+    const { top, bottom, error } = this;
+    if (error === 0 && bottom < ROOMY && top < ROOMY && top > LEAST_ROOMY) {
       return this;
     }
     const size = this.size();
@@ -246,15 +240,19 @@ function bounded(top: bigint, bottom: bigint, error: number): Real {
   return bottom < limit ? value : value.compact();
 }
 
-/** Unsigned digits with an optional point, times a power of ten. */
-export function decimal(digits: string, exponent: number = 0): Real {
+/** Unsigned digits with an optional point. */
+export function decimal(digits: string): Real {
   const point = digits.indexOf('.');
-  const top = BigInt(point < 0 ? digits : digits.replace('.', ''));
-  const places = (point < 0 ? 0 : digits.length - point - 1) - exponent;
-  return places < 0
-    ? new Real(top * tenTo(-places))
-    : new Real(top, tenTo(places));
+  return point < 0
+    ? new Real(BigInt(digits))
+    : new Real(
+        BigInt(digits.replace('.', '')),
+        tenTo(digits.length - point - 1),
+      );
 }
+
+export const powerOfTen = (exponent: number): Real =>
+  exponent < 0 ? new Real(1n, tenTo(-exponent)) : new Real(tenTo(exponent));
 
 /** A number in a formula stands for the decimal that is written there. */
 export function real(value: Numeric): Real {

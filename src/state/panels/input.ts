@@ -1,4 +1,4 @@
-import { EMPTY_ENTRY, Entry, isBlank, typeKey } from '../calculator/entry';
+import { EMPTY_ENTRY, Entry, isBlank, typistOf } from '../calculator/entry';
 import { entryValue } from '../calculator/entryValue';
 import { isEntryKey, splitKeys } from '../calculator/keys';
 import { valueOn } from '../format/scales';
@@ -23,7 +23,7 @@ export const entryOf = (keys: string, resolution: number): Entry =>
   splitKeys(keys)
     .filter(isEntryKey)
     .reduce((entry, key) => {
-      const next = typeKey(entry, key, resolution);
+      const next = typistOf(key)(entry, resolution);
       return typeof next === 'string' ? entry : next;
     }, EMPTY_ENTRY);
 

@@ -1,5 +1,5 @@
 /** What a key does to one field. */
-import { Refusal, typeKey } from '../calculator/entry';
+import { Refusal, typistOf } from '../calculator/entry';
 import { EntryKey, joinKeys, splitKeys } from '../calculator/keys';
 import { Quantity } from '../math/quantity';
 import { Settings } from '../settings';
@@ -41,7 +41,7 @@ export function typeInto(
   }
   const per = keys.includes('/') ? start.per : settings.fractionDenominator;
   const entry = entryOf(start.keys, per);
-  const next = typeKey(entry, key, per);
+  const next = typistOf(key)(entry, per);
   if (typeof next === 'string') {
     return next;
   }

@@ -49,6 +49,7 @@ const reasons: Record<Reason, string> = {
   offsetTooLarge: "Can't be more than the length",
   doesNotFit: "Doesn't fit with the other values",
   addKinds: "Can't add {given} to {wanted}",
+  mixedParts: 'The parts of one value must be of one kind',
   unknownKind: "These units don't make a length, area, volume or air quantity",
   rootKind: "Can't take this root of {given}",
   wrongKind: 'Needs {wanted}, not {given}',

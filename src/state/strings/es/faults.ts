@@ -46,6 +46,7 @@ export const faults: typeof english = {
     offsetTooLarge: 'No puede ser mayor que el largo',
     doesNotFit: 'No concuerda con los demás valores',
     addKinds: 'No se puede sumar {given} a {wanted}',
+    mixedParts: 'Las partes de un valor deben ser del mismo tipo',
     unknownKind:
       'Estas unidades no dan longitud, área, volumen ni dato de aire',
     rootKind: 'No se puede sacar esta raíz de {given}',
