@@ -1,9 +1,5 @@
 import { ReactElement } from 'react';
 import { View } from 'react-native';
-import {
-  GestureDetector,
-  useLongPressGesture,
-} from 'react-native-gesture-handler';
 import { DisplayLines } from '../state/calculator/displayLines';
 import { useStrings } from '../state/stores/data';
 import { IconButton } from './Button';
@@ -18,22 +14,6 @@ const EXPRESSION_SIZE = 15;
 /** Keeps an empty line at its full height. */
 const NO_TEXT = '\u00A0';
 
-interface FrameProps {
-  readonly onHold: () => void;
-  readonly children: ReactElement;
-}
-
-/** Apart from its lines, so that a key press leaves the gesture alone. */
-export function DisplayFrame({ onHold, children }: FrameProps): ReactElement {
-  const styles = useStyles();
-  const hold = useLongPressGesture({ onActivate: onHold, maxDistance: 24 });
-  return (
-    <GestureDetector gesture={hold}>
-      <View style={styles.card}>{children}</View>
-    </GestureDetector>
-  );
-}
-
 interface Props {
   readonly lines: DisplayLines;
   readonly onSave: () => void;
@@ -47,7 +27,7 @@ export function Display({ lines, onSave }: Props): ReactElement {
   const ems = (width - TOUCH + PADDING) / grown(EXPRESSION_SIZE);
   const main = { testID: 'display', width, style: styles.right };
   return (
-    <>
+    <View style={styles.card}>
       <Words
         testID="expression"
         size={grown(EXPRESSION_SIZE)}
@@ -92,14 +72,14 @@ export function Display({ lines, onSave }: Props): ReactElement {
           onPress={onSave}
           style={styles.save}
         />
-      )}
-    </>
+      )}{' '}
+    </View>
   );
 }
 
 const useStyles = themed(theme => ({
   card: {
-    flex: 2,
+    flex: 1,
     justifyContent: 'space-between',
     marginHorizontal: MARGIN,
     paddingHorizontal: PADDING,

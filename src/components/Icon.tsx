@@ -1,10 +1,8 @@
-import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 import { ReactElement } from 'react';
-import type glyphs from '../../assets/icons.json';
+import { Glyph, GlyphProps } from './platform/Glyph';
 import { Tone, useTheme } from './theme';
 
-/** The browser's icon font holds only these. Add a name there, and run `npm run assets`. */
-export type IconName = keyof typeof glyphs;
+export type IconName = GlyphProps['name'];
 
 interface Props {
   readonly name: IconName;
@@ -13,8 +11,5 @@ interface Props {
 }
 
 export function Icon({ name, tone = 'ink', size = 24 }: Props): ReactElement {
-  const color = useTheme()[tone];
-  return (
-    <MaterialDesignIcons aria-hidden name={name} size={size} color={color} />
-  );
+  return <Glyph name={name} size={size} color={useTheme()[tone]} />;
 }

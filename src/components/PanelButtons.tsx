@@ -1,6 +1,6 @@
 import { memo, ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { PANEL_IDS, PanelId } from '../state/panels/catalogue';
+import { PANEL_IDS, PanelId } from '../state/panels/panels';
 import { useStrings } from '../state/stores/data';
 import { IconName } from './Icon';
 import { Pill } from './Pills';

@@ -1,20 +1,25 @@
 import { ReactElement, useCallback, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../components/Button';
-import { Display, DisplayFrame } from '../components/Display';
+import { Display } from '../components/Display';
 import { Keypad } from '../components/Keypad';
 import { PanelButtons } from '../components/PanelButtons';
 import { announce } from '../components/platform/screenReader';
 import { displayLines } from '../state/calculator/displayLines';
 import { Key } from '../state/calculator/keys';
 import { topicOfKey } from '../state/help/topics';
-import { PanelId } from '../state/panels/catalogue';
+import { PanelId } from '../state/panels/panels';
 import { pressKey, useCalculator } from '../state/stores/calculator';
 import { useSettings, useStrings } from '../state/stores/data';
 import { saveDisplay } from '../state/stores/saving';
+import { deferred } from './deferred';
 import { Page } from './Page';
 import { ScreenProps } from './routes';
-import { SaveDialog } from './SaveDialog';
+
 import { useKeyboard } from './useKeyboard';
+
+const LongPress = deferred('LongPress');
+const SaveDialog = deferred('SaveDialog');
 
 const LINKS = [
   { id: 'history', route: 'History', icon: 'history' },
@@ -80,12 +85,17 @@ export function CalculatorScreen({
         />
       ))}
     >
-      <DisplayFrame onHold={saveDisplay}>
-        <LiveDisplay />
-      </DisplayFrame>
+      <View style={styles.display}>
+        <LongPress onHold={saveDisplay}>
+          {' '}
+          <LiveDisplay />{' '}
+        </LongPress>
+      </View>
       <PanelButtons onOpen={openPanel} />
       <LiveKeypad onKey={onKey} />
       <SaveDialog />
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ display: { flex: 2 } });

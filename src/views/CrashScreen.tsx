@@ -6,7 +6,7 @@ import { TextButton } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { resetCalculator } from '../state/stores/calculator';
 import { useStrings } from '../state/stores/data';
-import { resetPanels } from '../state/stores/panels';
+
 import { Page } from './Page';
 import { Routes } from './routes';
 
@@ -15,16 +15,14 @@ function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
   const navigation = useNavigation<NativeStackNavigationProp<Routes>>();
   const { name } = useRoute();
 
-  // What the screen held may be the cause, so it starts afresh.
+  // The calculator has no screen to go back to, so it starts afresh.
   function recover(): void {
     if (name === 'Calculator') {
       resetCalculator();
       resetErrorBoundary();
       return;
     }
-    if (name === 'Panel') {
-      resetPanels();
-    }
+
     navigation.popTo('Calculator');
   }
 

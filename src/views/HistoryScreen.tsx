@@ -1,4 +1,5 @@
 import { ReactElement, useCallback, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { TextButton } from '../components/Button';
 import { ConfirmDialog } from '../components/Dialog';
@@ -36,7 +37,8 @@ export function HistoryScreen({
           hint={history.emptyHint}
         />
       ) : (
-        <>
+        <GestureHandlerRootView>
+          {' '}
           <LongList
             items={entries}
             renderRow={entry => (
@@ -52,8 +54,8 @@ export function HistoryScreen({
             tone="red"
             label={history.clearAll}
             onPress={() => setClearing(true)}
-          />
-        </>
+          />{' '}
+        </GestureHandlerRootView>
       )}
       {clearing && (
         <ConfirmDialog

@@ -2,10 +2,10 @@ import { ReactElement } from 'react';
 import { IconButton } from '../components/Button';
 import { AirUnitsSwitch } from '../components/form/AirUnitsSwitch';
 import { Tabs } from '../components/Tabs';
-import { PANELS } from '../state/panels/catalogue';
+import { PANELS } from '../state/panels/panels';
 import { FormId } from '../state/panels/form';
 import { database, useSettings, useStrings } from '../state/stores/data';
-import { showTab, useTab } from '../state/stores/panels';
+import { editorOf, showTab, useTab } from '../state/stores/panels';
 import { saveInputs } from '../state/stores/saving';
 import { FormPane } from './FormPane';
 import { Page } from './Page';
@@ -36,7 +36,7 @@ export function PanelScreen({
           testID="panel-save"
           icon="bookmark-plus-outline"
           label={strings.saved.saveInputs}
-          onPress={() => saveInputs(form)}
+          onPress={() => saveInputs(form, editorOf(form).sheet)}
         />,
         <IconButton
           key="help"

@@ -1,6 +1,6 @@
 import { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { TopicId } from '../state/help/topics';
-import { PanelId } from '../state/panels/catalogue';
+import { PanelId } from '../state/panels/panels';
 
 export type Routes = {
   Calculator: undefined;

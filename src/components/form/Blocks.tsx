@@ -1,6 +1,6 @@
-import { ReactElement, ReactNode } from 'react';
+import { memo, ReactElement, ReactNode } from 'react';
 import { Block } from '../../state/panels/form';
-import { foldSummary } from '../../state/panels/formView';
+import { foldSummary, looksTheSame } from '../../state/panels/formView';
 import { shownBlocks } from '../../state/panels/layout';
 import { useStrings } from '../../state/stores/data';
 
@@ -81,6 +81,14 @@ function BlockView({
   }
 }
 
+const StableBlock = memo(
+  BlockView,
+  (a, b) =>
+    a.block === b.block &&
+    a.actions === b.actions &&
+    looksTheSame(a.block, a.view, b.view),
+);
+
 export function Blocks({
   blocks,
   ...part
@@ -88,7 +96,7 @@ export function Blocks({
   return (
     <>
       {shownBlocks(blocks, part.view.choices).map(block => (
-        <BlockView key={blocks.indexOf(block)} block={block} {...part} />
+        <StableBlock key={blocks.indexOf(block)} block={block} {...part} />
       ))}
     </>
   );

@@ -3,8 +3,9 @@ import { Settings } from '../settings';
 import { Editor, Focus, focusOf, outcomeOf, solutionOf } from './editor';
 import { Block, Choices, Field, Form } from './form';
 import { choicesOf, inputsOf } from './layout';
-import { scaleOf } from './measures';
+import { unitLabel } from './measures';
 import { inputText, Presentation } from './present';
+import { inputAt, Place, READINGS, samePlace } from './sheet';
 import { Failure, Solution } from './solve';
 
 export interface Cell {
@@ -44,25 +45,66 @@ export function formView(
   };
 }
 
-export function cellOf(
-  { editor, settings, focus, failure, shown }: FormView,
-  { id, measure, fallback }: Field,
-): Cell {
-  const input = editor.sheet.typed[id];
-  const focused = focus?.place.id === id;
+function cellAt(
+  { editor, settings, focus, failure }: FormView,
+  { measure }: Field,
+  place: Place,
+): Omit<Cell, 'placeholder'> {
+  const input = inputAt(editor.sheet, place);
+  const focused = samePlace(focus?.place, place);
   const typing = focused && !editor.selected;
-  const result = focused ? undefined : shown?.results.get(id);
   return {
-    text:
-      result?.text ??
-      (input ? inputText(input, measure, settings, typing) : ''),
+    text: input ? inputText(input, measure, settings, typing) : '',
+    solved: false,
+    focus: typing ? 'typing' : focused ? 'selected' : 'none',
+    invalid: samePlace(failure?.place, place),
+  };
+}
+
+export function cellOf(view: FormView, field: Field): Cell {
+  const { id, measure, fallback } = field;
+  const { settings, shown } = view;
+  const cell = cellAt(view, field, { id });
+  const result = cell.focus === 'none' && shown?.results.get(id);
+  return {
+    ...cell,
+    ...(result && { text: result.text, solved: true }),
     placeholder: fallback
       ? measure.text(fallback, { settings, unit: null })
-      : scaleOf(measure, measure.usesSi(settings)).label,
-    solved: result !== undefined,
-    focus: typing ? 'typing' : focused ? 'selected' : 'none',
-    invalid: failure?.place.id === id,
+      : unitLabel(measure, settings),
   };
+}
+
+/** The list's heading carries the unit. */
+export function readingCell(
+  view: FormView,
+  field: Field,
+  index: number,
+): Omit<Cell, 'placeholder'> {
+  const cell = cellAt(view, field, { id: field.id, index });
+  const unit = unitLabel(field.measure, view.settings);
+  return { ...cell, text: cell.text.replace(` ${unit}`, '') };
+}
+
+/** Whether the block draws the same in both views, so that a key redraws only its own block. */
+export function looksTheSame(block: Block, a: FormView, b: FormView): boolean {
+  const [before, after] = [a.editor.sheet, b.editor.sheet];
+  return (
+    a.settings === b.settings &&
+    a.solution === b.solution &&
+    a.failure === b.failure &&
+    a.editor.openFolds === b.editor.openFolds &&
+    before.choices === after.choices &&
+    Boolean(a.focus) === Boolean(b.focus) &&
+    inputsOf([block]).every(
+      ({ id }) =>
+        id !== a.focus?.place.id &&
+        id !== b.focus?.place.id &&
+        (id === READINGS
+          ? before.readings === after.readings
+          : before.typed[id] === after.typed[id]),
+    )
+  );
 }
 
 /** The values in a fold, typed or solved. */

@@ -49,6 +49,10 @@ export interface Measure {
 export const scaleOf = ({ scales }: Measure, si: boolean): Scale =>
   si ? scales.si : scales.ip;
 
+/** The unit that a bare number would take now. */
+export const unitLabel = (of: Measure, settings: Settings): string =>
+  scaleOf(of, of.usesSi(settings)).label;
+
 const both = (only: Scale): Scales => ({ ip: only, si: only });
 const airIsSi = (settings: Settings): boolean => settings.airUnits === 'si';
 const isMetric = (settings: Settings): boolean =>

@@ -21,6 +21,9 @@ export interface Place {
   readonly index?: number;
 }
 
+export const samePlace = (a: Place | undefined, b: Place): boolean =>
+  a?.id === b.id && a.index === b.index;
+
 export const inputAt = (sheet: Sheet, { id, index }: Place): Input | null =>
   (index === undefined ? sheet.typed[id] : sheet.readings[index]) ?? null;
 

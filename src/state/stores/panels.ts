@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import { carryAirflow } from '../panels/carry';
-import { FORMS, PanelId, panelOf, PANELS } from '../panels/catalogue';
+import { FORMS } from '../panels/catalogue';
 import {
   BLANK_EDITOR,
   Editor,
@@ -12,6 +12,7 @@ import {
 } from '../panels/editor';
 import { Form, FormId } from '../panels/form';
 import { historyEntryOf } from '../panels/historyRecord';
+import { PanelId, panelOf, PANELS } from '../panels/panels';
 import {
   EMPTY_SHEET,
   isEmpty,
@@ -28,9 +29,7 @@ interface Panels {
   readonly tabs: Partial<Record<PanelId, FormId>>;
 }
 
-const NO_PANELS: Panels = { editors: {}, tabs: {} };
-
-const usePanels = create<Panels>(() => NO_PANELS);
+const usePanels = create<Panels>(() => ({ editors: {}, tabs: {} }));
 
 const editorIn = ({ editors }: Panels, { id }: Form): Editor =>
   editors[id] ?? BLANK_EDITOR;
@@ -49,8 +48,6 @@ export const useTab = (panel: PanelId): Form =>
 
 export const showTab = (panel: PanelId, id: FormId): void =>
   usePanels.setState(({ tabs }) => ({ tabs: { ...tabs, [panel]: id } }));
-
-export const resetPanels = (): void => usePanels.setState(NO_PANELS);
 
 /** Changes a form's editor, and hands its sheet to any form that shares it. */
 export function edit(form: Form, change: (editor: Editor) => Editor): void {

@@ -2,14 +2,13 @@ import { create } from 'zustand';
 import { mainLine } from '../calculator/readout';
 import { Quantity } from '../math/quantity';
 import { Form } from '../panels/form';
-import { isEmpty, ownPart } from '../panels/sheet';
+import { isEmpty, ownPart, Sheet } from '../panels/sheet';
 import { MAX_SAVED, Naming } from '../storage/database';
 import { SavedContent } from '../storage/schemas';
 import { pack } from '../storage/storedQuantity';
 import { displayValue, useCalculator } from './calculator';
 import { currentSettings, database } from './data';
 import { notify } from './notices';
-import { editorOf } from './panels';
 
 /** What is waiting for its name. */
 export const usePendingSave = create<{ content: SavedContent | null }>(() => ({
@@ -38,8 +37,8 @@ export function saveDisplay(): void {
   }
 }
 
-export function saveInputs(form: Form): void {
-  const values = ownPart(form, editorOf(form).sheet);
+export function saveInputs(form: Form, sheet: Sheet): void {
+  const values = ownPart(form, sheet);
   if (isEmpty(values)) {
     notify('nothingToSave');
   } else {

@@ -1,6 +1,6 @@
 /** Typed values, put into words. */
 import { Fault } from '../math/fault';
-import { panelOf } from '../panels/catalogue';
+import { panelOf } from '../panels/panels';
 import { Field, Form, FormId } from '../panels/form';
 import { inputsOf } from '../panels/layout';
 import { Failure } from '../panels/solve';

@@ -1,4 +1,4 @@
-import type { PanelId } from '../../panels/catalogue';
+import type { PanelId } from '../../panels/panels';
 import type { FormId } from '../../panels/form';
 import { each, listed, NoteWords } from '../types';
 
