@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">TradeMath</string>
+    <string name="app_name">Trade Math</string>
 </resources>

@@ -1,0 +1,3 @@
+<resources>
+    <color name="ground">#101318</color>
+</resources>

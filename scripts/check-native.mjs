@@ -1,0 +1,104 @@
+/** Checks what can be checked of the phone projects with no SDK. */
+import assert from 'node:assert/strict';
+import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { test } from 'node:test';
+import { reactNative } from './reactNativeCli.mjs';
+
+const ON_BOTH = [
+  '@react-native-async-storage/async-storage',
+  '@react-native-vector-icons/material-design-icons',
+  'react-native-gesture-handler',
+  'react-native-localize',
+  'react-native-safe-area-context',
+  'react-native-screens',
+  'react-native-svg',
+];
+
+const read = path => readFileSync(path, 'utf8');
+const filesUnder = folder =>
+  readdirSync(folder, { recursive: true }).map(name => join(folder, name));
+
+const { dependencies, project } = JSON.parse(reactNative('config'));
+const linked = platform =>
+  Object.values(dependencies).filter(library => library.platforms[platform]);
+const namesOf = libraries => libraries.map(({ name }) => name).sort();
+
+test('autolinking finds each library, and haptics for iOS alone', () => {
+  assert.equal(project.android.packageName, 'com.trademath.calculator');
+  assert.deepEqual(namesOf(linked('android')), ON_BOTH);
+  assert.deepEqual(
+    namesOf(linked('ios')),
+    [...ON_BOTH, 'react-native-haptic-feedback'].sort(),
+  );
+});
+
+for (const platform of ['android', 'ios']) {
+  test(`codegen writes the ${platform} bindings`, () => {
+    const out = `build/codegen-${platform}`;
+    rmSync(out, { recursive: true, force: true });
+    reactNative('codegen', '--platform', platform, '--outputPath', out);
+    const written = filesUnder(out).join('\n');
+    for (const library of [
+      'AsyncStorage',
+      'gesturehandler',
+      'rnscreens',
+      'rnsvg',
+    ]) {
+      assert.match(written, new RegExp(library, 'i'));
+    }
+  });
+}
+
+test('no release manifest asks for a permission', () => {
+  const manifests = [
+    'android/app',
+    'node_modules/react-native/ReactAndroid',
+    ...linked('android').map(library => library.platforms.android.sourceDir),
+  ]
+    .flatMap(folder => filesUnder(join(folder, 'src')))
+    .filter(
+      path => /AndroidManifest\w*\.xml$/.test(path) && !/src.debug/.test(path),
+    );
+  assert.ok(manifests.length > 5);
+  assert.deepEqual(
+    manifests.filter(path => read(path).includes('uses-permission')),
+    [],
+  );
+});
+
+test('release builds are not signed with the debug key', () => {
+  const gradle = read('android/app/build.gradle');
+  assert.equal(gradle.match(/signingConfigs\.debug/g).length, 1);
+});
+
+test('iOS asks for no permission, and declares no data collected', () => {
+  assert.doesNotMatch(read('ios/TradeMath/Info.plist'), /UsageDescription/);
+  const manifests = ['ios/TradeMath', ...linked('ios').map(({ root }) => root)]
+    .flatMap(filesUnder)
+    .filter(path => path.endsWith('.xcprivacy'));
+  assert.ok(manifests.includes(join('ios/TradeMath/PrivacyInfo.xcprivacy')));
+  for (const manifest of manifests.map(read)) {
+    assert.doesNotMatch(manifest, /NSPrivacyCollectedDataType</);
+    assert.doesNotMatch(manifest, /NSPrivacyTracking<\/key>\s*<true/);
+  }
+});
+
+test('iOS bundles and registers every font, and has its icon', () => {
+  const plist = read('ios/TradeMath/Info.plist');
+  const xcode = read('ios/TradeMath.xcodeproj/project.pbxproj');
+  const fonts = filesUnder('assets/fonts').filter(path =>
+    path.endsWith('.ttf'),
+  );
+  assert.equal(fonts.length, 2);
+  for (const font of fonts.map(path => basename(path))) {
+    assert.ok(
+      plist.includes(font) && xcode.includes(`${font} in Resources`),
+      font,
+    );
+  }
+  assert.ok(plist.includes('MaterialDesignIcons.ttf'));
+  assert.ok(
+    existsSync('ios/TradeMath/Images.xcassets/AppIcon.appiconset/icon.png'),
+  );
+});
