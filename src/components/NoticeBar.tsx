@@ -1,10 +1,11 @@
-import { ReactElement, useEffect } from 'react';
+import { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStrings } from '../state/stores/data';
 import { dismissNotice, useNotice } from '../state/stores/notices';
 import { TextButton } from './Button';
-import { announce } from './platform/screenReader';
+
 import { GUTTER, RADIUS, themed, TOUCH } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 import { Words } from './Words';
 
 /** Floats under the header, clear of the keys, and lets taps through. */
@@ -12,12 +13,8 @@ export function NoticeBar(): ReactElement | null {
   const styles = useStyles();
   const strings = useStrings();
   const notice = useNotice(state => state.notice);
-  const words = notice && strings.notices[notice.id];
-  useEffect(() => {
-    if (words) {
-      announce(words);
-    }
-  }, [notice, words]);
+  const words = notice ? strings.notices[notice.id] : '';
+  useAnnouncement(words);
   if (!notice) {
     return null;
   }

@@ -1,10 +1,10 @@
-import { ReactElement, useCallback, useEffect } from 'react';
+import { ReactElement, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../components/Button';
 import { Display } from '../components/Display';
 import { Keypad } from '../components/Keypad';
 import { PanelButtons } from '../components/PanelButtons';
-import { announce } from '../components/platform/screenReader';
+import { useAnnouncement } from '../components/useAnnouncement';
 import { displayLines } from '../state/calculator/displayLines';
 import { Key } from '../state/calculator/keys';
 import { topicOfKey } from '../state/help/topics';
@@ -30,12 +30,7 @@ const LINKS = [
 /** The only part of the screen that an ordinary key press redraws. */
 function LiveDisplay(): ReactElement {
   const lines = displayLines(useCalculator(), useSettings(), useStrings());
-  const news = lines.phase === 'editing' ? '' : lines.spoken;
-  useEffect(() => {
-    if (news) {
-      announce(news);
-    }
-  }, [news]);
+  useAnnouncement(lines.phase === 'editing' ? '' : lines.spoken);
   return <Display lines={lines} onSave={saveDisplay} />;
 }
 

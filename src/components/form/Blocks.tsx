@@ -1,7 +1,7 @@
 import { memo, ReactElement, ReactNode } from 'react';
 import { Block } from '../../state/panels/form';
 import { foldSummary, looksTheSame } from '../../state/panels/formView';
-import { shownBlocks } from '../../state/panels/layout';
+import { inputsOf, shownBlocks } from '../../state/panels/layout';
 import { useStrings } from '../../state/stores/data';
 
 import { PillChoice } from '../Pills';
@@ -86,7 +86,7 @@ const StableBlock = memo(
   (a, b) =>
     a.block === b.block &&
     a.actions === b.actions &&
-    looksTheSame(a.block, a.view, b.view),
+    looksTheSame(inputsOf([a.block]), a.view, b.view),
 );
 
 export function Blocks({

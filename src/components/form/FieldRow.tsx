@@ -1,7 +1,7 @@
 import { memo, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Field } from '../../state/panels/form';
-import { cellOf, FormView } from '../../state/panels/formView';
+import { cellOf, FormView, looksTheSame } from '../../state/panels/formView';
 import { useStrings } from '../../state/stores/data';
 import { fullFieldName } from '../../state/strings/describe';
 import type { Label } from '../../state/strings/types';
@@ -42,14 +42,12 @@ const FieldLabel = memo(
   },
 );
 
-/** A label, its one field or its Now and New, and the working of any that is solved. */
-export function FieldRow({
-  fields,
-  view,
-  actions,
-}: PartProps & {
+interface RowProps extends PartProps {
   readonly fields: readonly [Field, ...Field[]];
-}): ReactElement {
+}
+
+/** A label, its one field or its Now and New, and the working of any that is solved. */
+function Row({ fields, view, actions }: RowProps): ReactElement {
   const strings = useStrings();
   const width = useBoxWidth(fields.length);
   const results = fields.flatMap(({ id }) => view.shown?.results.get(id) ?? []);
@@ -82,6 +80,14 @@ export function FieldRow({
     </View>
   );
 }
+
+export const FieldRow = memo(
+  Row,
+  (a, b) =>
+    a.fields[0] === b.fields[0] &&
+    a.actions === b.actions &&
+    looksTheSame(a.fields, a.view, b.view),
+);
 
 export function Working(props: {
   readonly id: string;

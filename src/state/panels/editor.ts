@@ -44,15 +44,17 @@ export const BLANK_EDITOR: Editor = {
 };
 
 /** An outcome lasts only as long as its sheet, so a stale one can't be shown. */
-export const outcomeOf = ({
-  solved,
-  sheet,
-}: Editor): Solution | Failure | null =>
+const outcomeOf = ({ solved, sheet }: Editor): Solution | Failure | null =>
   solved?.sheet === sheet ? solved.outcome : null;
 
 export function solutionOf(editor: Editor): Solution | null {
   const outcome = outcomeOf(editor);
   return outcome instanceof Failure ? null : outcome;
+}
+
+export function failureOf(editor: Editor): Failure | null {
+  const outcome = outcomeOf(editor);
+  return outcome instanceof Failure ? outcome : null;
 }
 
 function reachable(form: Form, { sheet, openFolds }: Editor): Field[] {

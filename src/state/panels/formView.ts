@@ -1,6 +1,6 @@
 /** All that the screen needs in order to draw a form. */
 import { Settings } from '../settings';
-import { Editor, Focus, focusOf, outcomeOf, solutionOf } from './editor';
+import { Editor, failureOf, Focus, focusOf, solutionOf } from './editor';
 import { Block, Choices, Field, Form } from './form';
 import { choicesOf, inputsOf } from './layout';
 import { unitLabel } from './measures';
@@ -33,14 +33,13 @@ export function formView(
   settings: Settings,
   shown: Presentation | null,
 ): FormView {
-  const outcome = outcomeOf(editor);
   return {
     editor,
     settings,
     shown,
     choices: choicesOf(form, editor.sheet.choices),
     focus: focusOf(form, editor),
-    failure: outcome instanceof Failure ? outcome : null,
+    failure: failureOf(editor),
     solution: solutionOf(editor),
   };
 }
@@ -86,8 +85,12 @@ export function readingCell(
   return { ...cell, text: cell.text.replace(` ${unit}`, '') };
 }
 
-/** Whether the block draws the same in both views, so that a key redraws only its own block. */
-export function looksTheSame(block: Block, a: FormView, b: FormView): boolean {
+/** Whether a part with these inputs draws the same in both views, so that a key redraws only its own row. */
+export function looksTheSame(
+  fields: readonly Field[],
+  a: FormView,
+  b: FormView,
+): boolean {
   const [before, after] = [a.editor.sheet, b.editor.sheet];
   return (
     a.settings === b.settings &&
@@ -96,7 +99,7 @@ export function looksTheSame(block: Block, a: FormView, b: FormView): boolean {
     a.editor.openFolds === b.editor.openFolds &&
     before.choices === after.choices &&
     Boolean(a.focus) === Boolean(b.focus) &&
-    inputsOf([block]).every(
+    fields.every(
       ({ id }) =>
         id !== a.focus?.place.id &&
         id !== b.focus?.place.id &&
