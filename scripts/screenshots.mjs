@@ -1,0 +1,17 @@
+/** Takes the README's pictures from the built app. */
+import { launch, openApp, serve } from '../e2e/browser.mjs';
+import { tour } from '../e2e/tour.mjs';
+
+const PICTURES = { calculator: 'light', fan: 'light', traverse: 'dark' };
+
+const [server, browser] = [await serve(), await launch()];
+const user = await openApp(browser, server.url, { deviceScaleFactor: 2 });
+await tour(user, async name => {
+  if (PICTURES[name]) {
+    await user.page.emulateMedia({ colorScheme: PICTURES[name] });
+    await user.page.waitForTimeout(300);
+    await user.page.screenshot({ path: `docs/images/${name}.png` });
+  }
+});
+await browser.close();
+await server.close();
