@@ -1,4 +1,9 @@
+import fc from 'fast-check';
 import { replayCase } from '../scripts/replayCase';
+import { FORMS } from '../src/state/panels/catalogue';
+import { fill } from '../src/state/panels/script';
+import { Failure, solve } from '../src/state/panels/solve';
+import { DEFAULT_SETTINGS } from '../src/state/settings';
 
 export const display = (keys, settings) =>
   replayCase({ keys, settings }).display;
@@ -16,3 +21,37 @@ export function figure(text) {
   const [, minus, feet = 0, inches = 0, top = 0, bottom = 1] = parts;
   return (minus ? -1 : 1) * (feet * 12 + Number(inches) + top / bottom);
 }
+
+/** A form's values as doubles in SI units, with its notes, or its failure. */
+export function valuesOf(id, inputs, settings = {}) {
+  const form = FORMS[id];
+  const outcome = solve(
+    form,
+    fill(form, inputs, { ...DEFAULT_SETTINGS, ...settings }),
+  );
+  if (outcome instanceof Failure) {
+    throw new Error(`${outcome.place.id}: ${outcome.fault.reason}`);
+  }
+  return Object.fromEntries(
+    [...outcome.values].map(([name, value]) => [name, value.toNumber()]),
+  );
+}
+
+/** Keys for a double, to twelve digits. */
+export function keysFor(number) {
+  const [mantissa, exponent] = Math.abs(number).toExponential(11).split('e');
+  const power = `${Math.abs(exponent)}${exponent < 0 ? ' neg' : ''}`;
+  return `${number < 0 ? 'neg ' : ''}${mantissa} ee ${power}`;
+}
+
+export function expectNear(actual, wanted, share = 1e-7) {
+  expect(Math.abs(actual - wanted)).toBeLessThanOrEqual(
+    share * Math.abs(wanted),
+  );
+}
+
+/** Numbers with two decimals. */
+export const between = (low, high) =>
+  fc
+    .integer({ min: Math.round(low * 100), max: Math.round(high * 100) })
+    .map(n => n / 100);

@@ -5,7 +5,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('react-native-localize', () => require('react-native-localize/mock'));
+jest.mock('react-native-localize', () => ({
+  findBestLanguageTag: () => undefined,
+}));
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
 jest.mock('@react-native-async-storage/async-storage', () => ({
   createAsyncStorage: () =>

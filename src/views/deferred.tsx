@@ -3,10 +3,13 @@ import { create } from 'zustand';
 
 type Later = typeof import('./later');
 
-const useLater = create<Partial<Later>>(() => ({}));
+const useLater = create<{ parts?: Later; failed?: boolean }>(() => ({}));
 
 export function loadDeferred(): void {
-  import('./later').then(parts => useLater.setState({ ...parts }));
+  import('./later').then(
+    parts => useLater.setState({ parts }),
+    () => useLater.setState({ failed: true }),
+  );
 }
 
 /**
@@ -17,7 +20,12 @@ export function deferred<Name extends keyof Later>(
   name: Name,
 ): ComponentType<ComponentProps<Later[Name]>> {
   return function Deferred(props): ReactNode {
-    const Part = useLater(parts => parts[name]) as ComponentType | undefined;
+    const { parts, failed } = useLater();
+    // A first visit can lose its signal halfway. The crash screen then offers a way back.
+    if (failed && 'route' in props) {
+      throw new Error(`${name} did not load`);
+    }
+    const Part = parts?.[name] as ComponentType | undefined;
     const { children } = props as { children?: ReactNode };
     return Part ? <Part {...(props as object)} /> : children;
   };

@@ -1,0 +1,77 @@
+import assert from 'node:assert/strict';
+import axe from 'axe-core';
+
+/** Runs in the page, and lists controls that are too small and text that is cut off. */
+function layoutFaults() {
+  const faults = [];
+  const nameOf = node => node.dataset.testid ?? node.textContent.slice(0, 40);
+  const shown = selector =>
+    [
+      ...document.querySelectorAll(
+        `#root ${selector}, [aria-modal] ${selector}`,
+      ),
+    ].filter(node => node.checkVisibility());
+
+  for (const node of shown(
+    ':is(button, input, textarea, [role=tab], [role=radio])',
+  )) {
+    const { width, height, bottom } = node.getBoundingClientRect();
+    if (width < 47.9 || height < 47.9) {
+      faults.push(`${nameOf(node)} is ${width} × ${height}`);
+    }
+    if (/^(key-|pad-|solve)/.test(nameOf(node)) && bottom > innerHeight) {
+      faults.push(`${nameOf(node)} is off the screen`);
+    }
+  }
+
+  for (const node of shown('[dir=auto]:not(input, textarea)')) {
+    const range = document.createRange();
+    range.selectNodeContents(node);
+    const text = range.getBoundingClientRect();
+    const frame = (
+      node.closest('button, [role=tab], [role=radio]') ?? node.parentElement
+    ).getBoundingClientRect();
+    const slides = node.closest('nav, [role=tablist]');
+    const outside =
+      text.left < frame.left - 1 ||
+      text.right > frame.right + 1 ||
+      text.bottom > frame.bottom + 3 ||
+      (!slides && text.right > innerWidth);
+    if (text.width > 0 && outside) {
+      faults.push(`"${nameOf(node)}" is cut off`);
+    }
+    const words =
+      node.firstChild?.nodeType === Node.TEXT_NODE
+        ? node.firstChild.data.matchAll(/\p{L}{3,}/gu)
+        : [];
+    for (const { 0: word, index } of words) {
+      range.setStart(node.firstChild, index);
+      range.setEnd(node.firstChild, index + word.length);
+      if (range.getClientRects().length > 1) {
+        faults.push(`"${word}" is broken across lines`);
+      }
+    }
+  }
+  return faults;
+}
+
+/** Gives a `stop` for the tour that gathers faults, and a `verdict` that fails on any. */
+export async function auditor(page, { withAxe }) {
+  await page.evaluate(axe.source);
+  const faults = [];
+  return {
+    async stop(screen) {
+      const found = await page.evaluate(layoutFaults);
+      if (withAxe) {
+        const { violations } = await page.evaluate(() => window.axe.run());
+        found.push(
+          ...violations.map(
+            ({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)}`,
+          ),
+        );
+      }
+      faults.push(...found.map(fault => `${screen}: ${fault}`));
+    },
+    verdict: () => assert.deepEqual(faults, []),
+  };
+}

@@ -1,0 +1,143 @@
+/** The app on a job site: fast thumbs, no signal, and a computer's keyboard. */
+import assert from 'node:assert/strict';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { test } from 'node:test';
+import { gzipSync } from 'node:zlib';
+import { browserSuite, eventually } from './suite.mjs';
+
+const check = browserSuite();
+
+check(
+  'fast, overlapping and sliding taps all count, once each',
+  async ({ centre, touch, shows }) => {
+    const [one, two, three] = [
+      { ...(await centre('key-1')), id: 1 },
+      { ...(await centre('key-2')), id: 2 },
+      { ...(await centre('key-3')), id: 3 },
+    ];
+    const tapOf = point => [
+      ['touchStart', [point]],
+      ['touchEnd', []],
+    ];
+    await touch([
+      ...tapOf(one),
+      ...tapOf(one),
+      ...tapOf(one),
+      ['touchStart', [one]],
+      ['touchStart', [one, two]],
+      ['touchEnd', [one]],
+      ['touchEnd', []],
+      ['touchStart', [three]],
+      ['touchMove', [{ ...three, x: three.x + 22 }]],
+      ['touchEnd', []],
+      ['touchStart', [two], 900],
+      ['touchEnd', [], 600],
+    ]);
+    await shows({ display: '1111232' });
+  },
+);
+
+check(
+  'the keyboard works, and Enter is = even after a click',
+  async ({ page, find, shows }) => {
+    await page.keyboard.type("5'3 1/2 + 1 3/16");
+    await page.keyboard.press('Enter');
+    await shows({
+      display: '5 FT 4-11/16 IN',
+      announcer: '5 feet 4 and 11/16 inches',
+    });
+    await find('key-7').click();
+    await page.keyboard.type('x6');
+    await page.keyboard.press('Enter');
+    await shows({ display: '42' });
+  },
+  { hasTouch: false, isMobile: false },
+);
+
+check(
+  'Help explains a key without pressing it, and Back leaves each screen',
+  async ({ page, keys, tap, find, shows }) => {
+    await keys('12 + 3 help sin');
+    await find('help-trig').waitFor();
+    await page.goBack();
+    await keys('help help');
+    await tap('topic-ogee', 'close', 'open-fan', 'panel-help');
+    await page.goBack();
+    await find('tab-fanLaws').waitFor();
+    await page.goBack();
+    await keys('=');
+    await shows({ display: '15' });
+  },
+);
+
+check(
+  'a key clicks unless Settings says not to',
+  async ({ page, keys, tap }) => {
+    await page.evaluate(() => {
+      const { start } = OscillatorNode.prototype;
+      window.clicks = 0;
+      OscillatorNode.prototype.start = function () {
+        window.clicks++;
+        start.call(this);
+      };
+    });
+    await keys('12');
+    await eventually(() => page.evaluate(() => window.clicks), 2);
+    await tap('open-settings', 'setting-keyClick-false', 'back', 'key-3');
+    await page.waitForTimeout(300);
+    assert.equal(await page.evaluate(() => window.clicks), 2);
+  },
+);
+
+check(
+  'it can be installed, starts offline, and asks no other host',
+  async user => {
+    const { page, context, keys, tap, reload, shows, sees } = user;
+    const hosts = new Set();
+    context.on('request', request => hosts.add(new URL(request.url()).host));
+    await page.evaluate(() => navigator.serviceWorker.ready);
+    await reload();
+    const session = await context.newCDPSession(page);
+    const { installabilityErrors } = await session.send(
+      'Page.getInstallabilityErrors',
+    );
+    assert.deepEqual(
+      installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito'),
+      [],
+    );
+    await context.setOffline(true);
+    await reload();
+    await keys('10 ft conv m');
+    await shows({ display: '3.048 M' });
+    await tap('open-fan', 'panel-help');
+    await sees('Worked example');
+    const fonts = await page.evaluate(() =>
+      [...document.fonts].map(font => font.status),
+    );
+    assert.deepEqual(fonts, ['loaded', 'loaded', 'loaded']);
+    assert.deepEqual([...hosts], [new URL(page.url()).host]);
+  },
+  { serviceWorkers: 'allow' },
+);
+
+check(
+  'a screen that fails to load offers a way back',
+  async ({ page, reload, keys, tap, shows, sees }) => {
+    await page.route('**/later-*.js', route => route.abort());
+    await reload();
+    await keys('42');
+    await tap('open-fan');
+    await sees('This screen ran into a problem');
+    await tap('recover');
+    await shows({ display: '42' });
+  },
+);
+
+test('the whole build weighs at most 400 kB gzipped', context => {
+  const bytes = readdirSync('dist', { recursive: true })
+    .map(name => `dist/${name}`)
+    .filter(path => statSync(path).isFile())
+    .reduce((sum, path) => sum + gzipSync(readFileSync(path)).length, 0);
+  context.diagnostic(`${Math.round(bytes / 1000)} kB`);
+  assert.ok(bytes <= 400_000, `${bytes} bytes`);
+});
