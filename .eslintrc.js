@@ -23,6 +23,14 @@ module.exports = {
           { allowExpressions: true },
         ],
         '@typescript-eslint/no-explicit-any': 'error',
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector:
+              'JSXElement > JSXExpressionContainer > Literal, JSXFragment > JSXExpressionContainer > Literal',
+            message: 'On a phone, text outside a Text is a crash.',
+          },
+        ],
         '@typescript-eslint/no-non-null-assertion': 'error',
       },
     },

@@ -25,30 +25,30 @@ function layoutFaults() {
   }
 
   for (const node of shown('[dir=auto]:not(input, textarea)')) {
-    const range = document.createRange();
-    range.selectNodeContents(node);
-    const text = range.getBoundingClientRect();
     const frame = (
       node.closest('button, [role=tab], [role=radio]') ?? node.parentElement
     ).getBoundingClientRect();
     const slides = node.closest('nav, [role=tablist]');
-    const outside =
-      text.left < frame.left - 1 ||
-      text.right > frame.right + 1 ||
-      text.bottom > frame.bottom + 3 ||
-      (!slides && text.right > innerWidth);
-    if (text.width > 0 && outside) {
-      faults.push(`"${nameOf(node)}" is cut off`);
-    }
-    const words =
-      node.firstChild?.nodeType === Node.TEXT_NODE
-        ? node.firstChild.data.matchAll(/\p{L}{3,}/gu)
-        : [];
-    for (const { 0: word, index } of words) {
-      range.setStart(node.firstChild, index);
-      range.setEnd(node.firstChild, index + word.length);
-      if (range.getClientRects().length > 1) {
-        faults.push(`"${word}" is broken across lines`);
+    const walker = document.createTreeWalker(node, NodeFilter.SHOW_TEXT);
+    while (walker.nextNode()) {
+      for (const { 0: word, index } of walker.currentNode.data.matchAll(
+        /\p{L}+|\S/gu,
+      )) {
+        const range = document.createRange();
+        range.setStart(walker.currentNode, index);
+        range.setEnd(walker.currentNode, index + word.length);
+        const { left, right, bottom } = range.getBoundingClientRect();
+        if (
+          left < frame.left - 1 ||
+          right > frame.right + 1 ||
+          bottom > frame.bottom + 3 ||
+          (!slides && right > innerWidth)
+        ) {
+          faults.push(`"${word}" is cut off in ${nameOf(node)}`);
+        }
+        if (range.getClientRects().length > 1) {
+          faults.push(`"${word}" is broken across lines`);
+        }
       }
     }
   }
@@ -66,7 +66,8 @@ export async function auditor(page, { withAxe }) {
         const { violations } = await page.evaluate(() => window.axe.run());
         found.push(
           ...violations.map(
-            ({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)}`,
+            ({ id, nodes }) =>
+              `${id}: ${nodes.map(({ html }) => html.replace(/class="[^"]*"/g, '').slice(0, 130))}`,
           ),
         );
       }

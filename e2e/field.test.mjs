@@ -42,10 +42,11 @@ check(
   async ({ page, find, shows }) => {
     await page.keyboard.type("5'3 1/2 + 1 3/16");
     await page.keyboard.press('Enter');
-    await shows({
-      display: '5 FT 4-11/16 IN',
-      announcer: '5 feet 4 and 11/16 inches',
-    });
+    await shows({ display: '5 FT 4-11/16 IN' });
+    await eventually(
+      () => page.getByRole('status').textContent(),
+      '5 feet 4 and 11/16 inches',
+    );
     await find('key-7').click();
     await page.keyboard.type('x6');
     await page.keyboard.press('Enter');
@@ -141,3 +142,42 @@ test('the whole build weighs at most 400 kB gzipped', context => {
   context.diagnostic(`${Math.round(bytes / 1000)} kB`);
   assert.ok(bytes <= 400_000, `${bytes} bytes`);
 });
+
+check(
+  'Tab after a value moves to the next field',
+  async ({ page, tap, shows }) => {
+    await tap('open-offset', 'field-offset');
+    await page.keyboard.type('12');
+    await page.keyboard.press('Tab');
+    await page.keyboard.type('30');
+    await page.keyboard.press('Enter');
+    await shows({ 'field-travel': '24 IN' });
+  },
+);
+
+check(
+  'a double tap on Solve only solves',
+  async ({ page, tap, pad, centre, shows, counts }) => {
+    await tap('open-offset', 'tab-ogee');
+    await pad('24 next 12 next 10');
+    const { x, y } = await centre('solve');
+    await page.touchscreen.tap(x, y);
+    await page.touchscreen.tap(x, y);
+    await shows({ 'field-radius': '15 IN' });
+    await counts('cancel', 0);
+  },
+);
+
+check(
+  "a dialog closes with its screen, and Help then a panel's button explains the panel",
+  async ({ page, tap, pad, find, counts }) => {
+    await tap('open-offset');
+    await pad('12');
+    await tap('panel-save');
+    await find('save-name').waitFor();
+    await page.goBack();
+    await counts('save-name', 0);
+    await tap('key-help', 'open-fan');
+    await find('help-fanLaws').waitFor();
+  },
+);

@@ -20,7 +20,7 @@ check('all four stores survive a reload', async user => {
   await sees('Ajustes');
   await holds(user, 'settings', '"es"');
   await reload();
-  await shows({ status: 'DEG · 1/64 · M' });
+  await shows({ status: 'DEG · 1/64 · MEM' });
   await keys('recall');
   await shows({ display: '1 FT 5-9/64 IN' });
   await keys('clear');
@@ -42,6 +42,7 @@ check(
     await swipe('history-row', -150);
     await counts('history-row', 2);
     await tap('undo');
+    await counts('history-row', 3);
     assert.match(await user.read('history-row'), /3 \+ 3 =6/);
     await tap('history-delete', 'history-clear', 'cancel');
     await counts('history-row', 2);

@@ -1,7 +1,7 @@
 import { mainLine } from '../src/state/calculator/readout';
 import { Fault } from '../src/state/math/fault';
 import { FORMS } from '../src/state/panels/catalogue';
-import { FORM_IDS } from '../src/state/panels/form';
+import { FORM_IDS, isCaveat } from '../src/state/panels/form';
 import { present } from '../src/state/panels/present';
 import { fill, parseKeys, pressAll, Script } from '../src/state/panels/script';
 import { Failure, solve } from '../src/state/panels/solve';
@@ -18,7 +18,7 @@ export interface Case {
 export type Reply =
   | { display: string }
   | { error: string }
-  | { results: Record<string, string>; notes: readonly string[] };
+  | { results: Record<string, string>; notes: string[]; caveats?: string[] };
 
 /** Runs one case, from a fresh start, through what the screens use. */
 export function replayCase(given: Case): Reply {
@@ -38,11 +38,13 @@ export function replayCase(given: Case): Reply {
   if (outcome instanceof Failure) {
     return { error: headlines[outcome.fault.headline] };
   }
+  const caveats = outcome.notes.filter(isCaveat);
   const { results } = present(form, outcome, settings);
   return {
     results: Object.fromEntries(
       [...results].map(([name, { text }]) => [name, text]),
     ),
-    notes: outcome.notes,
+    notes: outcome.notes.filter(note => !isCaveat(note)),
+    ...(caveats.length > 0 && { caveats }),
   };
 }

@@ -11,8 +11,24 @@ import { database } from '../src/state/stores/data';
 jest.useFakeTimers();
 jest.setTimeout(60_000);
 
-const tap = (...ids) =>
-  ids.forEach(id => fireEvent.press(screen.getByTestId(id), { timeStamp: 0 }));
+/** A browser lets text outside a Text pass, and a phone crashes on it. */
+const looseText = (node, inText = false) =>
+  typeof node === 'string'
+    ? inText
+      ? []
+      : [node]
+    : (node.children ?? []).flatMap(child =>
+        looseText(child, /Text/.test(node.type)),
+      );
+
+function tap(...ids) {
+  for (const id of ids) {
+    fireEvent.press(screen.getAllByTestId(id)[0], { timeStamp: 0 });
+    expect([screen.toJSON()].flat().flatMap(node => looseText(node))).toEqual(
+      [],
+    );
+  }
+}
 const keys = (text, pad = 'key') =>
   tap(...splitKeys(text).map(key => `${pad}-${key}`));
 
@@ -58,6 +74,17 @@ test('a fan solves, draws its chart, and reaches History', () => {
   ).toBeTruthy();
   tap('back', 'open-history');
   expect(screen.getAllByTestId('history-row')[0]).toHaveTextContent(/2400 CFM/);
+});
+
+test('a traverse, Help, Saved and Settings all draw', () => {
+  tap('open-fan', 'tab-traverse', 'field-readings-0');
+  keys('0.25', 'pad');
+  tap('solve', 'field-velocity');
+  expect(screen.getByText('Send to calculator')).toBeTruthy();
+  tap('cancel', 'panel-help', 'all-topics', 'topic-backspace', 'close', 'back');
+  tap('open-saved', 'back', 'open-settings', 'setting-language-es');
+  expect(screen.getByText('Ajustes')).toBeTruthy();
+  tap('setting-language-system');
 });
 
 test('a crash stays in its screen, offers a way back, and loses nothing stored', () => {

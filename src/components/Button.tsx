@@ -7,6 +7,8 @@ import { Words } from './Words';
 export interface TappableProps extends Omit<PressableProps, 'style'> {
   /** What a screen reader says. */
   readonly label: string;
+  /** What is printed on it, if the label says it another way. Voice control goes by this. */
+  readonly printed?: string;
   readonly style?: StyleProp<ViewStyle>;
   readonly children: ReactNode;
 }
@@ -14,6 +16,7 @@ export interface TappableProps extends Omit<PressableProps, 'style'> {
 /** Every control is one of these, so each has a label, a pressed look and room for a glove. */
 export function Tappable({
   label,
+  printed,
   style,
   ...rest
 }: TappableProps): ReactElement {
@@ -21,7 +24,9 @@ export function Tappable({
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={
+        printed && printed !== label ? `${label} (${printed})` : label
+      }
       android_disableSound
       {...rest}
       style={({ pressed }) => [styles.base, style, pressed && styles.pressed]}

@@ -1,8 +1,9 @@
-import { ReactElement, ReactNode } from 'react';
+import { ReactElement, ReactNode, useEffect, useEffectEvent } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../state/stores/data';
 import { TextButton } from './Button';
+import { onCloseRequest } from './platform/closeRequest';
 import { MAX_WIDTH, RADIUS, themed } from './theme';
 import { Words } from './Words';
 
@@ -20,6 +21,8 @@ export function Dialog(props: Props): ReactElement {
   const styles = useStyles();
   const { common } = useStrings();
   const { top, bottom } = useSafeAreaInsets();
+  const cancel = useEffectEvent(props.onCancel);
+  useEffect(() => onCloseRequest(() => cancel()), []);
   return (
     <Modal
       transparent

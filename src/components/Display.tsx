@@ -72,7 +72,7 @@ export function Display({ lines, onSave }: Props): ReactElement {
           onPress={onSave}
           style={styles.save}
         />
-      )}{' '}
+      )}
     </View>
   );
 }

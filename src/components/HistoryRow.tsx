@@ -21,7 +21,8 @@ interface Props {
 
 interface Content {
   readonly heading: string;
-  readonly spokenText: string;
+  readonly answer: string;
+  readonly printed: string;
   readonly body: ReactElement;
 }
 
@@ -29,7 +30,8 @@ function calculation(entry: HistoryEntry, width: number): Content {
   const given = `${entry.expression} =`;
   return {
     heading: '',
-    spokenText: `${given} ${entry.displayText}`,
+    answer: entry.displayText,
+    printed: `${given} ${entry.displayText}`,
     body: (
       <>
         <Words size={14} tone="muted">
@@ -55,9 +57,8 @@ function solved(
   );
   return {
     heading: ` · ${title}`,
-    spokenText: [title, ...warnings, ...typed.flat(), ...results.flat()].join(
-      ', ',
-    ),
+    answer: [title, ...warnings, ...results.flat()].join(', '),
+    printed: [...typed.flat(), ...results.flat(), ...warnings].join(' '),
     body: (
       <>
         <ValueLines lines={typed} />
@@ -76,16 +77,18 @@ export const HistoryRow = memo(
   ({ entry, onRecall, onDelete }: Props): ReactElement => {
     const strings = useStrings();
     const width = usePageWidth() - TOUCH - 20;
-    const { heading, spokenText, body } = entry.solve
+    const { heading, answer, printed, body } = entry.solve
       ? solved(entry, entry.solve, strings)
       : calculation(entry, width);
-    const label = spoken(spokenText, strings);
+    const label = spoken(answer, strings);
+    const top = timeOf(entry.createdAt, strings) + heading;
     return (
       <SwipeToDelete onDelete={() => onDelete(entry)}>
         {wasDragged => (
           <ListRow
             testID="history-row"
             label={label}
+            printed={`${top} ${printed}`}
             accessibilityHint={strings.history.recallHint}
             onPress={() => wasDragged() || onRecall(entry)}
             trailing={
@@ -99,7 +102,7 @@ export const HistoryRow = memo(
             }
           >
             <Words size={12} tone="muted">
-              {timeOf(entry.createdAt, strings) + heading}
+              {top}
             </Words>
             {body}
           </ListRow>

@@ -7,7 +7,6 @@ import { Icon } from './Icon';
 import { faceOf, KeyLook, KeyName, lookOf, spokenName } from './keyLooks';
 import { playKeyClick } from './platform/keyClick';
 import { RADIUS, useTheme } from './theme';
-import { Words } from './Words';
 
 /** A press this soon after a touch is that same touch. */
 const SAME_TOUCH_MS = 500;
@@ -20,6 +19,7 @@ interface Props<Name> {
   readonly onKey: (name: Name) => void;
   /** In dp. */
   readonly width: number;
+  /** Its second function, which the keypad prints over it. */
   readonly corner?: KeyName;
   readonly look?: KeyLook;
   readonly lit?: boolean;
@@ -34,6 +34,7 @@ interface Props<Name> {
 function Key<Name extends KeyName>(props: Props<Name>): ReactElement {
   const { name, width, corner, look = lookOf(name) } = props;
   const strings = useStrings();
+  const face = faceOf(name, strings);
   const theme = useTheme();
   const clicks = useKeyClick();
   const liftedAt = useRef(-Infinity);
@@ -67,6 +68,8 @@ function Key<Name extends KeyName>(props: Props<Name>): ReactElement {
     <Tappable
       testID={props.testID}
       label={spokenName(name, strings)}
+      printed={/[a-z]/i.test(face) && name !== 'back' ? face : undefined}
+      accessibilityHint={corner && `Fn: ${spokenName(corner, strings)}`}
       aria-expanded={props.lit}
       android_disableSound={!clicks}
       onTouchStart={land}
@@ -78,18 +81,6 @@ function Key<Name extends KeyName>(props: Props<Name>): ReactElement {
         { width, backgroundColor: theme[look.fill], borderColor: theme.ground },
       ]}
     >
-      {corner && (
-        <Words
-          aria-hidden
-          bold
-          size={11}
-          tone="amber"
-          allowFontScaling={false}
-          style={styles.corner}
-        >
-          {faceOf(corner, strings)}
-        </Words>
-      )}
       {name === 'back' ? (
         <Icon name="backspace-outline" />
       ) : (
@@ -100,7 +91,7 @@ function Key<Name extends KeyName>(props: Props<Name>): ReactElement {
           bold={look.bold}
           style={corner && styles.underCorner}
         >
-          {faceOf(name, strings)}
+          {face}
         </Fitted>
       )}
     </Tappable>
@@ -117,6 +108,6 @@ const styles = StyleSheet.create({
     borderWidth: MARGIN,
     borderRadius: RADIUS + MARGIN,
   },
-  corner: { position: 'absolute', top: 1, left: 5 },
+
   underCorner: { marginTop: 6 },
 });

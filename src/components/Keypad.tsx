@@ -2,9 +2,12 @@ import { memo, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Key, SHIFTED } from '../state/calculator/keys';
 import { Calculator } from '../state/calculator/reducer';
+import { useStrings } from '../state/stores/data';
 import { KeyButton } from './KeyButton';
-import { LIT_LOOK, SHIFTED_LOOK } from './keyLooks';
+import { faceOf, LIT_LOOK, SHIFTED_LOOK } from './keyLooks';
 import { TOUCH, usePageWidth } from './theme';
+
+import { Words } from './Words';
 
 const ROWS: readonly (readonly Key[])[] = [
   ['help', 'store', 'recall', 'clear', 'back'],
@@ -21,6 +24,20 @@ export const KEYPAD_PADDING = 4;
 /** The width of one of a keypad's five columns. */
 export const useKeyWidth = (): number =>
   Math.floor((usePageWidth() - 2 * KEYPAD_PADDING) / 5);
+
+function Corner(props: {
+  readonly name: Key;
+  readonly left: number;
+}): ReactElement {
+  const strings = useStrings();
+  return (
+    <View aria-hidden style={[styles.corner, { left: props.left }]}>
+      <Words bold size={11} tone="amber" allowFontScaling={false}>
+        {faceOf(props.name, strings)}
+      </Words>
+    </View>
+  );
+}
 
 interface Props extends Pick<Calculator, 'shifted' | 'awaiting'> {
   readonly onKey: (key: Key) => void;
@@ -54,6 +71,17 @@ export const Keypad = memo(
                 />
               );
             })}
+            {!shifted &&
+              row.map(
+                (key, column) =>
+                  SHIFTED[key] && (
+                    <Corner
+                      key={`${key} corner`}
+                      name={SHIFTED[key]}
+                      left={column * width}
+                    />
+                  ),
+              )}
           </View>
         ))}
       </View>
@@ -67,6 +95,12 @@ const styles = StyleSheet.create({
     minHeight: ROWS.length * TOUCH + KEYPAD_PADDING,
     paddingHorizontal: KEYPAD_PADDING,
     paddingBottom: KEYPAD_PADDING,
+  },
+  corner: {
+    position: 'absolute',
+    top: 3,
+    marginLeft: 7,
+    pointerEvents: 'none',
   },
   row: { flex: 1, flexDirection: 'row' },
 });

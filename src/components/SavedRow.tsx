@@ -22,7 +22,8 @@ export const SavedRow = memo((props: Props): ReactElement => {
   return (
     <ListRow
       testID="saved-row"
-      label={`${item.name}. ${spoken(summary, strings)}. ${item.note}`}
+      label={`${item.name}: ${spoken(summary, strings)}`}
+      printed={`${item.name} ${summary} ${item.note}`}
       onPress={() => props.onOpen(item)}
       trailing={
         <>

@@ -1,6 +1,7 @@
 import { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Texts } from '../state/panels/summary';
+import { textScale } from './platform/textScale';
 import { Words } from './Words';
 
 interface Props {
@@ -31,7 +32,13 @@ export function ValueLines({ lines, solved = false }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: 10, paddingVertical: 1 },
-  label: { flex: 1 },
-  value: { maxWidth: '60%', textAlign: 'right' },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: 10,
+    paddingVertical: 1,
+  },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: 110 * textScale() },
+  value: { flexShrink: 1, textAlign: 'right' },
 });

@@ -8,7 +8,7 @@ import { useAnnouncement } from '../components/useAnnouncement';
 import { displayLines } from '../state/calculator/displayLines';
 import { Key } from '../state/calculator/keys';
 import { topicOfKey } from '../state/help/topics';
-import { PanelId } from '../state/panels/panels';
+import { PanelId, PANELS } from '../state/panels/panels';
 import { pressKey, useCalculator } from '../state/stores/calculator';
 import { useSettings, useStrings } from '../state/stores/data';
 import { saveDisplay } from '../state/stores/saving';
@@ -60,7 +60,14 @@ export function CalculatorScreen({
     [navigation],
   );
   const openPanel = useCallback(
-    (panel: PanelId) => navigation.navigate('Panel', { panel }),
+    (panel: PanelId) => {
+      if (useCalculator.getState().awaiting === 'help') {
+        pressKey('help');
+        navigation.navigate('Help', { topic: PANELS[panel][0] });
+      } else {
+        navigation.navigate('Panel', { panel });
+      }
+    },
     [navigation],
   );
   useKeyboard(onKey);
@@ -69,7 +76,7 @@ export function CalculatorScreen({
     <Page
       exit="none"
       title={strings.appName}
-      subtitle={`${angleMode.toUpperCase()} · 1/${fractionDenominator}${hasMemory ? ' · M' : ''}`}
+      subtitle={`${angleMode.toUpperCase()} · 1/${fractionDenominator}${hasMemory ? ' · MEM' : ''}`}
       actions={LINKS.map(({ id, route, icon }) => (
         <IconButton
           key={id}
@@ -82,8 +89,7 @@ export function CalculatorScreen({
     >
       <View style={styles.display}>
         <LongPress onHold={saveDisplay}>
-          {' '}
-          <LiveDisplay />{' '}
+          <LiveDisplay />
         </LongPress>
       </View>
       <PanelButtons onOpen={openPanel} />

@@ -1,6 +1,10 @@
 import { ReactElement, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FormPad, FormPadKey } from '../components/form/FormPad';
+import {
+  FormPad,
+  FormPadKey,
+  SecondTapGuard,
+} from '../components/form/FormPad';
 import { Warning } from '../components/form/Warning';
 import { isEntryKey, Key } from '../state/calculator/keys';
 import { failureOf, focusOf } from '../state/panels/editor';
@@ -43,6 +47,7 @@ export function FormDock({ form }: { readonly form: Form }): ReactElement {
       },
       [onKey],
     ),
+    '+',
   );
 
   return (
@@ -56,12 +61,14 @@ export function FormDock({ form }: { readonly form: Form }): ReactElement {
           />
         </View>
       )}
-      {focus && (
+      {focus ? (
         <FormPad
           kind={focus.field.measure.kind}
           removes={focus.place.index !== undefined}
           onKey={onKey}
         />
+      ) : (
+        <SecondTapGuard />
       )}
     </>
   );

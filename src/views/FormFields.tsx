@@ -3,12 +3,7 @@ import { FormActions } from '../components/form/actions';
 import { Blocks } from '../components/form/Blocks';
 import { ResultDialog } from '../components/form/ResultDialog';
 import { useAnnouncement } from '../components/useAnnouncement';
-import {
-  choose,
-  focusOn,
-  solutionOf,
-  toggleFold,
-} from '../state/panels/editor';
+import { focusOn, solutionOf, toggleFold } from '../state/panels/editor';
 import { Form } from '../state/panels/form';
 import { formView } from '../state/panels/formView';
 import { inputsOf } from '../state/panels/layout';
@@ -16,7 +11,12 @@ import { present } from '../state/panels/present';
 import { outcomeInWords } from '../state/panels/summary';
 import { sendToCalculator } from '../state/stores/calculator';
 import { useSettings, useStrings } from '../state/stores/data';
-import { carryToFanLaws, edit, useEditor } from '../state/stores/panels';
+import {
+  carryToFanLaws,
+  chooseOption,
+  edit,
+  useEditor,
+} from '../state/stores/panels';
 import { saveResult } from '../state/stores/saving';
 
 interface Props {
@@ -41,7 +41,7 @@ export function FormFields({ form, onSent }: Props): ReactElement {
   const actions = useMemo(
     (): FormActions => ({
       focus: place => edit(form, current => focusOn(current, place)),
-      choose: choices => edit(form, current => choose(form, current, choices)),
+      choose: choices => chooseOption(form, choices),
       toggleFold: id => edit(form, current => toggleFold(form, current, id)),
       carry: carryToFanLaws,
       openResult: setOpened,

@@ -1,4 +1,5 @@
 import { ReactElement, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 import { TextButton } from '../components/Button';
 import { RevealingScroll } from '../components/form/RevealingScroll';
 import { Words } from '../components/Words';
@@ -18,7 +19,8 @@ export function FormPane({ form, onSent }: Props): ReactElement {
   const { forms, panel } = useStrings();
   // Coming back to a form, a digit starts a new number and never joins an old one.
   useEffect(
-    () => () => edit(form, left => ({ ...left, selected: true })),
+    () => () =>
+      edit(form, left => ({ ...left, selected: true, signed: false })),
     [form],
   );
   return (
@@ -30,6 +32,7 @@ export function FormPane({ form, onSent }: Props): ReactElement {
         <FormFields form={form} onSent={onSent} />
         <TextButton
           testID="clear-form"
+          style={styles.clear}
           label={panel.clearForm}
           onPress={() => clearForm(form)}
         />
@@ -38,3 +41,8 @@ export function FormPane({ form, onSent }: Props): ReactElement {
     </>
   );
 }
+
+// On the far side from Solve.
+const styles = StyleSheet.create({
+  clear: { alignSelf: 'flex-start', paddingLeft: 0 },
+});

@@ -38,7 +38,6 @@ export function HistoryScreen({
         />
       ) : (
         <GestureHandlerRootView>
-          {' '}
           <LongList
             items={entries}
             renderRow={entry => (
@@ -54,7 +53,7 @@ export function HistoryScreen({
             tone="red"
             label={history.clearAll}
             onPress={() => setClearing(true)}
-          />{' '}
+          />
         </GestureHandlerRootView>
       )}
       {clearing && (

@@ -8,6 +8,8 @@ import { NoticeBar } from '../components/NoticeBar';
 import { MAX_WIDTH, themed } from '../components/theme';
 import { useStrings } from '../state/stores/data';
 
+import { withdrawUndo } from '../state/stores/notices';
+
 interface Props extends Omit<HeaderProps, 'leading'> {
   readonly exit?: 'back' | 'close' | 'none';
   readonly children: ReactNode;
@@ -28,7 +30,10 @@ export function Page({
       icon={exit === 'back' ? 'arrow-left' : 'close'}
       tone="ink"
       label={common[exit]}
-      onPress={() => navigation.goBack()}
+      onPress={() => {
+        withdrawUndo();
+        navigation.goBack();
+      }}
     />
   );
   return (

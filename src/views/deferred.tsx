@@ -22,7 +22,7 @@ export function deferred<Name extends keyof Later>(
   return function Deferred(props): ReactNode {
     const { parts, failed } = useLater();
     // A first visit can lose its signal halfway. The crash screen then offers a way back.
-    if (failed && 'route' in props) {
+    if (failed && 'route' in (props as object)) {
       throw new Error(`${name} did not load`);
     }
     const Part = parts?.[name] as ComponentType | undefined;

@@ -17,6 +17,7 @@ export function AirUnitsSwitch({ units, onChange }: Props): ReactElement {
     <Tappable
       testID="air-units"
       label={useStrings().panel.airUnits(units === 'si')}
+      printed="IP SI"
       onPress={() => onChange(units === 'si' ? 'ip' : 'si')}
       style={styles.control}
     >

@@ -1,6 +1,6 @@
 import { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Block, Field } from '../../state/panels/form';
+import { Block, Field, isCaveat } from '../../state/panels/form';
 import { Result } from '../../state/panels/present';
 import { useStrings } from '../../state/stores/data';
 import { fieldName } from '../../state/strings/describe';
@@ -51,6 +51,7 @@ export function Answers({
               testID={`note-${note}`}
               headline={headline}
               advice={advice}
+              tone={isCaveat(note) ? 'amber' : 'red'}
             />
           );
         })}
@@ -73,7 +74,7 @@ export function Answers({
         <Working key={field.id} id={field.id}>
           {`${fieldName(field, strings)}: ${working}`}
         </Working>
-      ))}{' '}
+      ))}
     </>
   );
 }

@@ -34,6 +34,7 @@ export const FieldBox = memo((props: Props): ReactElement => {
       <Tappable
         testID={index === undefined ? `field-${id}` : `field-${id}-${index}`}
         label={`${props.name}: ${value}${solved ? `, ${strings.panel.solved}` : ''}`}
+        printed={text === value ? undefined : text || props.placeholder}
         aria-expanded={solved ? undefined : focused}
         onPress={() =>
           solved ? actions.openResult(id) : actions.focus({ id, index })
@@ -98,9 +99,9 @@ const useStyles = themed(theme => ({
   selected: { backgroundColor: theme.blueWash },
   equals: {
     position: 'absolute',
-    top: 6,
-    left: 7,
-    width: 10,
+    top: 4,
+    left: 6,
+    width: 9,
     height: 6,
     borderTopWidth: 2,
     borderBottomWidth: 2,

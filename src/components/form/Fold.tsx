@@ -1,7 +1,7 @@
 import { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStrings } from '../../state/stores/data';
-import { spoken } from '../../state/strings/spoken';
+
 import type { FoldId } from '../../state/strings/types';
 import { Tappable } from '../Button';
 import { Icon } from '../Icon';
@@ -26,7 +26,7 @@ export function Fold(props: Props): ReactElement {
     <View style={styles.fold}>
       <Tappable
         testID={`fold-${id}`}
-        label={`${strings.folds[id]} ${spoken(summary, strings)}`}
+        label={`${strings.folds[id]} ${summary}`}
         aria-expanded={open}
         onPress={() => props.onToggle(id)}
         style={styles.head}

@@ -1,4 +1,4 @@
-import { memo, ReactElement } from 'react';
+import { memo, ReactElement, ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Kind } from '../../state/math/dimension';
 import { LENGTH_UNITS } from '../../state/math/units';
@@ -10,6 +10,8 @@ import { themed, TOUCH } from '../theme';
 export type FormPadKey = PadKey | 'remove' | 'solve';
 
 const ROW_HEIGHT = TOUCH + 2;
+
+const DOUBLE_TAP_MS = 400;
 
 const UNIT_ROWS: Partial<Record<Kind, readonly FormPadKey[]>> = {
   length: LENGTH_UNITS,
@@ -61,10 +63,28 @@ export const FormPad = memo((props: Props): ReactElement => {
   );
 });
 
+/** Covers the place of Solve for a moment after the keypad goes, so that a double tap hits nothing. */
+export function SecondTapGuard(): ReactNode {
+  const styles = useStyles();
+  const [guarding, setGuarding] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setGuarding(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return guarding && <View collapsable={false} style={styles.guard} />;
+}
+
 const useStyles = themed(theme => ({
   pad: { padding: KEYPAD_PADDING, borderTopWidth: 1, borderColor: theme.line },
   row: { flexDirection: 'row', height: ROW_HEIGHT },
   bottom: { flexDirection: 'row' },
+  guard: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    width: '22%',
+    height: 2 * ROW_HEIGHT + KEYPAD_PADDING,
+  },
   digits: { flex: 4 },
   solve: { flex: 1, flexDirection: 'row' },
 }));

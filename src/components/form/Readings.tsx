@@ -1,6 +1,7 @@
-import { memo, ReactElement, useEffect, useState } from 'react';
+import { ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Editor } from '../../state/panels/editor';
 import { Field } from '../../state/panels/form';
 import { readingCell } from '../../state/panels/formView';
 import { unitLabel } from '../../state/panels/measures';
@@ -12,10 +13,10 @@ import { Words } from '../Words';
 import { FieldBox } from './FieldBox';
 import { PartProps } from './FieldRow';
 
-const COLUMNS = 4;
+const COLUMNS = 5;
 const GAP = 4;
 /** One page shows at a time, so that the 200th reading costs what the first does. */
-const PAGE = 7 * COLUMNS;
+const PAGE = 6 * COLUMNS;
 
 const upTo = (length: number): number[] =>
   Array.from({ length }, (_, index) => index);
@@ -26,7 +27,7 @@ interface PagerProps {
   readonly onTurn: (page: number) => void;
 }
 
-const Pager = memo(({ page, pages, onTurn }: PagerProps): ReactElement => (
+const Pager = ({ page, pages, onTurn }: PagerProps): ReactElement => (
   <PillChoice
     testID="readings-page"
     label={useStrings().fields.readings[0]}
@@ -35,7 +36,7 @@ const Pager = memo(({ page, pages, onTurn }: PagerProps): ReactElement => (
     nameOf={n => `${n * PAGE + 1}–${Math.min((n + 1) * PAGE, MAX_READINGS)}`}
     onChoose={onTurn}
   />
-));
+);
 
 export function Readings({
   field,
@@ -48,17 +49,24 @@ export function Readings({
   const width = Math.floor((usePageWidth() - 2 * GUTTER + GAP) / COLUMNS - GAP);
   // The last place is for a new reading.
   const places = Math.min(editor.sheet.readings.length + 1, MAX_READINGS);
-  const [turnedTo, turnTo] = useState<number | null>(null);
-  // Any edit turns back to the reading being typed.
-  useEffect(() => turnTo(null), [editor]);
+  // A turn of the page lasts until the next edit, which shows the reading being typed.
+  const [turn, setTurn] = useState<{ page: number; editor: Editor } | null>(
+    null,
+  );
   const at = Math.min(focus?.place.index ?? places, places - 1);
-  const page = turnedTo ?? Math.floor(at / PAGE);
+  const page = turn?.editor === editor ? turn.page : Math.floor(at / PAGE);
   const pages = Math.ceil(places / PAGE);
   const indexes = upTo(places).slice(page * PAGE, (page + 1) * PAGE);
   return (
     <View testID={`field-${field.id}`} style={styles.list}>
       <Words bold>{`${fields.readings[0]} (${label})`}</Words>
-      {pages > 1 && <Pager page={page} pages={pages} onTurn={turnTo} />}
+      {pages > 1 && (
+        <Pager
+          page={page}
+          pages={pages}
+          onTurn={to => setTurn({ page: to, editor })}
+        />
+      )}
       <View style={styles.grid}>
         {indexes.map(index => (
           <FieldBox

@@ -8,15 +8,21 @@ interface Props {
   readonly testID: string;
   readonly headline: string;
   readonly advice: string;
+  readonly tone?: 'red' | 'amber';
 }
 
-export function Warning({ testID, headline, advice }: Props): ReactElement {
+export function Warning({
+  testID,
+  headline,
+  advice,
+  tone = 'red',
+}: Props): ReactElement {
   const styles = useStyles();
   return (
-    <View testID={testID} style={styles.card}>
-      <Icon name="alert" tone="red" />
+    <View testID={testID} style={[styles.card, styles[tone]]}>
+      <Icon name="alert" tone={tone} />
       <View style={styles.words}>
-        <Words bold size={16} tone="red">
+        <Words bold size={16} tone={tone}>
           {headline}
         </Words>
         <Words size={14}>{advice}</Words>
@@ -34,8 +40,8 @@ const useStyles = themed(theme => ({
     paddingVertical: 7,
     borderWidth: 2,
     borderRadius: RADIUS,
-    borderColor: theme.red,
-    backgroundColor: theme.redWash,
   },
+  red: { borderColor: theme.red, backgroundColor: theme.redWash },
+  amber: { borderColor: theme.amber, backgroundColor: theme.amberWash },
   words: { flex: 1 },
 }));

@@ -4,5 +4,5 @@ export type KeyboardKey = Key | ',';
 
 /** Hands on a computer keyboard's keys, and gives the way to stop. Phones have only the keypad. */
 export const listenToKeyboard =
-  (_onKey: (key: KeyboardKey) => void): (() => void) =>
+  (_onKey: (key: KeyboardKey) => void, _tabKey?: Key): (() => void) =>
   () => {};

@@ -1,4 +1,4 @@
-import { isKey } from '../../state/calculator/keys';
+import { isEntryKey, isKey, Key } from '../../state/calculator/keys';
 import type { KeyboardKey } from './keyboard';
 
 const ALIASES: Partial<Record<string, KeyboardKey>> = {
@@ -38,6 +38,7 @@ const isDigit = (key?: string): boolean => /^\d$/.test(key ?? '');
 
 export function listenToKeyboard(
   onKey: (key: KeyboardKey) => void,
+  tabKey?: Key,
 ): () => void {
   let previous: KeyboardKey | undefined;
   let spaceAfterDigit = false;
@@ -47,9 +48,11 @@ export function listenToKeyboard(
   function onKeyDown(event: KeyboardEvent): void {
     const inDialog = document.querySelector('[aria-modal]') !== null;
     const shortcut = event.metaKey || event.ctrlKey !== event.altKey;
-    tabbing ||= event.key === 'Tab';
+    const tab = event.key === 'Tab';
+    const endsValue = tab && !event.shiftKey && isEntryKey(previous ?? '');
+    tabbing ||= tab;
     const activates = event.key === 'Enter' || event.key === ' ';
-    const key = keyOf(event);
+    const key = endsValue ? tabKey : keyOf(event);
     if (inDialog || shortcut || (tabbing && activates) || !(key || activates)) {
       return;
     }
@@ -70,6 +73,7 @@ export function listenToKeyboard(
   function onPointerDown(): void {
     tabbing = false;
     spaceAfterDigit = false;
+    previous = undefined;
   }
 
   const listening = new AbortController();

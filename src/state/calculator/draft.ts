@@ -2,7 +2,7 @@ import { attempt, Fault } from '../math/fault';
 import { Quantity } from '../math/quantity';
 import { Entry } from './entry';
 import { entryValue } from './entryValue';
-import { last, operand, Prefix, Token, Tokens } from './tokens';
+import { last, operand, Token, Tokens } from './tokens';
 
 /** The calculation on the display. */
 export interface Draft {
@@ -12,8 +12,8 @@ export interface Draft {
   readonly entry: Entry | null;
   /** The expression that gave the answer or the error. */
   readonly worked: Tokens | null;
-  /** Functions just applied to a finished answer. A new number takes them over. */
-  readonly movable: readonly Prefix[] | null;
+  /** Functions, and any ± after them, just applied to a finished answer. A new number takes them over. */
+  readonly movable: Tokens | null;
   /** What Backspace returns to. */
   readonly before: Draft | null;
   readonly keyCount: number;
@@ -73,7 +73,7 @@ export function committed({ tokens, entry }: Draft): Tokens {
 export function startingPoint(draft: Draft): Draft {
   if (draft.movable) {
     return draft.movable.reduce(
-      (start, prefix) => edited(start, [...start.tokens, prefix]),
+      (start, token) => edited(start, [...start.tokens, token]),
       EMPTY_DRAFT,
     );
   }

@@ -23,6 +23,7 @@ import {
   replaceLastOperand,
   throughLastOperand,
   Token,
+  Tokens,
   valueOf,
 } from './tokens';
 
@@ -30,6 +31,11 @@ const NEGATIVE_ENTRY = { ...EMPTY_ENTRY, negative: true };
 
 const isNeg = (token: Token | undefined): boolean =>
   token?.type === 'sign' && token.name === 'neg';
+
+const toggleNeg = (tokens: Tokens): Tokens =>
+  isNeg(last(tokens))
+    ? tokens.slice(0, -1)
+    : [...tokens, { type: 'sign', name: 'neg' }];
 
 /** A ± that came first becomes the entry's sign. */
 export function startEntry(draft: Draft, key: EntryKey): Draft | Refusal {
@@ -111,22 +117,18 @@ export function changeSign(draft: Draft): Draft {
   const { tokens } = draft;
   const to = last(tokens);
   if (to?.type !== 'operand') {
-    return edited(
-      draft,
-      isNeg(to)
-        ? tokens.slice(0, -1)
-        : [...tokens, { type: 'sign', name: 'neg' }],
-    );
+    return edited(draft, toggleNeg(tokens));
   }
+  const movable = draft.movable && toggleNeg(draft.movable);
   if (to.value instanceof Fault) {
-    return draft;
+    return { ...draft, movable };
   }
   const value = negate(to.value);
   if (draft.phase === 'answer') {
     return answered(value, null);
   }
   const result = operand(value, { type: 'applied', name: 'neg', to });
-  return edited(draft, replaceLastOperand(tokens, result));
+  return { ...edited(draft, replaceLastOperand(tokens, result)), movable };
 }
 
 export function finish(draft: Draft): Draft {

@@ -51,8 +51,11 @@ export const EMPTY_ENTRY: Entry = {
 export const isBlank = (entry: Entry): boolean =>
   entry.digits === '' && entry.earlier === null;
 
-/** Whether `/` would make a fraction of what was just typed. */
-export const hasNumerator = (entry: Entry): boolean =>
+/** Whether `/` belongs to a fraction here, as its bar or as a second tap on it. */
+export const takesBar = (entry: Entry): boolean =>
+  entry.denominator === '' || hasNumerator(entry);
+
+const hasNumerator = (entry: Entry): boolean =>
   entry.digits !== '' &&
   entry.unit === null &&
   entry.denominator === null &&
@@ -148,6 +151,9 @@ function typeSign(entry: Entry): Entry {
 function typeSlash(entry: Entry, resolution: number): Entry | Refusal {
   if (hasNumerator(entry)) {
     return { ...entry, denominator: '', resolution };
+  }
+  if (entry.denominator === '') {
+    return entry;
   }
   return entry.digits === '' ? 'numberFirst' : nextTerm(entry, '', '');
 }

@@ -11,7 +11,7 @@ import {
   operate,
   startEntry,
 } from './editing';
-import { hasNumerator, Refusal, typistOf } from './entry';
+import { takesBar, Refusal, typistOf } from './entry';
 import { DIGITS, EntryKey, FUNCTIONS, Key, OPERATORS, UNIT_KEYS } from './keys';
 import { attachUnit } from './shownValue';
 import { operand } from './tokens';
@@ -68,7 +68,7 @@ export const EDITS = new Map<Key, Edit>([
   [
     '/',
     (draft, settings, memory) =>
-      draft.entry && hasNumerator(draft.entry)
+      draft.entry && takesBar(draft.entry)
         ? fractionBar(draft, settings, memory)
         : operate(draft, 'div'),
   ],

@@ -32,7 +32,9 @@ test.each([
   ['5 ft 3 in in =', 'Unit mismatch'],
   ['2 + 3 = ft', '5 FT'],
   ['2 + 3 = ft ft', '5 SQ FT'],
+  ['3 in 1 / / 2 =', '3-1/2 IN'],
   // Exactness and range
+  [`1 ${'atan tan '.repeat(20)}`, '1'],
   ['999999999.999999 - 999999999.999998 =', '0.000001'],
   ['1 ee 30 + 1 - 1 ee 30 =', '1'],
   ['2 sqrt sq - 2 =', '0'],
@@ -55,6 +57,7 @@ test.each([
   ['sin - 30 =', '-0.5'],
   ['2 + 3 = asin 0.5 =', '30°'],
   ['2 + 3 = sqrt ( 9 + 16 ) =', '5'],
+  ['2 + 3 = sin neg 30 =', '-0.5'],
   ['2 + 3 = sq pi =', '78.5398'],
   ['1 div 0 = sqrt 16 =', '4'],
   ['30 fn 7', '0.5'],
@@ -67,6 +70,8 @@ test.each([
   ['2 + 3 = * back', '5'],
   // Conv and memory
   ['5.25 ft conv ft', '5 FT 3 IN'],
+  ['11 in 63 / 64 = conv ft', '1 FT'],
+  ['11 in 63 / 64 + 0 ft = conv in', '12 IN'],
   ['6 in conv ft', '0.5 FT'],
   ['10 ft conv m 7', '7'],
   ['1 m m m conv mm', '1000000000 CU MM'],
@@ -84,6 +89,7 @@ test.each([
 
 test.each([
   ['pi sin', '0'],
+  [`1 ${'cos '.repeat(100)}`, '0.7391'],
   ['( pi div 2 ) tan', 'Error'],
   ['30 dms sin', '0.5'],
   ['1 atan + 45 dms =', '90°0\'0"'],

@@ -1,4 +1,5 @@
 /** The keys that act on the value shown: Conv, Store, and a unit after a result. */
+import { formatFraction } from '../format/fraction';
 import { fractionUnit } from '../format/quantity';
 import { attempt, Fault } from '../math/fault';
 import {
@@ -10,7 +11,7 @@ import {
   kindOf,
   Quantity,
 } from '../math/quantity';
-import { isImperial, LengthUnit, METRES } from '../math/units';
+import { isImperial, LengthUnit } from '../math/units';
 import { Settings } from '../settings';
 import { answered, committed, Draft, edited, failed } from './draft';
 import { Entry, Refusal } from './entry';
@@ -57,6 +58,9 @@ function replaceShown(
 export const settle = (draft: Draft): Draft | Refusal =>
   draft.phase === 'answer' ? draft : replaceShown(draft, value => value);
 
+/** An entry reads as typed, at any resolution. */
+const FINEST = 64;
+
 const hasDecimals = (term: Entry | null): boolean =>
   term !== null &&
   (term.digits.includes('.') ||
@@ -72,10 +76,14 @@ function readsAsFractionOf(
   const typed = hasDecimals(entry) ? null : value.unit;
   const shown = entry ? typed : fractionUnit(value, settings);
   // Under a foot, feet-inch-fractions and inch-fractions read the same.
-  return (
-    shown === unit ||
-    (isImperial(shown) && METRES.ft.exceeds(value.value.abs()))
+  const [inFeet, inInches] = (['ft', 'in'] as const).map(whole =>
+    formatFraction(
+      value.value,
+      whole,
+      entry ? FINEST : settings.fractionDenominator,
+    ),
   );
+  return shown === unit || (isImperial(shown) && inFeet === inInches);
 }
 
 export function convert(

@@ -100,8 +100,8 @@ export const es: HelpText = {
     formula: ['1.5E3 = 1.5 × 10³'],
   },
   memory: {
-    title: 'Mem y Traer',
-    text: 'Mem guarda el valor mostrado, con su unidad, aunque cierre la aplicación. Traer lo escribe. En un panel, Traer toma lo que muestra la calculadora.',
+    title: 'Memoria y Traer',
+    text: 'Memoria guarda el valor mostrado, con su unidad, aunque cierre la aplicación. Traer lo escribe. En un panel, Traer toma lo que muestra la calculadora.',
     formula: ['Traer = el último valor memorizado'],
   },
   backspace: {
@@ -126,7 +126,7 @@ export const es: HelpText = {
   },
   fanLaws: {
     title: 'Leyes de los ventiladores',
-    text: 'Escriba lo medido en Actual y un solo valor en Nuevo. Esa fila fija la relación de giro r, y de ahí sale lo demás. En Límite del motor, añada los datos de placa para ver la carga; con los amperios se estima la potencia. El límite del motor no es el del rodete: revise el giro máximo del ventilador. Las leyes valen para el mismo ventilador en un sistema sin cambios.',
+    text: 'Escriba lo medido en Antes y un solo valor en Después. Esa fila fija la relación de velocidad r, y de ahí sale lo demás. En Límite del motor, añada los datos de placa para ver la carga; con los amperios se estima la potencia. El límite del motor no es el del rodete: revise la velocidad máxima del ventilador. Las leyes valen para el mismo ventilador en un sistema sin cambios.',
     formula: [
       'r = RPM₂ ÷ RPM₁',
       'CFM₂ = CFM₁ × r',
@@ -148,7 +148,7 @@ export const es: HelpText = {
   },
   traverse: {
     title: 'Recorrido de ducto',
-    text: 'Escriba cada lectura y pulse Sig. Toque una para corregirla o quitarla. Cada presión se pasa a velocidad antes de promediar; una lectura de cero o menos cuenta como cero. El ducto y el aire se comparten con Velocidad. Usar en Leyes lleva allá el caudal medido y el de diseño.',
+    text: 'Escriba cada lectura y pulse Sig. Toque una para corregirla o quitarla. Cada presión se pasa a velocidad antes de promediar; una lectura de cero o menos cuenta como cero. El ducto y el aire se comparten con Velocidad. Usar en leyes del ventilador lleva allá el caudal medido y el de diseño.',
     formula: [
       'V = 4005 × (Σ√VP ÷ n) × √(0.075 ÷ ρ)',
       'CFM = V × área en ft²',

@@ -12,6 +12,7 @@ const HEADLINES = {
   missingUnit: 'error',
   repeatedUnit: 'error',
   sixtieths: 'error',
+  overTwelve: 'error',
   notPositive: 'error',
   negative: 'error',
   notAcute: 'error',

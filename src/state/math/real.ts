@@ -130,6 +130,12 @@ export class Real {
     return new Real(sum, one, error);
   }
 
+  /** Applies a function whose slope is at most `slope`, without its own steps inflating the bound. */
+  through(fn: (exact: Real) => Real, slope: number): Real {
+    const { top, bottom, error } = fn(new Real(this.top, this.bottom));
+    return new Real(top, bottom, error + this.error * slope);
+  }
+
   sign(): -1 | 0 | 1 {
     if (this.top === 0n || (this.error > 0 && this.size() <= this.error)) {
       return 0;

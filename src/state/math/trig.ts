@@ -12,8 +12,11 @@ export const hypotenuse = (a: Real, b: Real): Real =>
 
 export function sin(angle: Real): Real {
   const turns = new Real(angle.over(360).round());
-  const x = angle.minus(turns.times(360)).checked().times(ARC_K);
-  return x.times(x.squared().series(k => [-1n, 2n * k * (2n * k + 1n)]));
+  const withinHalfTurn = angle.minus(turns.times(360)).checked();
+  return withinHalfTurn.through(degrees => {
+    const x = degrees.times(ARC_K);
+    return x.times(x.squared().series(k => [-1n, 2n * k * (2n * k + 1n)]));
+  }, 1 / 57);
 }
 
 export const cos = (angle: Real): Real => sin(complement(angle));
@@ -31,9 +34,11 @@ export function atan(slope: Real): Real {
   if (slope.abs().exceeds(1)) {
     return real(90 * slope.sign()).minus(atan(ONE.over(slope)));
   }
-  const first = slope.over(slope.squared().plus(1));
-  const sum = first.times(slope).series(k => [2n * k, 2n * k + 1n]);
-  return first.times(sum).over(ARC_K);
+  return slope.through(x => {
+    const first = x.over(x.squared().plus(1));
+    const sum = first.times(x).series(k => [2n * k, 2n * k + 1n]);
+    return first.times(sum).over(ARC_K);
+  }, 58);
 }
 
 /** The direction of the point (x, y), above −180° and up to 180°. */

@@ -1,6 +1,7 @@
 import { DIMENSIONS } from '../math/dimension';
 import { quantity } from '../math/quantity';
 import { Settings } from '../settings';
+import { hasValue } from './input';
 import { AIRFLOW } from './measures';
 import { Sheet, withInput } from './sheet';
 import { Solution } from './solve';
@@ -16,9 +17,9 @@ export function carryAirflow(
   const now =
     measured &&
     recalledInput(quantity(measured, DIMENSIONS.flow), AIRFLOW, settings);
-  return withInput(
-    withInput(fan, { id: 'cfm1' }, now ?? null),
-    { id: 'cfm2' },
-    traverse.sheet.typed.designCfm ?? null,
-  );
+  const withNow = withInput(fan, { id: 'cfm1' }, now ?? null);
+  const design = traverse.sheet.typed.designCfm;
+  return design && hasValue(design)
+    ? withInput(withNow, { id: 'cfm2' }, design)
+    : withNow;
 }

@@ -176,3 +176,33 @@ test('a size hidden by the shape keeps its value and has no say', () => {
     velocity.choose({ shape: 'rectangle' }).pad('solve').text('area'),
   ).toBe('2 SQ FT');
 });
+
+test('a second Next stays in the readings, and Next passes over an area that the sides give', () => {
+  const traverse = open('traverse').pad('24 next 18 next');
+  expect(traverse.focus()).toEqual({ id: 'designCfm' });
+  traverse.pad('4500 next 1 next next next 2');
+  expect([traverse.readings(), traverse.text('width')]).toEqual([
+    ['1', '2'],
+    '24 IN',
+  ]);
+});
+
+test('± flips a selected value, and digits after it start a new negative number', () => {
+  const traverse = open('traverse')
+    .tap('readings', 0)
+    .pad('0.25 next 0.25 next');
+  traverse.tap('readings', 0).pad('neg');
+  traverse.tap('readings', 1).pad('neg 0.01');
+  expect(traverse.readings()).toEqual(['-0.25', '-0.01']);
+});
+
+test('± flips a recalled or converted value as it reads', () => {
+  const display = shownValue(pressAll(parseKeys('20'), IP).draft);
+  const velocity = open('velocity')
+    .fold('air')
+    .pad('next recall neg', IP, display);
+  expect(velocity.text('temp')).toBe('-20 °F');
+  expect(
+    velocity.pad('clear 50').tap('temp').pad('neg', SI).text('temp', SI),
+  ).toBe('-10 °C');
+});

@@ -14,8 +14,10 @@ import {
   Place,
   READINGS,
   Sheet,
+  typedFields,
   withInput,
 } from './sheet';
+import { plan } from './plan';
 import { Failure, Solution, solve } from './solve';
 import { recalledInput, typeInto } from './typing';
 
@@ -27,6 +29,8 @@ export interface Editor {
   readonly focus: Place | null;
   /** The focused value is selected: a new number replaces it. */
   readonly selected: boolean;
+  /** ± was pressed on the selected value, so a new number starts negative. */
+  readonly signed: boolean;
   readonly openFolds: readonly FoldId[];
   /** The last Solve, with the sheet that it belongs to. */
   readonly solved: {
@@ -39,6 +43,7 @@ export const BLANK_EDITOR: Editor = {
   sheet: EMPTY_SHEET,
   focus: null,
   selected: true,
+  signed: false,
   openFolds: [],
   solved: null,
 };
@@ -92,16 +97,35 @@ export const focusOn = (editor: Editor, focus: Place): Editor => ({
   ...editor,
   focus,
   selected: true,
+  signed: false,
 });
 
-function next(form: Form, editor: Editor, { field, place }: Focus): Editor {
+/** Whether the typed measurements already give this one, as a duct's sides give its area. */
+function isSettled(form: Form, sheet: Sheet, field: Field): boolean {
+  const measured = typedFields(form, sheet)
+    .filter(([typed]) => typed.measured)
+    .map(([{ id }]) => id);
+  const rules = form.rules({
+    choices: choicesOf(form, sheet.choices),
+    typed: new Set(measured),
+    readings: [],
+  });
+  return plan(rules, measured).some(
+    ({ gives }) => field.measured && gives === field.id,
+  );
+}
+
+/** Never lands where a slip of the thumb would overwrite a reading or displace a duct size. */
+function next(form: Form, editor: Editor, { field }: Focus): Editor {
   const { sheet } = editor;
-  // From any reading, Next goes to a new one, so that it never overwrites another.
-  if (place.index !== undefined && place.index < sheet.readings.length) {
-    return focusOn(editor, placeOf(field, sheet));
-  }
   const fields = reachable(form, editor);
-  const following = fields[(fields.indexOf(field) + 1) % fields.length];
+  const after = fields.indexOf(field) + 1;
+  const following =
+    field.id === READINGS
+      ? field
+      : [...fields.slice(after), ...fields].find(
+          other => !isSettled(form, sheet, other),
+        );
   return focusOn(editor, placeOf(following ?? field, sheet));
 }
 
@@ -117,12 +141,40 @@ function put(
     return 'tooManyReadings';
   }
   const sheet = withInput(editor.sheet, place, input);
-  return { ...editor, sheet, focus: place, selected: 'recalled' in input };
+  return {
+    ...editor,
+    sheet,
+    focus: place,
+    selected: 'recalled' in input,
+    signed: false,
+  };
 }
 
 function clear(editor: Editor, { field, place }: Focus): Editor {
   const sheet = withInput(editor.sheet, place, null);
   return focusOn({ ...editor, sheet }, placeOf(field, sheet));
+}
+
+function type(
+  editor: Editor,
+  { field: { measure }, place }: Focus,
+  key: EntryKey | 'back',
+  settings: Settings,
+): Editor | PadRefusal {
+  const current = inputAt(editor.sheet, place);
+  const selected = editor.selected && current !== null && hasValue(current);
+  if (selected && key !== 'back' && key !== 'neg' && !isUnitKey(key)) {
+    const sign = editor.signed
+      ? typeInto(null, 'neg', measure, settings)
+      : null;
+    return typeof sign === 'string'
+      ? sign
+      : put(editor, place, typeInto(sign, key, measure, settings));
+  }
+  const typed = put(editor, place, typeInto(current, key, measure, settings));
+  return selected && key === 'neg' && typeof typed !== 'string'
+    ? { ...typed, selected, signed: !editor.signed }
+    : typed;
 }
 
 export function pressPad(
@@ -147,16 +199,10 @@ export function pressPad(
       return display
         ? put(editor, place, recalledInput(display, field.measure, settings))
         : 'nothingToRecall';
-    default: {
-      if (key === 'back' && current === null) {
-        return editor;
-      }
-      const amends = key === 'back' || key === 'neg' || isUnitKey(key);
-      const replaces =
-        editor.selected && !amends && current && hasValue(current);
-      const start = replaces ? null : current;
-      return put(editor, place, typeInto(start, key, field.measure, settings));
-    }
+    default:
+      return key === 'back' && current === null
+        ? editor
+        : type(editor, focus, key, settings);
   }
 }
 
@@ -194,6 +240,7 @@ export function submit(form: Form, editor: Editor): Editor {
     sheet,
     focus: null,
     selected: true,
+    signed: false,
     solved: { sheet, outcome },
   };
 }

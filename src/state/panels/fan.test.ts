@@ -241,10 +241,25 @@ test.each([
     [],
   ],
   [
+    'an estimate from New amps',
+    {
+      motorHp: '5',
+      ratedAmps: '10',
+      volts: '253',
+      ratedVolts: '230',
+      rpm1: '1000',
+      rpm2: '1100',
+      amps2: '9.8',
+    },
+    { bhp2: '5.39 BHP', motorLoad: '107.8%' },
+    ['motorOverloaded'],
+  ],
+  [
     'an estimate on a VFD',
     { drive: 'vfd', hz1: '30', motorHp: '10', ratedAmps: '14', amps1: '7' },
     { bhp1: '2.5 BHP', motorLoad: '50%', maxHz: '42.4 HZ' },
     [],
+    ['ampsOnVfd'],
   ],
   [
     'high amps on a VFD, whatever the power says',
@@ -257,16 +272,22 @@ test.each([
       amps1: '15',
     },
     { motorLoad: '50%' },
+    [],
     ['overAmps'],
   ],
   [
     'a VFD with no frequency',
     { drive: 'vfd', bhp1: '5', motorHp: '10' },
     { motorLoad: '50%' },
+    [],
     ['noFrequency'],
   ],
-])('fan laws with %s', (_, inputs, results, notes) => {
-  expect(solved('fanLaws', inputs)).toMatchObject({ results, notes });
+])('fan laws with %s', (_, inputs, results, notes, ...[caveats]) => {
+  expect(solved('fanLaws', inputs)).toMatchObject({
+    results,
+    notes,
+    ...(caveats && { caveats }),
+  });
 });
 
 test('only another size displaces a typed duct size', () => {

@@ -150,6 +150,16 @@ export const quotient = (a: Real, b: Real): Real => a.over(b);
 export const percentOf = (part: Real, whole: Real): Real =>
   part.over(whole).times(100);
 
+/** These notes tell of something that the form could not work out. The rest warn of a result. */
+const CAVEATS: readonly Note[] = [
+  'overAmps',
+  'ampsOnVfd',
+  'noFrequency',
+  'noTangent',
+];
+
+export const isCaveat = (note: Note): boolean => CAVEATS.includes(note);
+
 /** The notes whose conditions hold. */
 export const notesWhere = (
   conditions: Partial<Record<Note, boolean>>,

@@ -324,6 +324,12 @@ test.each([
 test.each([
   ['segment', { chord: '30', radius: '10' }, 'error', "Chord: Can't be longer"],
   ['segment', { chord: '24', rise: '0' }, 'error', 'Rise: Must be above zero'],
+  [
+    'rafter',
+    { pitch: '7 / 12', run: '10 ft' },
+    'error',
+    'Pitch: Type the inches alone',
+  ],
   ['triangle', { a: '1', b: '2', c: '3' }, 'triangle', 'Side c: Each side'],
   [
     'rightTriangle',
@@ -341,7 +347,7 @@ test.each([
     'ogee',
     { length: '12', offset: '12', width: '13' },
     'error',
-    'Duct width: The throat',
+    "Duct width: The radius can't",
   ],
   [
     'box',
@@ -448,7 +454,7 @@ test.each(Object.values(FORMS).map(form => [form.id, form]))(
             ...outcome.notes.flatMap(note => CATALOGUE.en.notes[note](textOf)),
           ];
           expect(words.join('\n')).not.toMatch(
-            /NaN|Infinity|undefined|[{}]|  /,
+            /NaN|Infinity|undefined|[{}]| {2}/,
           );
           const lengths = shown.filter(
             ({ field }) => field.measure.setsUnit && !/^[xy]$/.test(field.id),

@@ -2,6 +2,7 @@ import { EMPTY_ENTRY, Entry, isBlank, typistOf } from '../calculator/entry';
 import { entryValue } from '../calculator/entryValue';
 import { isEntryKey, splitKeys } from '../calculator/keys';
 import { valueOn } from '../format/scales';
+import { Fault } from '../math/fault';
 import { degreesIn, expectKind, kindOf, Quantity } from '../math/quantity';
 import { Real } from '../math/real';
 import { StoredQuantity, unpack } from '../storage/storedQuantity';
@@ -37,6 +38,10 @@ export const quantityOf = (input: Input): Quantity =>
 
 /** In SI units, and degrees for an angle. */
 export function readInput(input: Input, measure: Measure): Real {
+  // A roofer's 7/12 would otherwise be 7/12 of an inch a foot.
+  if (measure.perFoot && 'keys' in input && /^\d+ \/ 12$/.test(input.keys)) {
+    throw new Fault('overTwelve');
+  }
   const q = expectKind(quantityOf(input), measure.kind);
   return kindOf(q) === 'none'
     ? valueOn(scaleOf(measure, input.si), q.value)

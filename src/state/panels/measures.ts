@@ -41,6 +41,7 @@ export interface Measure {
   readonly converts: boolean;
   /** Whether a typed value counts toward the unit of the answers. */
   readonly setsUnit: boolean;
+  readonly perFoot?: boolean;
   /** The value as the calculator receives it. */
   readonly quantity: (value: Real, context: Context) => Quantity;
   readonly text: (value: Real, context: Context) => string;
@@ -106,15 +107,27 @@ export const RISER = extentMeasure('length', isMetric, settings => ({
   fractionDenominator: settings.fractionDenominator === 64 ? 64 : 32,
 }));
 
-/** Inches per foot, under every format. */
-export const PITCH = measure(
+/** A length with no fraction to round it. */
+export const DECIMAL_LENGTH = extentMeasure(
   'length',
-  both(LENGTH.scales.ip),
-  value => quantity(value, DIMENSIONS.length, 'in'),
+  isMetric,
   ({ dimensionFormat }) => ({
-    dimensionFormat: dimensionFormat === 'ftInFrac' ? 'ftInFrac' : 'decIn',
+    dimensionFormat: dimensionFormat === 'ftInFrac' ? 'decIn' : dimensionFormat,
   }),
 );
+
+/** Inches per foot, under every format. */
+export const PITCH: Measure = {
+  perFoot: true,
+  ...measure(
+    'length',
+    both(LENGTH.scales.ip),
+    value => quantity(value, DIMENSIONS.length, 'in'),
+    ({ dimensionFormat }) => ({
+      dimensionFormat: dimensionFormat === 'ftInFrac' ? 'ftInFrac' : 'decIn',
+    }),
+  ),
+};
 
 export const ANGLE: Measure = {
   ...measure(

@@ -75,6 +75,19 @@ export const ownPart = (form: Form, sheet: Sheet): Sheet => ({
 export const isEmpty = (sheet: Sheet): boolean =>
   Object.keys(sheet.typed).length === 0 && sheet.readings.length === 0;
 
+export function losesValues(before: Sheet, after: Sheet): boolean {
+  const differs = (input: Input, other?: Input): boolean =>
+    JSON.stringify(input) !== JSON.stringify(other);
+  return (
+    Object.entries(before.typed).some(([id, input]) =>
+      differs(input, after.typed[id]),
+    ) ||
+    before.readings.some((input, index) =>
+      differs(input, after.readings[index]),
+    )
+  );
+}
+
 /** Puts `part` in place of this form's values, and leaves those of a form that shares the sheet. */
 export function replacePart(form: Form, sheet: Sheet, part: Sheet): Sheet {
   const own = inputsOf(form.layout).map(field => field.id);

@@ -10,7 +10,7 @@ import {
 import { spoken } from '../strings/spoken';
 import type { Strings } from '../strings/types';
 import { FORMS } from './catalogue';
-import { Form } from './form';
+import { Field, Form } from './form';
 import { FormView } from './formView';
 import { choiceList, fieldsOf } from './layout';
 import { inputText } from './present';
@@ -40,7 +40,7 @@ export function typedTexts(
 
 export function labelled(form: Form, texts: Texts, strings: Strings): Texts {
   const fields = fieldsOf(form.layout);
-  const names = fields.map(field => fieldName(field, strings));
+  const nameOf = ({ label }: Field): string => strings.fields[label][0];
   return texts.flatMap(([id, text]): Texts => {
     const choice = choiceList(form).find(candidate => candidate.id === id);
     const option = choice?.options.find(name => name === text);
@@ -51,11 +51,10 @@ export function labelled(form: Form, texts: Texts, strings: Strings): Texts {
     if (!field) {
       return [];
     }
-    const name = fieldName(field, strings);
     const isShared = fields.some(
-      (other, index) => other.id !== id && names[index] === name,
+      other => other.id !== id && nameOf(other) === nameOf(field),
     );
-    return [[isShared ? fullFieldName(field, strings) : name, text]];
+    return [[(isShared ? fullFieldName : fieldName)(field, strings), text]];
   });
 }
 
@@ -95,5 +94,8 @@ export function outcomeInWords(
     ([id, { text }]) => [id, text] as const,
   );
   const lines = labelled(form, results, strings).map(line => line.join(' '));
-  return spoken([...warnings, ...lines].join('. '), strings);
+  return spoken(
+    [...warnings, ...lines].map(line => line.replace(/\.$/, '')).join('. '),
+    strings,
+  );
 }

@@ -1,10 +1,11 @@
 /** What a key does to one field. */
 import { Refusal, typistOf } from '../calculator/entry';
 import { EntryKey, joinKeys, splitKeys } from '../calculator/keys';
-import { Quantity } from '../math/quantity';
+import { attempt, Fault } from '../math/fault';
+import { negate, Quantity } from '../math/quantity';
 import { Settings } from '../settings';
 import { pack } from '../storage/storedQuantity';
-import { entryOf, Input } from './input';
+import { entryOf, hasValue, Input, quantityOf, readInput } from './input';
 import { Measure } from './measures';
 import { isConverted } from './present';
 
@@ -16,7 +17,26 @@ export const recalledInput = (
   settings: Settings,
 ): Input => ({ recalled: pack(value), si: measure.usesSi(settings) });
 
-/** A recalled or converted value has no keys on show to edit, so it gives way whole. */
+/** Flips the value as it reads, which for a temperature depends on the scale. */
+function negated(input: Input, measure: Measure, settings: Settings): Input {
+  const converted = isConverted(input, measure, settings);
+  const value = attempt(
+    given =>
+      converted
+        ? measure.quantity(readInput(given, measure), { settings, unit: null })
+        : quantityOf(given),
+    input,
+  );
+  if (value instanceof Fault) {
+    return input;
+  }
+  return {
+    recalled: pack(negate(value)),
+    si: converted ? !input.si : input.si,
+  };
+}
+
+/** A recalled or converted value has no keys on show to edit, so but for ± it gives way whole. */
 export function typeInto(
   current: Input | null,
   key: EntryKey | 'back',
@@ -28,6 +48,9 @@ export function typeInto(
     'keys' in current &&
     current.keys !== '' &&
     !isConverted(current, measure, settings);
+  if (key === 'neg' && current && !editable && hasValue(current)) {
+    return negated(current, measure, settings);
+  }
   const start = editable
     ? current
     : {

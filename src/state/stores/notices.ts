@@ -17,6 +17,13 @@ let timer: ReturnType<typeof setTimeout> | undefined;
 
 export const dismissNotice = (): void => useNotice.setState({ notice: null });
 
+/** An Undo makes sense only where it was offered. */
+export function withdrawUndo(): void {
+  if (useNotice.getState().notice?.undo) {
+    dismissNotice();
+  }
+}
+
 function show(notice: ShownNotice, duration: number): void {
   clearTimeout(timer);
   timer = setTimeout(dismissNotice, duration);

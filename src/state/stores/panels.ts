@@ -3,26 +3,29 @@ import { carryAirflow } from '../panels/carry';
 import { FORMS } from '../panels/catalogue';
 import {
   BLANK_EDITOR,
+  choose,
   Editor,
   editorFor,
+  focusOn,
   PadKey,
   pressPad,
   solutionOf,
   submit,
 } from '../panels/editor';
-import { Form, FormId } from '../panels/form';
+import { Choices, Form, FormId } from '../panels/form';
 import { historyEntryOf } from '../panels/historyRecord';
 import { PanelId, panelOf, PANELS } from '../panels/panels';
 import {
   EMPTY_SHEET,
-  isEmpty,
+  losesValues,
   ownPart,
   replacePart,
   Sheet,
 } from '../panels/sheet';
+import type { Notice } from '../strings/types';
 import { displayValue } from './calculator';
 import { currentSettings, database } from './data';
-import { notify } from './notices';
+import { notify, withdrawUndo } from './notices';
 
 interface Panels {
   readonly editors: Partial<Record<FormId, Editor>>;
@@ -46,12 +49,18 @@ export const useEditor = (form: Form): Editor =>
 export const useTab = (panel: PanelId): Form =>
   usePanels(state => tabIn(state, panel));
 
-export const showTab = (panel: PanelId, id: FormId): void =>
+export function showTab(panel: PanelId, id: FormId): void {
+  withdrawUndo();
   usePanels.setState(({ tabs }) => ({ tabs: { ...tabs, [panel]: id } }));
+}
 
 /** Changes a form's editor, and hands its sheet to any form that shares it. */
 export function edit(form: Form, change: (editor: Editor) => Editor): void {
   const next = change(editorOf(form));
+  // Undo would also take back later typing, so the offer ends with the next edit.
+  if (next.sheet !== editorOf(form).sheet) {
+    withdrawUndo();
+  }
   const editors = { ...usePanels.getState().editors, [form.id]: next };
   for (const other of Object.values(FORMS)) {
     if (other.shares === form.id || form.shares === other.id) {
@@ -61,13 +70,35 @@ export function edit(form: Form, change: (editor: Editor) => Editor): void {
   usePanels.setState({ editors });
 }
 
+/** Makes a change that loses typed values, and offers them back. */
+function editWithUndo(
+  form: Form,
+  notice: Notice,
+  change: (editor: Editor) => Editor,
+): void {
+  const before = editorOf(form);
+  edit(form, change);
+  notify(notice, () => edit(form, () => before));
+}
+
 export function pressPadKey(form: Form, key: PadKey): void {
+  const editor = editorOf(form);
   const display = key === 'recall' ? displayValue() : null;
-  const next = pressPad(form, editorOf(form), key, currentSettings(), display);
+  const next = pressPad(form, editor, key, currentSettings(), display);
   if (typeof next === 'string') {
     notify(next);
+  } else if (next.sheet.readings.length < editor.sheet.readings.length) {
+    editWithUndo(form, 'readingRemoved', () => next);
   } else {
     edit(form, () => next);
+  }
+}
+
+export function chooseOption(form: Form, made: Choices): void {
+  const { choices, readings } = ownPart(form, editorOf(form).sheet);
+  edit(form, editor => choose(form, editor, made));
+  if (made.reading && made.reading !== choices.reading && readings.length > 0) {
+    notify('readingsRelabelled');
   }
 }
 
@@ -80,43 +111,43 @@ export function solveForm(form: Form): void {
   }
 }
 
-/** Puts `part` in place of the form's values, and offers them back if any were lost. */
-function replaceValues(
-  form: Form,
-  part: Sheet,
-  notice: 'formCleared' | 'formReplaced',
-): void {
-  const before = editorOf(form);
-  const lost = ownPart(form, before.sheet);
-  edit(form, ({ sheet }) => editorFor(form, replacePart(form, sheet, part)));
-  if (!isEmpty(lost) && JSON.stringify(lost) !== JSON.stringify(part)) {
-    notify(notice, () => edit(form, () => before));
+/** Gives the form a new editor, with an Undo if that loses anything. */
+function replaceEditor(form: Form, notice: Notice, next: Editor): void {
+  const before = ownPart(form, editorOf(form).sheet);
+  if (losesValues(before, next.sheet)) {
+    editWithUndo(form, notice, () => next);
+  } else {
+    edit(form, () => next);
   }
 }
 
+const editorWith = (form: Form, part: Sheet): Editor =>
+  editorFor(form, replacePart(form, editorOf(form).sheet, part));
+
 export const clearForm = (form: Form): void =>
-  replaceValues(form, EMPTY_SHEET, 'formCleared');
+  replaceEditor(form, 'formCleared', editorWith(form, EMPTY_SHEET));
 
 /** Brings back a set of inputs, solved if it solves. Gives the panel to show. */
 export function openInputs(id: FormId, values: Sheet): PanelId {
   const form = FORMS[id];
-  replaceValues(form, values, 'formReplaced');
-  edit(form, editor => {
-    const solved = submit(form, editor);
-    return solutionOf(solved) ? solved : editor;
-  });
+  const filled = editorWith(form, values);
+  const solved = submit(form, filled);
   showTab(panelOf(id), id);
+  replaceEditor(form, 'formReplaced', solutionOf(solved) ? solved : filled);
   return panelOf(id);
 }
 
 export function carryToFanLaws(): void {
-  const solution = solutionOf(editorOf(FORMS.traverse));
+  const { traverse, fanLaws } = FORMS;
+  const solution = solutionOf(editorOf(traverse));
+  const editor = editorOf(fanLaws);
   if (solution) {
-    edit(FORMS.fanLaws, editor => ({
-      ...editor,
-      sheet: carryAirflow(solution, editor.sheet, currentSettings()),
-      focus: { id: 'rpm1' },
-    }));
+    const sheet = carryAirflow(solution, editor.sheet, currentSettings());
     showTab('fan', 'fanLaws');
+    replaceEditor(
+      fanLaws,
+      'formReplaced',
+      focusOn({ ...editor, sheet }, { id: 'rpm1' }),
+    );
   }
 }

@@ -123,8 +123,11 @@ export function motorRules({ typed }: Situation): Rule[] {
   ];
 }
 
+/** Measured amps always give an estimate. Amps worked backward give one unless power was typed. */
 export const estimateRules = ({ typed }: Situation): Rule[] =>
-  typed.has('amps1') ? [{ ...estimateRule(typed), estimate: true }] : [];
+  typed.has('amps1') || !typed.has('bhp2')
+    ? [{ ...estimateRule(typed), estimate: true }]
+    : [];
 
 function isAbove(values: Values, id: string, limit?: Numeric): boolean {
   return limit !== undefined && (values.get(id)?.exceeds(limit) ?? false);
@@ -132,22 +135,18 @@ function isAbove(values: Values, id: string, limit?: Numeric): boolean {
 
 export function motorNotes(values: Values, situation: Situation): Note[] {
   const overloaded = isAbove(values, 'motorLoad', 100);
+  const onVfd = situation.choices.drive === 'vfd';
+  const ampsUnknown = onVfd && values.has('amps1') && !values.has('amps2');
+  const overAmps = isAbove(values, 'amps1', values.get('ratedAmps'));
   const temperature = values.get('temp2') ?? values.get('temp1');
   // Density, and so the load, goes inversely with absolute temperature.
   const coldLimit = temperature && percentOf(STANDARD_TEMPERATURE, temperature);
-  const slows = (values.get('ratio')?.compare(1) ?? 0) < 0;
   return notesWhere({
     motorOverloaded: overloaded,
     coldStart: !overloaded && isAbove(values, 'motorLoad', coldLimit),
     overSpeed: isAbove(values, 'rpm2', values.get('ratedRpm')),
-    overAmps:
-      !values.has('ampLoad') &&
-      !overloaded &&
-      !slows &&
-      isAbove(values, 'amps1', values.get('ratedAmps')),
-    noFrequency:
-      situation.choices.drive === 'vfd' &&
-      values.has('powerLoad') &&
-      !values.has('hz2'),
+    overAmps: ampsUnknown && overAmps && !overloaded,
+    ampsOnVfd: ampsUnknown && !overAmps,
+    noFrequency: onVfd && values.has('powerLoad') && !values.has('hz2'),
   });
 }

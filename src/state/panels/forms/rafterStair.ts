@@ -21,8 +21,16 @@ import {
   quotient,
   Rule,
   rule,
+  same,
 } from '../form';
-import { ANGLE, LENGTH, NUMBER, PITCH, RISER } from '../measures';
+import {
+  ANGLE,
+  DECIMAL_LENGTH,
+  LENGTH,
+  NUMBER,
+  PITCH,
+  RISER,
+} from '../measures';
 
 /** Any two of a pitch, its height and the `run` give the third. */
 export const pitchRules = (pitch: string, height: string): Rule[] => [
@@ -88,9 +96,11 @@ export const stair: Form = {
       field('angle', ANGLE, { label: 'angleFromLevel' }),
     ),
   ],
+  steps: [field('exactRiser', DECIMAL_LENGTH)],
   rules: () => [
     rule('risers', ['rise', 'maxRiser'], riserCount),
-    rule('riser', ['rise', 'risers'], quotient),
+    rule('exactRiser', ['rise', 'risers'], quotient, '{rise} ÷ {risers}'),
+    rule('riser', ['exactRiser'], same),
     rule('treads', ['risers'], risers => risers.minus(1)),
     rule('run', ['treads', 'tread'], product),
     rule('stringer', ['treads', 'riser', 'tread'], stringerLength),

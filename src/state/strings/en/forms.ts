@@ -44,15 +44,23 @@ const formWords: Record<FormId, readonly [name: string, needs: string]> = {
 
 const notes = each<NoteWords>()({
   motorOverloaded: text => {
-    const limit = listed(text, 'maxRpm', 'maxCfm', 'maxSheave', 'maxHz');
+    const sheave = text('maxSheave');
+    const limit = listed(text, 'maxRpm', 'maxCfm', 'maxHz');
     return [
       `Motor overloaded: ${text('motorLoad')}`,
-      limit ? `Its limit is ${limit}.` : 'Slow the fan, or fit a larger motor.',
+      (limit
+        ? `Its limit is ${limit}.`
+        : 'Slow the fan, or fit a larger motor.') +
+        (sheave ? ` Largest sheave: ${sheave}.` : ''),
     ];
   },
   overAmps: text => [
     'Motor is over its nameplate amps now',
     `It draws ${text('amps1')} of ${text('ratedAmps')}. Read the amps again at the new speed.`,
+  ],
+  ampsOnVfd: () => [
+    "New amps can't be predicted on a VFD",
+    'Read them again at the new speed.',
   ],
   coldStart: () => [
     'Overloads on a cold start',
@@ -72,10 +80,10 @@ const notes = each<NoteWords>()({
   ],
   unevenTraverse: text => [
     'Uneven traverse',
-    `${text('goodReadings')} of the readings are good, and it takes more than 75%. Move to straighter duct.`,
+    `${text('goodReadings')} of the readings are good, and more than 75% must be. Check the highest one for a slip, or move to straighter duct.`,
   ],
   offDesign: text => [
-    `Off design: ${text('percentOfDesign')}`,
+    `Airflow is ${text('percentOfDesign')} of design`,
     `That is outside ±${text('tolerance')} of ${text('designCfm')}.`,
   ],
   elbowsOverlap: () => [

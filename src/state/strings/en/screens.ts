@@ -33,6 +33,8 @@ export const screens = {
     saved: 'Saved',
     formCleared: 'Form cleared',
     formReplaced: 'Earlier values replaced',
+    readingRemoved: 'Reading removed',
+    readingsRelabelled: 'The readings keep their numbers and change unit',
     rowDeleted: 'Row deleted',
     couldNotSave: 'Could not save',
     couldNotRead: 'Could not read stored data yet. Trying again',

@@ -12,7 +12,7 @@ export const forms: typeof english = {
     slopeDrain: 'Pendiente',
   },
   forms: {
-    fanLaws: ['Leyes', 'Escriba Actual y Nuevo en una misma fila.'],
+    fanLaws: ['Leyes vent.', 'Escriba Antes y Después en una misma fila.'],
     velocity: [
       'Velocidad',
       'Escriba la presión de velocidad o la velocidad, o el caudal y el ducto.',
@@ -41,34 +41,43 @@ export const forms: typeof english = {
     circle: ['Círculo', 'Escriba un valor.'],
     column: ['Cilindro', 'Escriba diámetro o radio, y altura.'],
     cone: ['Cono', 'Escriba diámetro o radio, y altura.'],
-    rafter: ['Cabio', 'Escriba dos: pendiente, elevación, y avance o claro.'],
+    rafter: [
+      'Cabio',
+      'Escriba dos de estos valores: pendiente, elevación, y avance o claro.',
+    ],
     stair: ['Escalera', 'Escriba altura total, contrahuella máxima y huella.'],
     slope: [
       'Pendiente',
-      'Escriba dos: avance, caída, y pendiente, porcentaje o ángulo.',
+      'Escriba dos de estos valores: avance, caída, y pendiente, porcentaje o ángulo.',
     ],
     squareUp: ['Escuadra', 'Escriba dos valores.'],
   },
   notes: {
     motorOverloaded: text => {
-      const limit = listed(text, 'maxRpm', 'maxCfm', 'maxSheave', 'maxHz');
+      const sheave = text('maxSheave');
+      const limit = listed(text, 'maxRpm', 'maxCfm', 'maxHz');
       return [
         `Motor sobrecargado: ${text('motorLoad')}`,
-        limit
+        (limit
           ? `Su límite es ${limit}.`
-          : 'Baje el giro o instale un motor más grande.',
+          : 'Baje la velocidad o instale un motor más grande.') +
+          (sheave ? ` Polea máxima: ${sheave}.` : ''),
       ];
     },
     overAmps: text => [
       'El motor ya pasa de sus amperios de placa',
-      `Consume ${text('amps1')} de ${text('ratedAmps')}. Mida otra vez al giro nuevo.`,
+      `Consume ${text('amps1')} de ${text('ratedAmps')}. Mida otra vez a la velocidad nueva.`,
+    ],
+    ampsOnVfd: () => [
+      'Con variador no se predicen los amperios',
+      'Mídalos otra vez a la velocidad nueva.',
     ],
     coldStart: () => [
       'Se sobrecarga al arrancar en frío',
       'Solo el aire caliente deja la carga bajo el 100%. Con aire a 70 °F (21 °C) lo pasaría.',
     ],
     overSpeed: text => [
-      'Pasa del giro máximo del ventilador',
+      'Pasa de la velocidad máxima del ventilador',
       `${text('rpm2')} es más que ${text('ratedRpm')}. El rodete puede romperse.`,
     ],
     noFrequency: text => [
@@ -80,11 +89,11 @@ export const forms: typeof english = {
       'Una lectura negativa cuenta como cero. Revise la sonda o busque un tramo más recto.',
     ],
     unevenTraverse: text => [
-      'Recorrido disparejo',
-      `El ${text('goodReadings')} de las lecturas son buenas, y hace falta más del 75%. Busque un tramo más recto.`,
+      'Flujo no uniforme',
+      `El ${text('goodReadings')} de las lecturas son válidas, y debe serlo más del 75%. Revise la más alta o busque un tramo más recto.`,
     ],
     offDesign: text => [
-      `Fuera de diseño: ${text('percentOfDesign')}`,
+      `Caudal al ${text('percentOfDesign')} del diseño`,
       `Queda fuera de ±${text('tolerance')} de ${text('designCfm')}.`,
     ],
     elbowsOverlap: () => [
@@ -117,18 +126,18 @@ export const forms: typeof english = {
     tolerance: 'Tolerancia',
   },
   panel: {
-    now: 'Actual',
-    next: 'Nuevo',
+    now: 'Antes',
+    next: 'Después',
     blank: 'vacío',
     solved: 'calculado',
     estimated: 'Estimada por amperios',
     standardAir: 'Estándar',
     reading: number => `Lectura ${number}`,
     newReading: 'Añadir',
-    carry: 'Usar en Leyes',
+    carry: 'Usar en leyes del ventilador',
     sameFan:
-      'Las leyes valen para el mismo ventilador en un sistema sin cambios. El rodete tiene su propio límite: revise el giro máximo del ventilador.',
-    clearForm: 'Vaciar formulario',
+      'Las leyes valen para el mismo ventilador en un sistema sin cambios. El rodete tiene su propio límite: revise la velocidad máxima del ventilador.',
+    clearForm: 'Borrar datos',
     send: 'Enviar a la calculadora',
     typeOver: 'Escribir otro valor',
     saveResult: 'Guardar este resultado',
@@ -136,7 +145,7 @@ export const forms: typeof english = {
       si ? 'Unidades SI. Cambiar a IP' : 'Unidades IP. Cambiar a SI',
     motorLimit: 'Límite del motor',
     chart: (now, next, limit) =>
-      `Gráfica de potencia. Actual: ${now}. Nuevo: ${next}.` +
+      `Gráfica de potencia. Antes: ${now}. Después: ${next}.` +
       (limit && ` Límite del motor: ${limit}.`),
   },
 };

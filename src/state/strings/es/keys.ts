@@ -3,7 +3,7 @@ import type { keys as english } from '../en/keys';
 export const keys: typeof english = {
   keyFaces: {
     help: 'Ayuda',
-    store: 'Mem',
+    store: 'Memoria',
     recall: 'Traer',
     clear: 'Borrar',
     conv: 'Conv',
