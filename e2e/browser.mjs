@@ -89,7 +89,8 @@ export function userOf(page) {
       const moves = [1, 2, 3, 4, 5, 6].map(step => [
         'touchMove',
         [{ x: x + (distance * step) / 6, y }],
-        20,
+        // The finger rests before it lifts, or Chromium spends the next tap on stopping a fling.
+        step === 6 ? 200 : 20,
       ]);
       await touch([
         ['touchStart', [{ x, y }]],

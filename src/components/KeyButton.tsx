@@ -68,7 +68,7 @@ function Key<Name extends KeyName>(props: Props<Name>): ReactElement {
     <Tappable
       testID={props.testID}
       label={spokenName(name, strings)}
-      printed={/[a-z]/i.test(face) && name !== 'back' ? face : undefined}
+      printed={/[a-z³]/i.test(face) && name !== 'back' ? face : undefined}
       accessibilityHint={corner && `Fn: ${spokenName(corner, strings)}`}
       aria-expanded={props.lit}
       android_disableSound={!clicks}

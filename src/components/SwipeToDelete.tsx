@@ -2,7 +2,7 @@ import { ReactElement, ReactNode, useRef, useState } from 'react';
 import { Animated, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { Icon } from './Icon';
-import { themed } from './theme';
+import { MAX_WIDTH, themed } from './theme';
 
 const STARTS_AT = 12;
 const DELETES_AT = 90;
@@ -25,16 +25,16 @@ export function SwipeToDelete({ onDelete, children }: Props): ReactElement {
     },
     onUpdate: ({ translationX }) => translateX.setValue(translationX),
     onDeactivate: ({ translationX, canceled }) => {
-      if (!canceled && Math.abs(translationX) > DELETES_AT) {
-        onDelete();
-        return;
-      }
+      const deletes = !canceled && Math.abs(translationX) > DELETES_AT;
       Animated.timing(translateX, {
-        toValue: 0,
+        toValue: deletes ? Math.sign(translationX) * MAX_WIDTH : 0,
         duration: 120,
         useNativeDriver: false,
       }).start(() => {
         dragged.current = false;
+        if (deletes) {
+          onDelete();
+        }
       });
     },
   });
