@@ -24,7 +24,9 @@ export async function tour({ page, tap, keys, pad, fill, find }, stop) {
   await stop('error');
   await keys('clear');
 
-  await tap('open-fan');
+  await tap('all-panels');
+  await stop('panels');
+  await tap('pick-fan');
   await stop('fan-empty');
   await tap('tab-traverse');
   await fill({ width: '24', height: '12', designCfm: '4000' });

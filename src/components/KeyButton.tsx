@@ -2,7 +2,7 @@ import { memo, ReactElement, useRef } from 'react';
 import { GestureResponderEvent, StyleSheet } from 'react-native';
 import { useKeyClick, useStrings } from '../state/stores/data';
 import { Tappable } from './Button';
-import { Fitted } from './Fitted';
+import { Fitted, grown } from './Fitted';
 import { Icon } from './Icon';
 import { faceOf, KeyLook, KeyName, lookOf, spokenName } from './keyLooks';
 import { playKeyClick } from './platform/keyClick';
@@ -12,6 +12,9 @@ import { RADIUS, useTheme } from './theme';
 const SAME_TOUCH_MS = 500;
 /** Half the gap between keys. It is part of the key, so no tap falls between two. */
 const MARGIN = 2;
+
+/** A face this size already fills its key, and does not grow with the system's text. */
+const LARGE = 20;
 
 interface Props<Name> {
   readonly name: Name;
@@ -85,7 +88,7 @@ function Key<Name extends KeyName>(props: Props<Name>): ReactElement {
         <Icon name="backspace-outline" />
       ) : (
         <Fitted
-          size={look.size}
+          size={look.size >= LARGE ? look.size / grown(1) : look.size}
           width={width - 4 * MARGIN}
           tone={look.ink}
           bold={look.bold}

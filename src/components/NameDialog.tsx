@@ -72,6 +72,7 @@ export function NameDialog(props: Props): ReactElement {
         value={note}
         onChangeText={setNote}
         multiline
+        numberOfLines={3}
       />
     </Dialog>
   );
@@ -108,6 +109,7 @@ const useStyles = themed(theme => ({
   input: {
     minHeight: TOUCH,
     padding: 10,
+    textAlignVertical: 'top',
     borderWidth: 1,
     borderRadius: RADIUS,
     borderColor: theme.outline,

@@ -1,11 +1,12 @@
 import { memo, ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { PANEL_IDS, PanelId } from '../state/panels/panels';
 import { useStrings } from '../state/stores/data';
+import { IconButton } from './Button';
 import { IconName } from './Icon';
 import { Pill } from './Pills';
 
-const ICONS: Record<PanelId, IconName> = {
+export const PANEL_ICONS: Record<PanelId, IconName> = {
   fan: 'fan',
   offset: 'transit-connection-variant',
   sheetMetal: 'vector-radius',
@@ -18,34 +19,46 @@ const ICONS: Record<PanelId, IconName> = {
 const dashed = (id: string): string =>
   id.replace(/[A-Z]/g, capital => `-${capital.toLowerCase()}`);
 
+interface Props {
+  readonly onOpen: (panel: PanelId) => void;
+  readonly onShowAll: () => void;
+}
+
 export const PanelButtons = memo(
-  (props: { readonly onOpen: (panel: PanelId) => void }): ReactElement => {
+  ({ onOpen, onShowAll }: Props): ReactElement => {
     const strings = useStrings();
     return (
-      <ScrollView
-        horizontal
-        role="navigation"
-        aria-label={strings.calculator.panels}
-        showsHorizontalScrollIndicator={false}
-        style={styles.bar}
-        contentContainerStyle={styles.buttons}
-      >
-        {PANEL_IDS.map(id => (
-          <Pill
-            key={id}
-            testID={`open-${dashed(id)}`}
-            label={strings.panels[id]}
-            icon={ICONS[id]}
-            filled={id === 'fan'}
-            onPress={() => props.onOpen(id)}
-          />
-        ))}
-      </ScrollView>
+      <View style={styles.bar}>
+        <ScrollView
+          horizontal
+          role="navigation"
+          aria-label={strings.calculator.panels}
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.buttons}
+        >
+          {PANEL_IDS.map(id => (
+            <Pill
+              key={id}
+              testID={`open-${dashed(id)}`}
+              label={strings.panels[id]}
+              icon={PANEL_ICONS[id]}
+              filled={id === 'fan'}
+              onPress={() => onOpen(id)}
+            />
+          ))}
+        </ScrollView>
+        <IconButton
+          testID="all-panels"
+          icon="view-grid-outline"
+          label={strings.calculator.allPanels}
+          onPress={onShowAll}
+        />
+      </View>
     );
   },
 );
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 0, flexShrink: 0, marginTop: 2 },
-  buttons: { paddingHorizontal: 4 },
+  bar: { flexDirection: 'row', marginTop: 2 },
+  buttons: { paddingLeft: 4 },
 });

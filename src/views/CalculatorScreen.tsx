@@ -1,4 +1,4 @@
-import { ReactElement, useCallback } from 'react';
+import { ReactElement, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../components/Button';
 import { Display } from '../components/Display';
@@ -19,6 +19,7 @@ import { ScreenProps } from './routes';
 import { useKeyboard } from './useKeyboard';
 
 const LongPress = deferred('LongPress');
+const PanelsDialog = deferred('PanelsDialog');
 const SaveDialog = deferred('SaveDialog');
 
 const LINKS = [
@@ -48,6 +49,9 @@ export function CalculatorScreen({
   const strings = useStrings();
   const { angleMode, fractionDenominator } = useSettings();
   const hasMemory = useCalculator(state => state.memory !== null);
+
+  const [picking, setPicking] = useState(false);
+  const showAll = useCallback(() => setPicking(true), []);
 
   const onKey = useCallback(
     (key: Key) => {
@@ -92,9 +96,12 @@ export function CalculatorScreen({
           <LiveDisplay />
         </LongPress>
       </View>
-      <PanelButtons onOpen={openPanel} />
+      <PanelButtons onOpen={openPanel} onShowAll={showAll} />
       <LiveKeypad onKey={onKey} />
       <SaveDialog />
+      {picking && (
+        <PanelsDialog onOpen={openPanel} onClose={() => setPicking(false)} />
+      )}
     </Page>
   );
 }

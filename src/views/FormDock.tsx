@@ -56,6 +56,7 @@ export function FormDock({ form }: { readonly form: Form }): ReactElement {
         <View style={styles.failure}>
           <Warning
             testID="error"
+            docked
             headline={strings.headlines[failure.fault.headline]}
             advice={failureLine(form, failure, strings)}
           />

@@ -68,7 +68,7 @@ export function FormFields({ form, onSent }: Props): ReactElement {
         <ResultDialog
           result={result}
           onClose={() => setOpened(null)}
-          onSave={closing(() => actions.saveResult(result.field.id))}
+
           onSend={closing(() => {
             sendToCalculator(result.quantity);
             onSent();

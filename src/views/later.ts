@@ -1,5 +1,6 @@
 /** What the keypad can start without. `deferred.tsx` loads it after the first paint. */
 export { LongPress } from '../components/LongPress';
+export { PanelsDialog } from '../components/PanelsDialog';
 export { HelpScreen } from './HelpScreen';
 export { HistoryScreen } from './HistoryScreen';
 export { PanelScreen } from './PanelScreen';

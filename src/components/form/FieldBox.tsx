@@ -10,9 +10,6 @@ import { Words } from '../Words';
 import { FormActions } from './actions';
 import { useReveal } from './RevealingScroll';
 
-/** Both borders and both paddings. */
-const FRAME = 20;
-
 interface Props extends Cell {
   readonly id: string;
   /** For one of the readings. */
@@ -26,13 +23,15 @@ export const FieldBox = memo((props: Props): ReactElement => {
   const { id, index, text, solved, focus, actions, width } = props;
   const styles = useStyles();
   const strings = useStrings();
+  const listed = index !== undefined;
+  const room = width - (listed ? 8 : 20);
   const focused = focus !== 'none';
   const view = useReveal(focused && `${text} ${props.invalid}`, 'fromHere');
   const value = text ? spoken(text, strings) : strings.panel.blank;
   return (
     <View ref={view} collapsable={false}>
       <Tappable
-        testID={index === undefined ? `field-${id}` : `field-${id}-${index}`}
+        testID={listed ? `field-${id}-${index}` : `field-${id}`}
         label={`${props.name}: ${value}${solved ? `, ${strings.panel.solved}` : ''}`}
         printed={text === value ? undefined : text || props.placeholder}
         aria-expanded={solved ? undefined : focused}
@@ -45,14 +44,15 @@ export const FieldBox = memo((props: Props): ReactElement => {
           { width },
           solved && styles.solved,
           focused && styles.focused,
+          listed && styles.listed,
           props.invalid && styles.invalid,
         ]}
       >
         {solved && <View style={styles.equals} />}
         {text ? (
           <Figure
-            size={21}
-            width={width - FRAME}
+            size={listed ? 17 : 21}
+            width={room}
             bold={solved}
             tone={solved ? 'blue' : 'ink'}
             style={[styles.value, focus === 'selected' && styles.selected]}
@@ -60,12 +60,12 @@ export const FieldBox = memo((props: Props): ReactElement => {
             {text}
           </Figure>
         ) : (
-          <Fitted size={13} width={width - FRAME} tone="muted">
+          <Fitted size={13} width={room} tone="muted">
             {props.placeholder}
           </Fitted>
         )}
       </Tappable>
-      {index !== undefined && (
+      {listed && (
         <Words
           aria-hidden
           size={10}
@@ -94,6 +94,7 @@ const useStyles = themed(theme => ({
   },
   solved: { borderColor: theme.blueWash, backgroundColor: theme.blueWash },
   focused: { paddingHorizontal: 6, borderWidth: 3, borderColor: theme.blue },
+  listed: { paddingHorizontal: 0, justifyContent: 'center' },
   invalid: { borderColor: theme.red },
   value: { flexShrink: 1, textAlign: 'right' },
   selected: { backgroundColor: theme.blueWash },

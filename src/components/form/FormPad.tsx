@@ -2,7 +2,7 @@ import { memo, ReactElement, ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Kind } from '../../state/math/dimension';
 import { LENGTH_UNITS } from '../../state/math/units';
-import { PadKey } from '../../state/panels/editor';
+import { PadKey } from '../../state/panels/padKeys';
 import { KeyButton } from '../KeyButton';
 import { KEYPAD_PADDING, useKeyWidth } from '../Keypad';
 import { themed, TOUCH } from '../theme';

@@ -12,7 +12,7 @@ interface Props {
   readonly onSend: () => void;
   /** Absent for a result that can't be typed. */
   readonly onTypeOver?: () => void;
-  readonly onSave: () => void;
+
   readonly onClose: () => void;
 }
 
@@ -40,11 +40,6 @@ export function ResultDialog(props: Props): ReactElement {
           onPress={props.onTypeOver}
         />
       )}
-      <TextButton
-        testID="result-save"
-        label={panel.saveResult}
-        onPress={props.onSave}
-      />
     </Dialog>
   );
 }

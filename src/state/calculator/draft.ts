@@ -29,7 +29,7 @@ export const EMPTY_DRAFT: Draft = {
   keyCount: 0,
 };
 
-export const TIMES: Token = { type: 'operator', name: '*' };
+const TIMES: Token = { type: 'operator', name: '*' };
 
 export const edited = (
   before: Draft,

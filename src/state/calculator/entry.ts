@@ -6,7 +6,7 @@
  */
 import { DIGITS, EntryKey, UNIT_KEYS, UnitKey } from './keys';
 
-export const MAX_DIGITS = 15;
+const MAX_DIGITS = 15;
 const MAX_EXPONENT_DIGITS = 3;
 const MAX_TERMS = 5;
 

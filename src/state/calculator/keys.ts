@@ -7,7 +7,7 @@ export const OPERATORS = ['+', '-', '*', 'div'] as const;
 // prettier-ignore
 export const FUNCTIONS = ['sq', 'cube', 'sqrt', 'cbrt', 'sin', 'cos', 'tan', 'asin', 'acos', 'atan'] as const;
 // prettier-ignore
-export const ENTRY_KEYS = [...DIGITS, ...UNIT_KEYS, '.', '/', 'ee', 'neg'] as const;
+const ENTRY_KEYS = [...DIGITS, ...UNIT_KEYS, '.', '/', 'ee', 'neg'] as const;
 // prettier-ignore
 export const KEYS = [
   ...ENTRY_KEYS, ...OPERATORS, ...FUNCTIONS,

@@ -7,7 +7,7 @@ import { EDITS } from './keyEdits';
 import { isFunctionKey, isUnitKey, Key, SHIFTED } from './keys';
 import { convert, settle, shownValue } from './shownValue';
 
-export const MAX_KEYS = 500;
+const MAX_KEYS = 500;
 
 /** What the last key asks of the app around the calculator. */
 export type Effect =

@@ -13,7 +13,7 @@ import {
 } from './scales';
 
 /** The unit that a length, area or volume reads in. */
-export function shownUnit(q: Quantity, settings: Settings): LengthUnit {
+function shownUnit(q: Quantity, settings: Settings): LengthUnit {
   const typed = q.unit ?? (settings.airUnits === 'si' ? 'm' : 'ft');
   switch (q.style ? 'ftInFrac' : settings.dimensionFormat) {
     case 'ftInFrac':

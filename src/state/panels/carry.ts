@@ -2,7 +2,7 @@ import { DIMENSIONS } from '../math/dimension';
 import { quantity } from '../math/quantity';
 import { Settings } from '../settings';
 import { hasValue } from './input';
-import { AIRFLOW } from './measures';
+import { AIRFLOW } from './airMeasures';
 import { Sheet, withInput } from './sheet';
 import { Solution } from './solve';
 import { recalledInput } from './typing';

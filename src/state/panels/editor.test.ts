@@ -9,13 +9,13 @@ import {
   failureOf,
   focusOf,
   focusOn,
-  pressPad,
   solutionOf,
   submit,
   toggleFold,
 } from './editor';
 import { cellOf, formView, readingCell } from './formView';
 import { inputsOf } from './layout';
+import { pressPad } from './padKeys';
 import { present } from './present';
 
 const SI = { ...IP, airUnits: 'si' };

@@ -1,28 +1,10 @@
-/** A form on screen, as a pure reducer: the docked keypad, the focus and Solve. */
-import { Refusal } from '../calculator/entry';
-import { EntryKey, isUnitKey } from '../calculator/keys';
-import { Quantity } from '../math/quantity';
-import { Settings } from '../settings';
+/** A form on screen, as plain state: its sheet, the focus, the folds and the last Solve. */
 import type { FoldId } from '../strings/types';
 import { Choices, Field, Form } from './form';
-import { hasValue, Input } from './input';
+import { hasValue } from './input';
 import { choicesOf, flatten, inputsOf } from './layout';
-import {
-  EMPTY_SHEET,
-  inputAt,
-  MAX_READINGS,
-  Place,
-  READINGS,
-  Sheet,
-  typedFields,
-  withInput,
-} from './sheet';
-import { plan } from './plan';
+import { EMPTY_SHEET, Place, READINGS, Sheet } from './sheet';
 import { Failure, Solution, solve } from './solve';
-import { recalledInput, typeInto } from './typing';
-
-export type PadKey = EntryKey | 'back' | 'clear' | 'next' | 'recall';
-export type PadRefusal = Refusal | 'tooManyReadings' | 'nothingToRecall';
 
 export interface Editor {
   readonly sheet: Sheet;
@@ -62,7 +44,7 @@ export function failureOf(editor: Editor): Failure | null {
   return outcome instanceof Failure ? outcome : null;
 }
 
-function reachable(form: Form, { sheet, openFolds }: Editor): Field[] {
+export function reachable(form: Form, { sheet, openFolds }: Editor): Field[] {
   const open = form.layout.filter(
     block => block.type !== 'fold' || openFolds.includes(block.id),
   );
@@ -70,7 +52,7 @@ function reachable(form: Form, { sheet, openFolds }: Editor): Field[] {
 }
 
 /** A list is entered at its end. */
-const placeOf = ({ id }: Field, { readings }: Sheet): Place =>
+export const placeOf = ({ id }: Field, { readings }: Sheet): Place =>
   id === READINGS ? { id, index: readings.length } : { id };
 
 export interface Focus {
@@ -99,112 +81,6 @@ export const focusOn = (editor: Editor, focus: Place): Editor => ({
   selected: true,
   signed: false,
 });
-
-/** Whether the typed measurements already give this one, as a duct's sides give its area. */
-function isSettled(form: Form, sheet: Sheet, field: Field): boolean {
-  const measured = typedFields(form, sheet)
-    .filter(([typed]) => typed.measured)
-    .map(([{ id }]) => id);
-  const rules = form.rules({
-    choices: choicesOf(form, sheet.choices),
-    typed: new Set(measured),
-    readings: [],
-  });
-  return plan(rules, measured).some(
-    ({ gives }) => field.measured && gives === field.id,
-  );
-}
-
-/** Never lands where a slip of the thumb would overwrite a reading or displace a duct size. */
-function next(form: Form, editor: Editor, { field }: Focus): Editor {
-  const { sheet } = editor;
-  const fields = reachable(form, editor);
-  const after = fields.indexOf(field) + 1;
-  const following =
-    field.id === READINGS
-      ? field
-      : [...fields.slice(after), ...fields].find(
-          other => !isSettled(form, sheet, other),
-        );
-  return focusOn(editor, placeOf(following ?? field, sheet));
-}
-
-function put(
-  editor: Editor,
-  place: Place,
-  input: Input | PadRefusal,
-): Editor | PadRefusal {
-  if (typeof input === 'string') {
-    return input;
-  }
-  if (place.index === MAX_READINGS) {
-    return 'tooManyReadings';
-  }
-  const sheet = withInput(editor.sheet, place, input);
-  return {
-    ...editor,
-    sheet,
-    focus: place,
-    selected: 'recalled' in input,
-    signed: false,
-  };
-}
-
-function clear(editor: Editor, { field, place }: Focus): Editor {
-  const sheet = withInput(editor.sheet, place, null);
-  return focusOn({ ...editor, sheet }, placeOf(field, sheet));
-}
-
-function type(
-  editor: Editor,
-  { field: { measure }, place }: Focus,
-  key: EntryKey | 'back',
-  settings: Settings,
-): Editor | PadRefusal {
-  const current = inputAt(editor.sheet, place);
-  const selected = editor.selected && current !== null && hasValue(current);
-  if (selected && key !== 'back' && key !== 'neg' && !isUnitKey(key)) {
-    const sign = editor.signed
-      ? typeInto(null, 'neg', measure, settings)
-      : null;
-    return typeof sign === 'string'
-      ? sign
-      : put(editor, place, typeInto(sign, key, measure, settings));
-  }
-  const typed = put(editor, place, typeInto(current, key, measure, settings));
-  return selected && key === 'neg' && typeof typed !== 'string'
-    ? { ...typed, selected, signed: !editor.signed }
-    : typed;
-}
-
-export function pressPad(
-  form: Form,
-  editor: Editor,
-  key: PadKey,
-  settings: Settings,
-  display: Quantity | null,
-): Editor | PadRefusal {
-  const focus = focusOf(form, editor);
-  if (focus === null) {
-    return editor;
-  }
-  const { place, field } = focus;
-  const current = inputAt(editor.sheet, place);
-  switch (key) {
-    case 'next':
-      return next(form, editor, focus);
-    case 'clear':
-      return current ? clear(editor, focus) : editor;
-    case 'recall':
-      return display
-        ? put(editor, place, recalledInput(display, field.measure, settings))
-        : 'nothingToRecall';
-    default:
-      return key === 'back' && current === null
-        ? editor
-        : type(editor, focus, key, settings);
-  }
-}
 
 const foldsHolding = (form: Form, ids: readonly string[]): FoldId[] =>
   form.layout.flatMap(block =>

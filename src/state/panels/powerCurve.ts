@@ -4,7 +4,7 @@ import { fanFactor, vfdShare } from '../math/fan';
 import { ONE, Real } from '../math/real';
 import { Settings } from '../settings';
 import { Values } from './form';
-import { AIRFLOW, HERTZ, POWER, RPM, SHEAVE } from './measures';
+import { AIRFLOW, HERTZ, POWER, RPM, SHEAVE } from './airMeasures';
 
 const SAMPLES = 24;
 

@@ -13,7 +13,7 @@ import { Change, createPersisted, Persisted, Trouble } from './persisted';
 import { HistoryEntry, SavedContent, SavedItem } from './schemas';
 import { StoredQuantity } from './storedQuantity';
 
-export const MAX_HISTORY = 200;
+const MAX_HISTORY = 200;
 export const MAX_SAVED = 1000;
 const QUICK_WRITE_MS = 250;
 const FIRST_RETRY_MS = 500;

@@ -7,13 +7,12 @@ import {
   Editor,
   editorFor,
   focusOn,
-  PadKey,
-  pressPad,
   solutionOf,
   submit,
 } from '../panels/editor';
 import { Choices, Form, FormId } from '../panels/form';
 import { historyEntryOf } from '../panels/historyRecord';
+import { PadKey, pressPad } from '../panels/padKeys';
 import { PanelId, panelOf, PANELS } from '../panels/panels';
 import {
   EMPTY_SHEET,

@@ -2,7 +2,7 @@
 import { airDensity, STANDARD_TEMPERATURE } from '../../math/air';
 import { ZERO } from '../../math/real';
 import { field, Rule, rule } from '../form';
-import { ALTITUDE, TEMPERATURE } from '../measures';
+import { ALTITUDE, TEMPERATURE } from '../airMeasures';
 import { ALTITUDES, TEMPERATURES } from '../ranges';
 
 export const altitude = field('altitude', ALTITUDE, {

@@ -14,7 +14,7 @@ import {
   Values,
   Working,
 } from '../form';
-import { DENSITY, DUCT_AREA, DUCT_SIZE } from '../measures';
+import { DENSITY, DUCT_AREA, DUCT_SIZE } from '../airMeasures';
 import { altitude, densityRule, temperature } from './air';
 
 const measured = true;

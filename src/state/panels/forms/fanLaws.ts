@@ -13,7 +13,7 @@ import {
   SHEAVE,
   STATIC,
   VOLTS,
-} from '../measures';
+} from '../airMeasures';
 import { altitude, temperature } from './air';
 import { airRules, lawRules } from './fanRules';
 import { estimateRules, motorNotes, motorRules } from './motorRules';

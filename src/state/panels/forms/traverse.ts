@@ -19,7 +19,7 @@ import {
   RATIO,
   VELOCITY,
   VELOCITY_PRESSURE,
-} from '../measures';
+} from '../airMeasures';
 import { ANY, NOT_NEGATIVE } from '../ranges';
 import { READINGS } from '../sheet';
 import { AIR_FOLD, DUCT_BLOCKS, ductRules } from './duct';

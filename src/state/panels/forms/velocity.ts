@@ -4,7 +4,7 @@ import {
   velocityPressureOf,
 } from '../../math/air';
 import { answers, field, Form, inputs, quotient, rule, Values } from '../form';
-import { AIRFLOW, VELOCITY, VELOCITY_PRESSURE } from '../measures';
+import { AIRFLOW, VELOCITY, VELOCITY_PRESSURE } from '../airMeasures';
 import { NOT_NEGATIVE } from '../ranges';
 import { AIR_FOLD, DUCT_BLOCKS, ductRules } from './duct';
 

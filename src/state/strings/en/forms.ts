@@ -135,7 +135,7 @@ export const forms = {
     clearForm: 'Clear form',
     send: 'Send to calculator',
     typeOver: 'Type over it',
-    saveResult: 'Save this result',
+
     airUnits: (si: boolean): string =>
       si ? 'SI units. Switch to IP' : 'IP units. Switch to SI',
     motorLimit: 'Motor limit',

@@ -11,6 +11,7 @@ export const screens = {
   },
   calculator: {
     panels: 'Function panels',
+    allPanels: 'All panels',
     roundedUp: 'rounded up',
     roundedDown: 'rounded down',
     convPrompt: 'Convert to which unit?',

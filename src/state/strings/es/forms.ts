@@ -140,7 +140,7 @@ export const forms: typeof english = {
     clearForm: 'Borrar datos',
     send: 'Enviar a la calculadora',
     typeOver: 'Escribir otro valor',
-    saveResult: 'Guardar este resultado',
+
     airUnits: si =>
       si ? 'Unidades SI. Cambiar a IP' : 'Unidades IP. Cambiar a SI',
     motorLimit: 'Límite del motor',

@@ -13,6 +13,7 @@ export const screens: typeof english = {
   },
   calculator: {
     panels: 'Paneles de funciones',
+    allPanels: 'Todos los paneles',
     roundedUp: 'redondeo arriba',
     roundedDown: 'redondeo abajo',
     convPrompt: '¿Convertir a qué unidad?',
