@@ -15,7 +15,7 @@ import { StoredQuantity } from './storedQuantity';
 
 const MAX_HISTORY = 200;
 export const MAX_SAVED = 1000;
-const QUICK_WRITE_MS = 250;
+const QUICK_WRITE_MS = 100;
 const FIRST_RETRY_MS = 500;
 
 export type Naming = Pick<SavedItem, 'name' | 'note'>;
@@ -68,10 +68,12 @@ export function createDatabase(
   const dirty = (): Part[] => all.filter(part => part.isDirty());
   // Any change retries every write that failed.
   const writeNow = (): void => dirty().forEach(part => part.sync());
-  const writeSoon = debounce(writeNow, QUICK_WRITE_MS, {
-    leading: true,
-    maxWait: 4 * QUICK_WRITE_MS,
-  });
+  // A lone change is written at once, and a burst of them once more at its end.
+  const debounced = (): (() => void) =>
+    debounce(writeNow, QUICK_WRITE_MS, {
+      leading: true,
+      maxWait: 5 * QUICK_WRITE_MS,
+    });
 
   const changer =
     <Value>(part: Persisted<Value>, write: () => void) =>
@@ -79,7 +81,9 @@ export function createDatabase(
       part.change(change);
       write();
     };
-  const changeHistory = changer(history, writeSoon);
+  const changeHistory = changer(history, debounced());
+  const changeMemory = changer(memory, debounced());
+  const changeSettings = changer(settings, writeNow);
   const changeSaved = changer(saved, writeNow);
 
   async function load(parts: Part[], retryMs: number): Promise<void> {
@@ -97,7 +101,6 @@ export function createDatabase(
     memory: memory.store,
     load: () => load(all, FIRST_RETRY_MS),
     async flush() {
-      writeSoon.cancel();
       await Promise.all(dirty().map(part => part.flush()));
     },
     addHistory(content) {
@@ -135,7 +138,7 @@ export function createDatabase(
     },
     deleteSaved: id => changeSaved(items => except(items, id)),
     setSettings: changed =>
-      changer(settings, writeNow)(current => ({ ...current, ...changed })),
-    setMemory: value => changer(memory, writeSoon)(() => value),
+      changeSettings(current => ({ ...current, ...changed })),
+    setMemory: value => changeMemory(() => value),
   };
 }
