@@ -181,3 +181,27 @@ check(
     await find('help-fanLaws').waitFor();
   },
 );
+
+check(
+  'a wide glove between two keys enters exactly one of them',
+  async ({ find, touch, read }) => {
+    const { x, y, width, height } = await find('key-1').boundingBox();
+    const nudges = [-3, -2, -1, 0, 1, 2, 3];
+    for (const nudge of nudges) {
+      const corner = {
+        x: x + width + nudge,
+        y: y + nudge,
+        radiusX: 30,
+        radiusY: 22,
+      };
+      const edge = { ...corner, y: y + height / 2 };
+      for (const point of [corner, edge]) {
+        await touch([
+          ['touchStart', [point], 30],
+          ['touchEnd', [], 60],
+        ]);
+      }
+    }
+    assert.equal((await read('display')).length, 2 * nudges.length);
+  },
+);

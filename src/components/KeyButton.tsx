@@ -1,5 +1,5 @@
 import { memo, ReactElement, useRef } from 'react';
-import { GestureResponderEvent, StyleSheet } from 'react-native';
+import { GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { useKeyClick, useStrings } from '../state/stores/data';
 import { Tappable } from './Button';
 import { Fitted, grown } from './Fitted';
@@ -56,8 +56,12 @@ function Key<Name extends KeyName>(props: Props<Name>): ReactElement {
     }
   }
 
-  function lift({ timeStamp }: GestureResponderEvent): void {
-    liftedAt.current = Math.min(liftedAt.current, timeStamp);
+  function lift(event: GestureResponderEvent): void {
+    // A browser would follow with a click, which a wide finger can send to the next key.
+    if (liftedAt.current === Infinity && event.cancelable) {
+      event.preventDefault();
+    }
+    liftedAt.current = Math.min(liftedAt.current, event.timeStamp);
   }
 
   // A mouse, a keyboard or a screen reader presses with no touch.
@@ -79,24 +83,23 @@ function Key<Name extends KeyName>(props: Props<Name>): ReactElement {
       onTouchEnd={lift}
       onTouchCancel={lift}
       onPress={press}
-      style={[
-        styles.key,
-        { width, backgroundColor: theme[look.fill], borderColor: theme.ground },
-      ]}
+      style={[styles.key, { width }]}
     >
-      {name === 'back' ? (
-        <Icon name="backspace-outline" />
-      ) : (
-        <Fitted
-          size={look.size >= LARGE ? look.size / grown(1) : look.size}
-          width={width - 4 * MARGIN}
-          tone={look.ink}
-          bold={look.bold}
-          style={corner && styles.underCorner}
-        >
-          {face}
-        </Fitted>
-      )}
+      <View style={[styles.face, { backgroundColor: theme[look.fill] }]}>
+        {name === 'back' ? (
+          <Icon name="backspace-outline" />
+        ) : (
+          <Fitted
+            size={look.size >= LARGE ? look.size / grown(1) : look.size}
+            width={width - 4 * MARGIN}
+            tone={look.ink}
+            bold={look.bold}
+            style={corner && styles.underCorner}
+          >
+            {face}
+          </Fitted>
+        )}
+      </View>
     </Tappable>
   );
 }
@@ -104,13 +107,13 @@ function Key<Name extends KeyName>(props: Props<Name>): ReactElement {
 export const KeyButton = memo(Key) as typeof Key;
 
 const styles = StyleSheet.create({
-  key: {
-    flexGrow: 1,
+  // Square, because a browser finds nothing under a rounded corner.
+  key: { flexGrow: 1, padding: MARGIN },
+  face: {
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    borderWidth: MARGIN,
-    borderRadius: RADIUS + MARGIN,
+    borderRadius: RADIUS,
   },
-
   underCorner: { marginTop: 6 },
 });

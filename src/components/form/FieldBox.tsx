@@ -108,5 +108,5 @@ const useStyles = themed(theme => ({
     borderBottomWidth: 2,
     borderColor: theme.blue,
   },
-  number: { position: 'absolute', top: 3, left: 7, pointerEvents: 'none' },
+  number: { position: 'absolute', top: 4, left: 8, pointerEvents: 'none' },
 }));
