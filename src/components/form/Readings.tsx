@@ -1,4 +1,4 @@
-import { ReactElement, useState } from 'react';
+import { memo, ReactElement, useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Editor } from '../../state/panels/editor';
@@ -27,7 +27,7 @@ interface PagerProps {
   readonly onTurn: (page: number) => void;
 }
 
-const Pager = ({ page, pages, onTurn }: PagerProps): ReactElement => (
+const Pager = memo(({ page, pages, onTurn }: PagerProps): ReactElement => (
   <PillChoice
     testID="readings-page"
     label={useStrings().fields.readings[0]}
@@ -36,7 +36,7 @@ const Pager = ({ page, pages, onTurn }: PagerProps): ReactElement => (
     nameOf={n => `${n * PAGE + 1}–${Math.min((n + 1) * PAGE, MAX_READINGS)}`}
     onChoose={onTurn}
   />
-);
+));
 
 export function Readings({
   field,
@@ -53,6 +53,12 @@ export function Readings({
   const [turn, setTurn] = useState<{ page: number; editor: Editor } | null>(
     null,
   );
+  const latest = useRef(editor);
+  latest.current = editor;
+  const onTurn = useCallback(
+    (to: number) => setTurn({ page: to, editor: latest.current }),
+    [],
+  );
   const at = Math.min(focus?.place.index ?? places, places - 1);
   const page = turn?.editor === editor ? turn.page : Math.floor(at / PAGE);
   const pages = Math.ceil(places / PAGE);
@@ -60,13 +66,7 @@ export function Readings({
   return (
     <View testID={`field-${field.id}`} style={styles.list}>
       <Words bold>{`${fields.readings[0]} (${label})`}</Words>
-      {pages > 1 && (
-        <Pager
-          page={page}
-          pages={pages}
-          onTurn={to => setTurn({ page: to, editor })}
-        />
-      )}
+      {pages > 1 && <Pager page={page} pages={pages} onTurn={onTurn} />}
       <View style={styles.grid}>
         {indexes.map(index => (
           <FieldBox

@@ -52,5 +52,10 @@ export const SHIFTED: Partial<Record<Key, Key>> = {
 export const splitKeys = (text: string): string[] =>
   text.match(/[\d.]|[^\s\d.]+/g) ?? [];
 
+/** Matches such a text if all of its keys are an entry's. */
+export const ENTRY_SCRIPT = new RegExp(
+  `^( |${ENTRY_KEYS.map(key => (/[a-z]/.test(key) ? `${key}\\b` : `[${key}]`)).join('|')})*$`,
+);
+
 export const joinKeys = (keys: readonly string[]): string =>
   keys.join(' ').replace(/([\d.]) (?=[\d.])/g, '$1');

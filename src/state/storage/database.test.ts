@@ -101,6 +101,20 @@ test.each([
     withData('saved', [one, { ...three, result: { ...result, exact: '1/0' } }]),
     [one],
   ],
+  [
+    'a key that no field takes',
+    withData('saved', [
+      three,
+      {
+        ...two,
+        values: {
+          ...two.values,
+          readings: [{ keys: '2 sqrt', per: 16, si: false }],
+        },
+      },
+    ]),
+    [three],
+  ],
   ['a wrong shape', withData('saved', { name: 'x' }), []],
   ['no envelope', JSON.stringify([one]), [one]],
   ['a later version', JSON.stringify({ version: 2, data: [one] }), [one]],

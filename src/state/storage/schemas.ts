@@ -1,6 +1,6 @@
 /** The stored records. docs/storage.md describes them. */
 import * as v from 'valibot';
-import { isEntryKey, splitKeys } from '../calculator/keys';
+import { ENTRY_SCRIPT } from '../calculator/keys';
 import { KINDS } from '../math/dimension';
 import { STYLES } from '../math/quantity';
 import { ANGLE_UNITS, LENGTH_UNITS } from '../math/units';
@@ -17,7 +17,7 @@ export const MAX_NOTE = 200;
 export const lengthOf = (text: string): number => [...text].length;
 
 const upTo = (limit: number): v.CheckAction<string, undefined> =>
-  v.check(text => lengthOf(text) <= limit);
+  v.check(text => text.length <= limit || lengthOf(text) <= limit);
 
 const keyOf = <Id extends string>(
   record: Record<Id, unknown>,
@@ -43,10 +43,7 @@ export const quantitySchema: v.GenericSchema<StoredQuantity> = v.object({
 
 const input = v.union([
   v.object({
-    keys: v.pipe(
-      v.string(),
-      v.check(keys => splitKeys(keys).every(isEntryKey)),
-    ),
+    keys: v.pipe(v.string(), v.regex(ENTRY_SCRIPT)),
     per: v.picklist(SETTING_OPTIONS.fractionDenominator),
     si: v.boolean(),
   }),
