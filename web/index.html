@@ -82,7 +82,14 @@
     </style>
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root">
+      <!-- Laid out while the scripts load, so that the fonts are ready for the keypad. The app replaces it. -->
+      <div style="visibility: hidden">
+        <span style="font-family: Inter-Regular, system-ui">0</span>
+        <span style="font-family: Inter-SemiBold, system-ui">0</span>
+        <span style="font-family: MaterialDesignIcons">&#xF0210;</span>
+      </div>
+    </div>
     <div id="announcer" role="status"></div>
     <script type="module" src="./main.ts"></script>
   </body>
