@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { TextButton } from '../components/Button';
 import { RevealingScroll } from '../components/form/RevealingScroll';
 import { Words } from '../components/Words';
+import { reselect } from '../state/panels/editor';
 import { Form } from '../state/panels/form';
 import { useStrings } from '../state/stores/data';
 import { clearForm, edit } from '../state/stores/panels';
@@ -18,11 +19,7 @@ interface Props {
 export function FormPane({ form, onSent }: Props): ReactElement {
   const { forms, panel } = useStrings();
   // Coming back to a form, a digit starts a new number and never joins an old one.
-  useEffect(
-    () => () =>
-      edit(form, left => ({ ...left, selected: true, signed: false })),
-    [form],
-  );
+  useEffect(() => () => edit(form, reselect), [form]);
   return (
     <>
       <RevealingScroll>

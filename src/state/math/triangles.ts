@@ -6,7 +6,7 @@ export function otherLeg(diagonal: Real, leg: Real): Real {
   if (!diagonal.exceeds(leg)) {
     throw new Fault('diagonalTooShort');
   }
-  return diagonal.squared().minus(leg.squared()).sqrt();
+  return otherCoordinate(diagonal, leg);
 }
 
 /** The positive coordinate that goes with a known one on a circle. */

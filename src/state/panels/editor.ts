@@ -75,11 +75,16 @@ export function focusOf(form: Form, editor: Editor): Focus | null {
     : null;
 }
 
-export const focusOn = (editor: Editor, focus: Place): Editor => ({
+/** Ends any typing, so that the next digit starts a new number. */
+export const reselect = (editor: Editor): Editor => ({
   ...editor,
-  focus,
   selected: true,
   signed: false,
+});
+
+export const focusOn = (editor: Editor, focus: Place): Editor => ({
+  ...reselect(editor),
+  focus,
 });
 
 const foldsHolding = (form: Form, ids: readonly string[]): FoldId[] =>
@@ -112,11 +117,9 @@ export function submit(form: Form, editor: Editor): Editor {
   }
   const { sheet } = outcome;
   return {
-    ...editor,
+    ...reselect(editor),
     sheet,
     focus: null,
-    selected: true,
-    signed: false,
     solved: { sheet, outcome },
   };
 }

@@ -1,5 +1,5 @@
 /** A form is data: fields laid out in blocks, and rules that derive one field from others. */
-import { Real } from '../math/real';
+import { Numeric, Real } from '../math/real';
 import type { ChoiceId, FoldId, Label, Note, Option } from '../strings/types';
 import { Measure } from './measures';
 import { POSITIVE, Range } from './ranges';
@@ -149,6 +149,11 @@ export const product = (a: Real, b: Real): Real => a.times(b);
 export const quotient = (a: Real, b: Real): Real => a.over(b);
 export const percentOf = (part: Real, whole: Real): Real =>
   part.over(whole).times(100);
+
+/** False if either side is unknown. */
+export function isAbove(values: Values, id: string, limit?: Numeric): boolean {
+  return limit !== undefined && (values.get(id)?.exceeds(limit) ?? false);
+}
 
 /** These notes tell of something that the form could not work out. The rest warn of a result. */
 const CAVEATS: readonly Note[] = [

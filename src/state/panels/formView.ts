@@ -10,7 +10,7 @@ import { Failure, Solution } from './solve';
 
 export interface Cell {
   readonly text: string;
-  /** The unit of a bare number, after the value that a blank stands for. */
+  /** The value that a blank stands for, or else the unit of a bare number. */
   readonly placeholder: string;
   readonly solved: boolean;
   readonly focus: 'none' | 'typing' | 'selected';

@@ -24,6 +24,9 @@ type PadRefusal = Refusal | 'tooManyReadings' | 'nothingToRecall';
 
 /** Whether the typed measurements already give this one, as a duct's sides give its area. */
 function isSettled(form: Form, sheet: Sheet, field: Field): boolean {
+  if (!field.measured) {
+    return false;
+  }
   const measured = typedFields(form, sheet)
     .filter(([typed]) => typed.measured)
     .map(([{ id }]) => id);
@@ -32,9 +35,7 @@ function isSettled(form: Form, sheet: Sheet, field: Field): boolean {
     typed: new Set(measured),
     readings: [],
   });
-  return plan(rules, measured).some(
-    ({ gives }) => field.measured && gives === field.id,
-  );
+  return plan(rules, measured).some(({ gives }) => gives === field.id);
 }
 
 /** Never lands where a slip of the thumb would overwrite a reading or displace a duct size. */

@@ -1,5 +1,5 @@
 import { attempt, Fault } from '../math/fault';
-import { Real } from '../math/real';
+import { Real, real } from '../math/real';
 import type { Note } from '../strings/types';
 import { Field, Form, Rule, Situation, Values } from './form';
 import { hasValue, Input, readInput } from './input';
@@ -116,7 +116,7 @@ function run(form: Form, sheet: Sheet): Solution {
   );
   const readings = readReadings(form, sheet);
   if (readings.length > 0) {
-    values.set(READINGS, new Real(BigInt(readings.length)));
+    values.set(READINGS, real(readings.length));
   }
   const typed = new Set(values.keys());
   const situation = { choices, typed, readings };

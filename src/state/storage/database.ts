@@ -14,7 +14,7 @@ import { HistoryEntry, SavedContent, SavedItem } from './schemas';
 import { StoredQuantity } from './storedQuantity';
 
 const MAX_HISTORY = 200;
-export const MAX_SAVED = 1000;
+const MAX_SAVED = 1000;
 const QUICK_WRITE_MS = 100;
 const FIRST_RETRY_MS = 500;
 
@@ -32,6 +32,7 @@ export interface Database {
   restoreHistory(entry: HistoryEntry): void;
   /** Takes rows by name, so that Clear All spares rows that the user has not seen. */
   deleteHistory(entries: readonly HistoryEntry[]): void;
+  isSavedFull(): boolean;
   /** False when Saved is full. */
   addSaved(content: SavedContent, naming: Naming): boolean;
   editSaved(id: string, naming: Naming): void;
@@ -86,6 +87,8 @@ export function createDatabase(
   const changeSettings = changer(settings, writeNow);
   const changeSaved = changer(saved, writeNow);
 
+  const isSavedFull = (): boolean => saved.store.getState().length >= MAX_SAVED;
+
   async function load(parts: Part[], retryMs: number): Promise<void> {
     await Promise.all(parts.map(part => part.sync()));
     const unread = parts.filter(part => !part.hasBeenRead());
@@ -121,8 +124,9 @@ export function createDatabase(
       const ids = new Set(entries.map(entry => entry.id));
       changeHistory(rows => rows.filter(row => !ids.has(row.id)));
     },
+    isSavedFull,
     addSaved(content, naming) {
-      if (saved.store.getState().length >= MAX_SAVED) {
+      if (isSavedFull()) {
         return false;
       }
       const times = { createdAt: now(), updatedAt: now() };

@@ -6,7 +6,7 @@ export interface MemoryStorage extends KeyValueStorage {
   readonly rejects: { reads: boolean; writes: boolean };
 }
 
-/** Storage in a map, for tests and benchmarks. */
+/** Storage in a map, for tests. */
 export function createMemoryStorage(
   items = new Map<string, string>(),
 ): MemoryStorage {

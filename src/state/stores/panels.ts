@@ -70,13 +70,9 @@ export function edit(form: Form, change: (editor: Editor) => Editor): void {
 }
 
 /** Makes a change that loses typed values, and offers them back. */
-function editWithUndo(
-  form: Form,
-  notice: Notice,
-  change: (editor: Editor) => Editor,
-): void {
+function editWithUndo(form: Form, notice: Notice, next: Editor): void {
   const before = editorOf(form);
-  edit(form, change);
+  edit(form, () => next);
   notify(notice, () => edit(form, () => before));
 }
 
@@ -87,7 +83,7 @@ export function pressPadKey(form: Form, key: PadKey): void {
   if (typeof next === 'string') {
     notify(next);
   } else if (next.sheet.readings.length < editor.sheet.readings.length) {
-    editWithUndo(form, 'readingRemoved', () => next);
+    editWithUndo(form, 'readingRemoved', next);
   } else {
     edit(form, () => next);
   }
@@ -114,7 +110,7 @@ export function solveForm(form: Form): void {
 function replaceEditor(form: Form, notice: Notice, next: Editor): void {
   const before = ownPart(form, editorOf(form).sheet);
   if (losesValues(before, next.sheet)) {
-    editWithUndo(form, notice, () => next);
+    editWithUndo(form, notice, next);
   } else {
     edit(form, () => next);
   }

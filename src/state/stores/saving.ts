@@ -3,7 +3,7 @@ import { mainLine } from '../calculator/readout';
 import { Quantity } from '../math/quantity';
 import { Form } from '../panels/form';
 import { isEmpty, ownPart, Sheet } from '../panels/sheet';
-import { MAX_SAVED, Naming } from '../storage/database';
+import { Naming } from '../storage/database';
 import { SavedContent } from '../storage/schemas';
 import { pack } from '../storage/storedQuantity';
 import { displayValue, useCalculator } from './calculator';
@@ -17,7 +17,7 @@ export const usePendingSave = create<{ content: SavedContent | null }>(() => ({
 
 /** Refuses before the name is typed, not after. */
 function startSave(content: SavedContent): void {
-  if (database.saved.getState().length >= MAX_SAVED) {
+  if (database.isSavedFull()) {
     notify('savedFull');
   } else {
     usePendingSave.setState({ content });

@@ -7,11 +7,11 @@ import {
   Choices,
   field,
   inputs,
+  isAbove,
   product,
   quotient,
   Rule,
   rule,
-  Values,
   Working,
 } from '../form';
 import { DENSITY, DUCT_AREA, DUCT_SIZE } from '../airMeasures';
@@ -51,12 +51,9 @@ const SIDES = [
   ['height', 'width'],
 ] as const;
 
-function isMajor(values: Values, side: string, other: string): boolean {
-  return values.get(side)?.exceeds(values.get(other) ?? 0) ?? false;
-}
-
 const ovalAreaWorking: Working = values => {
-  const [major, minor] = SIDES[isMajor(values, 'width', 'height') ? 0 : 1];
+  const [major, minor] =
+    SIDES[isAbove(values, 'width', values.get('height')) ? 0 : 1];
   return `π × ({${minor}})² ÷ 4 + {${minor}} × ({${major}} − {${minor}})`;
 };
 
@@ -81,7 +78,7 @@ const OVAL_RULES = [
   rule('area', ['width', 'height'], flatOvalArea, ovalAreaWorking),
   ...SIDES.map(([side, known]) =>
     rule(side, ['area', known], flatOvalSize, values =>
-      isMajor(values, side, known)
+      isAbove(values, side, values.get(known))
         ? `{area} ÷ {${known}} + (1 − π ÷ 4) × {${known}}`
         : `2 × {area} ÷ ({${known}} + √(({${known}})² − (4 − π) × {area}))`,
     ),

@@ -1,5 +1,5 @@
 import { real } from '../../math/real';
-import { choice, Choices, field, Field, Form, Pair } from '../form';
+import { choice, field, Field, Form, Pair } from '../form';
 import {
   AIR_PERCENT,
   AIRFLOW,
@@ -15,15 +15,13 @@ import {
   VOLTS,
 } from '../airMeasures';
 import { altitude, temperature } from './air';
-import { airRules, lawRules } from './fanRules';
+import { airRules, lawRules, onVfd } from './fanRules';
 import { estimateRules, motorNotes, motorRules } from './motorRules';
 
 const pair = (row: Field): Pair => [
   { ...row, id: `${row.id}1`, column: 'now', measured: true },
   { ...row, id: `${row.id}2`, column: 'next', fallback: undefined },
 ];
-
-const onVfd = ({ drive }: Choices): boolean => drive === 'vfd';
 
 export const fanLaws: Form = {
   id: 'fanLaws',

@@ -1,7 +1,7 @@
 /** The fan laws: any complete row gives the speed ratio, and that fills the rest. */
 import { fanFactor, Law, speedRatio } from '../../math/fan';
 import { ONE } from '../../math/real';
-import { quotient, Rule, rule, Situation, Values } from '../form';
+import { Choices, quotient, Rule, rule, Situation, Values } from '../form';
 import { densityRule } from './air';
 
 export const EXPONENTS = { 1: '', 2: '²', 3: '³' };
@@ -9,29 +9,28 @@ const ROOTS = { 1: '', 2: '√', 3: '³√' };
 
 const NEW_AIR = ['altitude2', 'temp2'];
 
+export const onVfd = ({ drive }: Choices): boolean => drive === 'vfd';
+
 function rowsOf({ choices }: Situation): [string, Law][] {
   // A VFD changes the volts along with the speed, so amps no longer follow power.
-  const byDrive: [string, Law][] =
-    choices.drive === 'vfd'
-      ? [['hz', 1]]
-      : [
-          ['sheave', 1],
-          ['amps', 3],
-        ];
+  const byDrive: [string, Law][] = onVfd(choices)
+    ? [['hz', 1]]
+    : [
+        ['sheave', 1],
+        ['amps', 3],
+      ];
   return [['cfm', 1], ['rpm', 1], ['sp', 2], ['bhp', 3], ...byDrive];
 }
 
 export function airRules({ typed }: Situation): Rule[] {
-  const newOrNow = (id: string): string =>
-    typed.has(`${id}2`) ? `${id}2` : `${id}1`;
-  const now = densityRule('density1', 'altitude1', 'temp1');
-  const next = densityRule('density2', newOrNow('altitude'), newOrNow('temp'));
   if (!NEW_AIR.some(id => typed.has(id))) {
     return [rule('densityRatio', [], () => ONE)];
   }
+  const newOrNow = (id: string): string =>
+    typed.has(`${id}2`) ? `${id}2` : `${id}1`;
   return [
-    now,
-    next,
+    densityRule('density1', 'altitude1', 'temp1'),
+    densityRule('density2', newOrNow('altitude'), newOrNow('temp')),
     rule(
       'densityRatio',
       ['density2', 'density1'],

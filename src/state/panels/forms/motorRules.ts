@@ -8,9 +8,10 @@ import {
   vfdLimitFactor,
   vfdShare,
 } from '../../math/fan';
-import { Numeric, ONE } from '../../math/real';
+import { ONE } from '../../math/real';
 import type { Note } from '../../strings/types';
 import {
+  isAbove,
   notesWhere,
   percentOf,
   Rule,
@@ -19,7 +20,7 @@ import {
   Situation,
   Values,
 } from '../form';
-import { EXPONENTS } from './fanRules';
+import { EXPONENTS, onVfd } from './fanRules';
 
 const LIMITS: [gives: string, from: string, Law][] = [
   ['maxRpm', 'rpm2', 1],
@@ -129,14 +130,10 @@ export const estimateRules = ({ typed }: Situation): Rule[] =>
     ? [{ ...estimateRule(typed), estimate: true }]
     : [];
 
-function isAbove(values: Values, id: string, limit?: Numeric): boolean {
-  return limit !== undefined && (values.get(id)?.exceeds(limit) ?? false);
-}
-
 export function motorNotes(values: Values, situation: Situation): Note[] {
   const overloaded = isAbove(values, 'motorLoad', 100);
-  const onVfd = situation.choices.drive === 'vfd';
-  const ampsUnknown = onVfd && values.has('amps1') && !values.has('amps2');
+  const vfd = onVfd(situation.choices);
+  const ampsUnknown = vfd && values.has('amps1') && !values.has('amps2');
   const overAmps = isAbove(values, 'amps1', values.get('ratedAmps'));
   const temperature = values.get('temp2') ?? values.get('temp1');
   // Density, and so the load, goes inversely with absolute temperature.
@@ -147,6 +144,6 @@ export function motorNotes(values: Values, situation: Situation): Note[] {
     overSpeed: isAbove(values, 'rpm2', values.get('ratedRpm')),
     overAmps: ampsUnknown && overAmps && !overloaded,
     ampsOnVfd: ampsUnknown && !overAmps,
-    noFrequency: onVfd && values.has('powerLoad') && !values.has('hz2'),
+    noFrequency: vfd && values.has('powerLoad') && !values.has('hz2'),
   });
 }
