@@ -206,3 +206,9 @@ test('± flips a recalled or converted value as it reads', () => {
     velocity.pad('clear 50').tap('temp').pad('neg', SI).text('temp', SI),
   ).toBe('-10 °C');
 });
+
+test('a ± left in a fold does not sign the next field once the fold closes', () => {
+  const velocity = open('velocity').pad('0.25').fold('air').pad('next 5');
+  velocity.tap('temp').pad('neg').fold('air').pad('0.5');
+  expect(velocity.text('vp')).toBe('0.5 IN WC');
+});

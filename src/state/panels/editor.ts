@@ -128,7 +128,7 @@ export function submit(form: Form, editor: Editor): Editor {
 export function toggleFold(form: Form, editor: Editor, id: FoldId): Editor {
   const openFolds = editor.openFolds.filter(open => open !== id);
   if (openFolds.length < editor.openFolds.length) {
-    return { ...editor, openFolds, selected: true };
+    return { ...reselect(editor), openFolds };
   }
   const opened = { ...editor, openFolds: [...openFolds, id] };
   const [first] = inputsOf(
