@@ -35,14 +35,26 @@ export const PHONE = {
 };
 
 const splitKeys = text => text.match(/[\d.]|[^\s\d.]+/g) ?? [];
-const SHIFTED = /^(cube|cbrt|pi|arck|a?(sin|cos|tan)|ee|dms)$/;
+const SHIFTED = /^(cube|cbrt|pi|arck|a?(sin|cos|tan)|ee|dms|pct)$/;
+const DOUBLE_TAP_MS = 370;
 
 /** A user's hands and eyes. */
 export function userOf(page) {
+  const taps = [];
   const find = id => page.getByTestId(id).filter({ visible: true });
+  let last = { time: 0 };
+  /** A person who means a second tap on one spot takes longer over it than a double tap does. */
   const tap = async (...ids) => {
     for (const id of ids) {
-      await find(id).first().tap();
+      const typing = /^(key|pad)-(?!done)/.test(id);
+      const wait = last.time + DOUBLE_TAP_MS - Date.now();
+      const control = find(id).first();
+      if (wait > 0 && !(typing && last.typing)) {
+        await page.waitForTimeout(wait);
+      }
+      await control.tap();
+      last = { time: Date.now(), typing };
+      taps.push(id);
     }
   };
   const pad = text => tap(...splitKeys(text).map(key => `pad-${key}`));
@@ -61,6 +73,7 @@ export function userOf(page) {
   return {
     page,
     find,
+    taps,
     tap,
     pad,
     touch,
@@ -98,23 +111,29 @@ export function userOf(page) {
         ['touchEnd', [], 250],
       ]);
     },
-    /** Reads a stored key, or writes it. */
-    stored: (key, text) =>
+    /** Writes any keys given, and gives all that is stored. */
+    stored: (texts = {}) =>
       page.evaluate(
-        ([name, value]) =>
+        written =>
           new Promise((resolve, reject) => {
             const opening = indexedDB.open('trade-math');
             opening.onerror = reject;
             opening.onsuccess = () => {
               const work = opening.result.transaction('entries', 'readwrite');
               const entries = work.objectStore('entries');
-              const request = value
-                ? entries.put(value, name)
-                : entries.get(name);
-              work.oncomplete = () => resolve(request.result);
+              Object.entries(written).forEach(([key, text]) =>
+                entries.put(text, key),
+              );
+              const [keys, values] = [entries.getAllKeys(), entries.getAll()];
+              work.oncomplete = () =>
+                resolve(
+                  Object.fromEntries(
+                    keys.result.map((key, at) => [key, values.result[at]]),
+                  ),
+                );
             };
           }),
-        [key, text],
+        texts,
       ),
   };
 }

@@ -1,48 +1,67 @@
 /** Walks through every kind of screen, and calls `stop` with a name at each. */
-export const TRAVERSE = [
-  ...['0.14', '0.16', '0.17', '0.16', '0.15', '0.17', '0.19', '0.2'],
-  ...['0.18', '0.16', '0.15', '0.17', '0.18', '0.17', '0.16', '0.18'],
-];
 
-export async function tour({ page, tap, keys, pad, fill, find }, stop) {
+/** Their roots average 0.4, which is 1602 FPM. */
+export const READINGS = [...Array(8).fill(['.09', '.16', '.25']).flat(), '.16'];
+
+async function calculator({ page, tap, keys, pad, find }, stop) {
   await tap('open-history');
   await stop('history-empty');
   await tap('back', 'open-saved');
   await stop('saved-empty');
   await tap('back');
-  await keys('5 ft 3 in 1 / 2 + 2 ft 9 in 3 /');
+  await keys('5 ft 3 in 1 / 2 + 2 ft 9 in 3 / 4 =');
+  await page.keyboard.type("12'4 1/2+8'7 3/4+4x3'2 1/8-1 3/");
   await stop('typing');
-  await keys('4 = ( 12 ft 4 in 1 / 2 - 3 in ) div 7 =');
+  await keys('8 =');
   await stop('calculator');
-  await tap('save-result');
+  await tap('open-tape');
+  await stop('tape');
+  await tap('tape-line-1');
+  await stop('tape-line');
+  await pad('8');
+  await tap('pad-done');
+  await stop('tape-error');
+  await tap('tape-line-1', 'tape-remove', 'back', 'save-result');
   await find('save-name').fill('Plenum A');
   await find('save-note').fill('Hanger spacing, second floor');
   await stop('naming');
   await tap('save-confirm');
+  await stop('notice');
   await keys('5 ft + 2 ft ft = fn');
   await find('notice').waitFor({ state: 'hidden' });
   await stop('error');
   await keys('clear');
+  await stop('cleared');
+}
 
+async function fan({ page, tap, pad, fill, find }, stop) {
+  const readings = list => page.keyboard.type(list.join('+'));
   await tap('all-panels');
   await stop('panels');
   await tap('pick-fan');
   await stop('fan-empty');
+  await tap('tab-report');
+  await stop('report-empty');
   await tap('tab-traverse');
-  await fill({ width: '24', height: '12', designCfm: '4000' });
-  for (const reading of TRAVERSE) {
-    await pad(`next ${reading}`);
-  }
-  await stop('traverse-typing');
-  await tap('solve');
+  await pad('24 next 16 next 4600');
+  await stop('duct');
+  await pad('next');
+  await readings([...READINGS.slice(0, 7), '1.8', ...READINGS.slice(8, 13)]);
   await stop('traverse');
+  await fill({ 'readings-7': '.16' });
+  await tap('field-readings-13');
+  await readings(READINGS.slice(13));
+  await tap('solve');
+  await stop('traverse-solved');
   await tap('carry');
-  await pad('900 next 1.2 next 1.8');
+  await pad('900 next 1.2');
   await tap('fold-motor');
-  await pad('3');
+  await pad('5 next 7.6 next 5.2');
   await stop('motor');
   await tap('fold-drive');
-  await pad('4 in 1 / 2');
+  await pad('4.6 next 8.6 next 22');
+  await tap('choice-section-B');
+  await pad('.2');
   await stop('drive');
   await tap('solve');
   await stop('fan');
@@ -50,23 +69,60 @@ export async function tour({ page, tap, keys, pad, fill, find }, stop) {
   await stop('chart');
   await find('clear-form').scrollIntoViewIfNeeded();
   await stop('fan-folds');
-  await tap('field-rpm2');
+  await tap('working');
+  await stop('working');
+  await tap('cancel', 'field-sheave2');
   await stop('result');
-  await tap('cancel', 'panel-save');
+  await tap('result-type');
+  await pad('5.4');
+  await tap('solve');
+  await stop('overloaded');
+  await tap(
+    'undo-replaced',
+    'field-sheave2',
+    'pad-clear',
+    'solve',
+    'measure-again',
+  );
+  await stop('measure-again');
+  await tap('set-planned');
+  await readings(READINGS.map(() => '.185'));
+  await tap('solve', 'carry');
+  await stop('same-fan');
+  await tap('same-fan');
+  await pad('968 next 1.39');
+  await fill({ amps1: '6.5' });
+  await tap('panel-save');
   await find('save-name').fill('AHU-2 supply');
-  await tap('save-confirm', 'tab-velocity', 'air-units');
+  await tap('save-confirm', 'tab-report');
+  await find('notice').waitFor({ state: 'hidden' });
+  await stop('report');
+  await tap('new-fan');
+  await pad('48 next 40 next next');
+  await readings(READINGS.slice(0, 10));
+  await stop('seven-by-seven');
+  await tap('choice-shape-round');
+  await pad('20');
+  await tap('fold-layout');
+  await stop('round');
+  await tap('tab-velocity', 'air-units-si');
   await fill({ vp: '62' });
   await tap('fold-air');
   await pad('1600');
+  await stop('air');
   await tap('solve');
-  await find('notice').waitFor({ state: 'hidden' });
   await stop('velocity');
+  await tap('air-units-ip', 'back');
+}
 
-  await tap('air-units', 'back', 'open-offset');
-  await pad('12 next 45 next 5 next 12');
+async function panels({ tap, pad }, stop) {
+  const open = panel => tap('all-panels', `pick-${panel}`);
+  await open('offset');
+  await pad('20 next 45 next 3 next 8');
   await tap('solve');
   await stop('offset-error');
-  await pad('1 ft');
+  await pad('13');
+  await stop('offset-typing');
   await tap('solve');
   await stop('offset');
   await tap('panel-help');
@@ -75,15 +131,31 @@ export async function tour({ page, tap, keys, pad, fill, find }, stop) {
   await stop('topics');
   await tap('topic-inverseTrig');
   await stop('help-key');
-  await tap('close', 'back', 'open-area-volume');
-  await stop('box');
-  await tap('back', 'open-rafter-stair', 'choice-roof-irregular');
+  await tap('close', 'back');
+  await open('areaVolume');
+  await pad('12 next 10');
+  await tap('solve');
+  await stop('needs-more');
+  await tap('back');
+  await open('sheetMetal');
+  await tap('tab-spacing');
+  await pad('17 ft 5 in 3 / 8 next next 4');
+  await tap('solve');
+  await stop('spacing');
+  await tap('back');
+  await open('rafterStair');
+  await tap('choice-roof-irregular');
   await pad('7 next 8 next next 14 ft 4 in');
   await tap('solve');
   await stop('rafter');
+  await tap('back');
+}
 
-  await tap('back', 'open-history');
+async function lists({ page, tap }, stop) {
+  await tap('open-history');
   await stop('history');
+  await tap('history-delete');
+  await stop('history-undo');
   await tap('back', 'open-saved');
   await stop('saved');
   await tap('saved-delete');
@@ -91,4 +163,10 @@ export async function tour({ page, tap, keys, pad, fill, find }, stop) {
   await page.keyboard.press('Escape');
   await tap('back', 'open-settings');
   await stop('settings');
+}
+
+export async function tour(user, stop) {
+  for (const part of [calculator, fan, panels, lists]) {
+    await part(user, stop);
+  }
 }

@@ -1,6 +1,7 @@
-import { ReactElement, ReactNode } from 'react';
+import { ReactElement, ReactNode, useRef } from 'react';
 import { Pressable, PressableProps, StyleProp, ViewStyle } from 'react-native';
 import { Icon, IconName } from './Icon';
+import { acceptPress, timeOf } from './secondTap';
 import { RADIUS, themed, Tone, TOUCH } from './theme';
 import { Words } from './Words';
 
@@ -13,23 +14,38 @@ export interface TappableProps extends Omit<PressableProps, 'style'> {
   readonly children: ReactNode;
 }
 
-/** Every control is one of these, so each has a label, a pressed look and room for a glove. */
+export const labelFor = (label: string, printed?: string): string =>
+  printed && printed !== label ? `${label} (${printed})` : label;
+
+export const PRESSED = { opacity: 0.55 };
+
+/** Every control but a key is one of these: it has a label, a pressed look and room for a glove, and takes no second tap. */
 export function Tappable({
   label,
   printed,
   style,
+  onPress,
   ...rest
 }: TappableProps): ReactElement {
   const styles = useStyles();
+  const landedAt = useRef<number>(null);
   return (
     <Pressable
       role="button"
-      aria-label={
-        printed && printed !== label ? `${label} (${printed})` : label
-      }
+      aria-label={labelFor(label, printed)}
       android_disableSound
       {...rest}
-      style={({ pressed }) => [styles.base, style, pressed && styles.pressed]}
+      onTouchStart={event => {
+        landedAt.current = timeOf(event);
+      }}
+      onPress={event => {
+        const counts = acceptPress(event, landedAt.current, false);
+        landedAt.current = null;
+        if (counts) {
+          onPress?.(event);
+        }
+      }}
+      style={({ pressed }) => [styles.base, style, pressed && PRESSED]}
     />
   );
 }
@@ -53,15 +69,25 @@ export function IconButton({
 
 export function TextButton({
   filled = false,
+  washed = false,
   tone = 'blue',
   style,
   ...rest
-}: ButtonProps & { readonly filled?: boolean }): ReactElement {
+}: ButtonProps & {
+  readonly filled?: boolean;
+  readonly washed?: boolean;
+}): ReactElement {
   const styles = useStyles();
   return (
     <Tappable
       {...rest}
-      style={[styles.centred, styles.padded, filled && styles.filled, style]}
+      style={[
+        styles.centred,
+        styles.padded,
+        washed && styles.washed,
+        filled && styles.filled,
+        style,
+      ]}
     >
       <Words
         bold
@@ -77,13 +103,13 @@ export function TextButton({
 
 const useStyles = themed(theme => ({
   base: { minWidth: TOUCH, minHeight: TOUCH },
-  pressed: { opacity: 0.55 },
   centred: {
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS,
   },
   padded: { paddingHorizontal: 16, paddingVertical: 6 },
+  washed: { backgroundColor: theme.blueWash },
   filled: { backgroundColor: theme.blue },
   words: { textAlign: 'center' },
 }));

@@ -1,7 +1,7 @@
 import { ReactElement } from 'react';
 import { Text } from 'react-native';
 import { textScale } from './platform/textScale';
-import { emsOf } from './textWidth';
+import { emsOf } from '../state/format/textWidth';
 import { useTheme } from './theme';
 import { Words, WordsProps } from './Words';
 

@@ -4,39 +4,53 @@ import { Fitted } from './Fitted';
 import { TOUCH, usePageWidth } from './theme';
 
 const INSET = 14;
+const NARROW_TITLE = 56;
 
 export interface HeaderProps {
   readonly title: string;
   readonly subtitle?: string;
   readonly leading?: ReactNode;
-  /** Icon buttons, or controls of about their size. */
+  /** Takes the title's room, and leaves it the least that it needs. */
+  readonly middle?: ReactNode;
+  /** Controls the size of an icon button. */
   readonly actions?: ReactNode[];
 }
 
-export function Header(props: HeaderProps): ReactElement {
+export function Header({
+  title,
+  subtitle,
+  leading,
+  middle,
+  ...props
+}: HeaderProps): ReactElement {
   const actions = Children.toArray(props.actions);
-  const width =
-    usePageWidth() -
-    actions.length * (TOUCH + 4) -
-    (props.leading ? TOUCH : INSET);
+  const room =
+    usePageWidth() - actions.length * TOUCH - (leading ? TOUCH : INSET) - 2;
+  const width = middle ? NARROW_TITLE : room;
   return (
     <View style={styles.header}>
-      {props.leading}
-      <View style={[styles.titles, !props.leading && styles.inset]}>
+      {leading}
+      <View
+        style={
+          middle ? styles.narrow : [styles.titles, !leading && styles.inset]
+        }
+      >
         <Fitted
           role="heading"
           bold
-          size={props.subtitle ? 16 : 19}
+          size={subtitle ? 16 : 19}
           width={width}
+          numberOfLines={subtitle ? 1 : 2}
         >
-          {props.title}
+          {title}
         </Fitted>
-        {props.subtitle && (
+        {subtitle && (
           <Fitted testID="status" size={12} tone="muted" width={width}>
-            {props.subtitle}
+            {subtitle}
           </Fitted>
         )}
       </View>
+      {middle && <View style={styles.titles}>{middle}</View>}
       {actions}
     </View>
   );
@@ -45,5 +59,6 @@ export function Header(props: HeaderProps): ReactElement {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH },
   titles: { flex: 1 },
+  narrow: { width: NARROW_TITLE, marginLeft: 6 },
   inset: { paddingLeft: INSET },
 });

@@ -1,36 +1,50 @@
-import { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ReactElement, useEffect } from 'react';
+import { StyleProp, View, ViewStyle } from 'react-native';
 import { useStrings } from '../state/stores/data';
-import { dismissNotice, useNotice } from '../state/stores/notices';
+import {
+  dismissNotice,
+  useNotice,
+  withdrawUndo,
+} from '../state/stores/notices';
 import { TextButton } from './Button';
-
-import { GUTTER, RADIUS, themed, TOUCH } from './theme';
+import { grown } from './Fitted';
+import { RADIUS, themed } from './theme';
 import { useAnnouncement } from './useAnnouncement';
 import { Words } from './Words';
 
-/** Floats under the header, clear of the keys, and lets taps through. */
-export function NoticeBar(): ReactElement | null {
+export function NoticeBar({
+  style,
+}: {
+  readonly style?: StyleProp<ViewStyle>;
+}): ReactElement | null {
   const styles = useStyles();
   const strings = useStrings();
   const notice = useNotice(state => state.notice);
   const words = notice ? strings.notices[notice.id] : '';
-  useAnnouncement(words);
+  useAnnouncement(words, notice);
+  // An Undo ends with the screen that showed it.
+  useEffect(() => () => withdrawUndo(notice), [notice]);
   if (!notice) {
     return null;
   }
   return (
-    <View testID="notice" style={styles.bar}>
-      <View style={styles.words}>
-        <Words tone="ground">{words}</Words>
-      </View>
+    <View testID="notice" style={[styles.bar, style]}>
+      <Words
+        tone="ground"
+        size={grown(14)}
+        allowFontScaling={false}
+        style={styles.words}
+      >
+        {words}
+      </Words>
       {notice.undo && (
         <TextButton
           testID="undo"
           tone="blueWash"
           label={strings.common.undo}
           onPress={() => {
-            notice.undo?.();
             dismissNotice();
+            notice.undo?.();
           }}
         />
       )}
@@ -40,20 +54,17 @@ export function NoticeBar(): ReactElement | null {
 
 const useStyles = themed(theme => ({
   bar: {
-    position: 'absolute',
-    top: TOUCH,
-    alignSelf: 'center',
-    maxWidth: '94%',
     flexDirection: 'row',
     alignItems: 'center',
+    margin: 4,
     borderRadius: RADIUS,
     backgroundColor: theme.ink,
     pointerEvents: 'box-none',
   },
   words: {
-    flexShrink: 1,
-    paddingHorizontal: 14,
-    paddingVertical: GUTTER,
+    flex: 1,
+    paddingHorizontal: 12,
+    paddingVertical: 6,
     pointerEvents: 'none',
   },
 }));

@@ -4,14 +4,13 @@ import { Tappable } from './Button';
 import { themed } from './theme';
 import { Words } from './Words';
 
-interface Props<Id> {
-  readonly ids: readonly Id[];
-  readonly chosen: Id;
-  readonly nameOf: (id: Id) => string;
-  readonly onChoose: (id: Id) => void;
+interface Props {
+  readonly tabs: readonly { readonly id: string; readonly name: string }[];
+  readonly chosen: string;
+  readonly onChoose: (id: string) => void;
 }
 
-export function Tabs<Id extends string>(props: Props<Id>): ReactElement {
+export function Tabs(props: Props): ReactElement {
   const styles = useStyles();
   return (
     <ScrollView
@@ -21,7 +20,7 @@ export function Tabs<Id extends string>(props: Props<Id>): ReactElement {
       style={styles.bar}
       contentContainerStyle={styles.tabs}
     >
-      {props.ids.map(id => {
+      {props.tabs.map(({ id, name }) => {
         const chosen = id === props.chosen;
         return (
           <Tappable
@@ -29,12 +28,12 @@ export function Tabs<Id extends string>(props: Props<Id>): ReactElement {
             testID={`tab-${id}`}
             role="tab"
             aria-selected={chosen}
-            label={props.nameOf(id)}
+            label={name}
             onPress={() => props.onChoose(id)}
             style={[styles.tab, chosen && styles.chosen]}
           >
             <Words bold tone={chosen ? 'blue' : 'muted'}>
-              {props.nameOf(id)}
+              {name}
             </Words>
           </Tappable>
         );

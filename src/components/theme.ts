@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 export const LIGHT = {
   ground: '#F2F4F6',
@@ -59,6 +60,11 @@ export const useTheme = (): Theme => use(ThemeContext);
 
 export const usePageWidth = (): number =>
   Math.min(useWindowDimensions().width, MAX_WIDTH);
+
+export function usePageHeight(): number {
+  const { top, bottom } = useSafeAreaInsets();
+  return useWindowDimensions().height - top - bottom;
+}
 
 /** Makes a hook that gives these styles in the current theme. */
 export function themed<Styles extends StyleSheet.NamedStyles<Styles>>(

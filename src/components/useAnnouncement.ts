@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { announce } from './platform/screenReader';
 
-/** Has a screen reader say the words each time that they change. */
-export function useAnnouncement(words: string): void {
+/** Has a screen reader say the words on each new occasion, even if they are the same words. */
+export function useAnnouncement(words: string, occasion: unknown): void {
   useEffect(() => {
     if (words) {
       announce(words);
     }
-  }, [words]);
+  }, [words, occasion]);
 }

@@ -1,26 +1,30 @@
-import { ReactElement, useCallback, useState } from 'react';
+import { ReactElement, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../components/Button';
-import { Display } from '../components/Display';
-import { Keypad } from '../components/Keypad';
-import { PanelButtons } from '../components/PanelButtons';
+import { Display } from '../components/keypad/Display';
+import { KeyName } from '../components/keypad/keyLooks';
+import { Keypad } from '../components/keypad/Keypad';
+import { CALCULATOR } from '../components/keypad/layouts';
+import { PanelButtons } from '../components/keypad/PanelButtons';
+import { usePageHeight } from '../components/theme';
 import { useAnnouncement } from '../components/useAnnouncement';
 import { displayLines } from '../state/calculator/displayLines';
 import { Key } from '../state/calculator/keys';
 import { topicOfKey } from '../state/help/topics';
-import { PanelId, PANELS } from '../state/panels/panels';
 import { pressKey, useCalculator } from '../state/stores/calculator';
 import { useSettings, useStrings } from '../state/stores/data';
-import { saveDisplay } from '../state/stores/saving';
-import { deferred } from './deferred';
-import { Page } from './Page';
-import { ScreenProps } from './routes';
-
+import { PanelId } from '../state/strings/catalogue';
+import { deferred, withDeferred } from './deferred';
+import { closeDialog, showDialog } from './DialogScreen';
+import { Notices, Page } from './Page';
+import { ScreenProps, stack } from './routes';
 import { useKeyboard } from './useKeyboard';
 
 const LongPress = deferred('LongPress');
 const PanelsDialog = deferred('PanelsDialog');
-const SaveDialog = deferred('SaveDialog');
+
+/** On a shorter page, the panels' buttons move into the header to leave the display its room. */
+const ROOMY_HEIGHT = 560;
 
 const LINKS = [
   { id: 'history', route: 'History', icon: 'history' },
@@ -28,19 +32,64 @@ const LINKS = [
   { id: 'settings', route: 'Settings', icon: 'cog-outline' },
 ] as const;
 
-/** The only part of the screen that an ordinary key press redraws. */
-function LiveDisplay(): ReactElement {
-  const lines = displayLines(useCalculator(), useSettings(), useStrings());
-  useAnnouncement(lines.phase === 'editing' ? '' : lines.spoken);
-  return <Display lines={lines} onSave={saveDisplay} />;
+const saveDisplay = (): void => withDeferred(parts => parts.saveDisplay());
+
+function onKey(key: KeyName): void {
+  const asked = pressKey(key as Key);
+  if (asked) {
+    stack.navigate('Help', {
+      topic: asked === 'help' ? undefined : topicOfKey(asked),
+    });
+  }
 }
 
-function LiveKeypad(props: {
-  readonly onKey: (key: Key) => void;
-}): ReactElement {
+/** After Help, a tap on anything explains it. */
+function explains(params: { topic?: string; panel?: PanelId }): boolean {
+  const isAsking = useCalculator.getState().awaiting === 'help';
+  if (isAsking) {
+    pressKey('help');
+    stack.navigate('Help', params);
+  }
+  return isAsking;
+}
+
+const openPanel = (panel: PanelId): unknown =>
+  explains({ panel }) || stack.navigate('Panel', { panel });
+
+const openTape = (): unknown =>
+  explains({ topic: 'tape' }) || stack.navigate('Tape');
+
+/** The only part of the screen that an ordinary key press redraws. */
+function LiveDisplay({ compact }: { readonly compact: boolean }): ReactElement {
+  const state = useCalculator();
+  const lines = displayLines(state, useSettings(), useStrings());
+  useAnnouncement(
+    lines.phase === 'editing' ? '' : lines.spoken,
+    state.calculation,
+  );
+  return (
+    <Display
+      lines={lines}
+      compact={compact}
+      onSave={saveDisplay}
+      onOpenTape={openTape}
+    />
+  );
+}
+
+function LiveKeypad(): ReactElement {
   const shifted = useCalculator(state => state.shifted);
   const awaiting = useCalculator(state => state.awaiting);
-  return <Keypad shifted={shifted} awaiting={awaiting} onKey={props.onKey} />;
+  return (
+    <Keypad
+      layout={CALCULATOR}
+      prefix="key"
+      grows
+      shifted={shifted}
+      awaiting={awaiting}
+      onKey={onKey}
+    />
+  );
 }
 
 export function CalculatorScreen({
@@ -49,38 +98,20 @@ export function CalculatorScreen({
   const strings = useStrings();
   const { angleMode, fractionDenominator } = useSettings();
   const hasMemory = useCalculator(state => state.memory !== null);
-
-  const [picking, setPicking] = useState(false);
-  const showAll = useCallback(() => setPicking(true), []);
-
-  const onKey = useCallback(
-    (key: Key) => {
-      const asked = pressKey(key);
-      if (asked) {
-        const topic = asked === 'help' ? undefined : topicOfKey(asked);
-        navigation.navigate('Help', { topic });
-      }
-    },
-    [navigation],
-  );
-  const openPanel = useCallback(
-    (panel: PanelId) => {
-      if (useCalculator.getState().awaiting === 'help') {
-        pressKey('help');
-        navigation.navigate('Help', { topic: PANELS[panel][0] });
-      } else {
-        navigation.navigate('Panel', { panel });
-      }
-    },
-    [navigation],
+  const compact = usePageHeight() < ROOMY_HEIGHT;
+  const showAll = useCallback(
+    () => showDialog(<PanelsDialog onOpen={openPanel} onClose={closeDialog} />),
+    [],
   );
   useKeyboard(onKey);
-
+  const status = `${angleMode.toUpperCase()} · 1/${fractionDenominator}${hasMemory ? ' · MEM' : ''}`;
+  const panels = <PanelButtons onOpen={openPanel} onShowAll={showAll} />;
   return (
     <Page
       exit="none"
-      title={strings.appName}
-      subtitle={`${angleMode.toUpperCase()} · 1/${fractionDenominator}${hasMemory ? ' · MEM' : ''}`}
+      {...(compact
+        ? { title: status, middle: panels }
+        : { title: strings.appName, subtitle: status })}
       actions={LINKS.map(({ id, route, icon }) => (
         <IconButton
           key={id}
@@ -91,19 +122,21 @@ export function CalculatorScreen({
         />
       ))}
     >
-      <View style={styles.display}>
+      <View style={[styles.display, compact && styles.compact]}>
         <LongPress onHold={saveDisplay}>
-          <LiveDisplay />
+          <LiveDisplay compact={compact} />
         </LongPress>
+        <Notices style={styles.notice} />
       </View>
-      <PanelButtons onOpen={openPanel} onShowAll={showAll} />
-      <LiveKeypad onKey={onKey} />
-      <SaveDialog />
-      {picking && (
-        <PanelsDialog onOpen={openPanel} onClose={() => setPicking(false)} />
-      )}
+      {!compact && panels}
+      <LiveKeypad />
     </Page>
   );
 }
 
-const styles = StyleSheet.create({ display: { flex: 2 } });
+const styles = StyleSheet.create({
+  display: { flex: 1 },
+  compact: { marginBottom: 2 },
+  // Over the oldest lines of the expression, and clear of the answer.
+  notice: { position: 'absolute', top: 0, left: 6, right: 6, margin: 0 },
+});

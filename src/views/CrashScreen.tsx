@@ -3,7 +3,7 @@ import { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { ReactElement } from 'react';
 import { ErrorBoundary, FallbackProps } from 'react-error-boundary';
 import { TextButton } from '../components/Button';
-import { EmptyState } from '../components/EmptyState';
+import { EmptyState } from '../components/lists/EmptyState';
 import { resetCalculator } from '../state/stores/calculator';
 import { useStrings } from '../state/stores/data';
 

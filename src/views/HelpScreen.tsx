@@ -1,27 +1,47 @@
-import { ReactElement } from 'react';
+import { ReactElement, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { TextButton } from '../components/Button';
-import { HelpTopic } from '../components/HelpTopic';
+import { ButtonRow } from '../components/ButtonRow';
+import { FormExample } from '../components/help/FormExample';
+import { HelpTopic } from '../components/help/HelpTopic';
+import { KeyExample } from '../components/help/KeyExample';
 import { Icon } from '../components/Icon';
-import { ListRow } from '../components/ListRow';
+import { ListRow } from '../components/lists/ListRow';
 import { Words } from '../components/Words';
-import { HELP_TEXT } from '../state/help/text';
-import { KEY_TOPIC_IDS, TopicId } from '../state/help/topics';
-import { FORM_IDS } from '../state/panels/form';
-import { useLanguage, useStrings } from '../state/stores/data';
-import { Page } from './Page';
+import { en } from '../state/help/en';
+import { es } from '../state/help/es';
+import { exampleKeys, isKeyTopic, KEY_TOPIC_IDS } from '../state/help/topics';
+import { formById, FORMS, PANELS } from '../state/panels';
+import { loadKeys } from '../state/stores/calculator';
+import { useStrings } from '../state/stores/data';
+import { loadExample } from '../state/stores/forms';
+import { Notices, Page } from './Page';
 import { ScreenProps } from './routes';
 
 export function HelpScreen({
   navigation,
   route,
 }: ScreenProps<'Help'>): ReactElement {
-  const { help, calculator } = useStrings();
-  const texts = HELP_TEXT[useLanguage()];
-  const { topic } = route.params;
-  const show = (next?: TopicId): void => navigation.setParams({ topic: next });
+  const { help, calculator, language } = useStrings();
+  const keyHelp = { en, es }[language];
+  const { panel, topic = panel ? PANELS[panel][0].id : '' } = route.params;
+  const form = formById(topic);
+  const scroll = useRef<ScrollView>(null);
+  /** The list keeps its place while a topic is read. */
+  const listOffset = useRef(0);
 
-  const list = (title: string, ids: readonly TopicId[]): ReactElement => (
+  function tryIt(): void {
+    if (form) {
+      navigation.popTo('Panel', { panel: loadExample(form, panel) });
+    } else if (isKeyTopic(topic)) {
+      loadKeys(exampleKeys(topic));
+      navigation.popTo('Calculator');
+    }
+  }
+
+  const list = (
+    title: string,
+    topics: readonly (readonly [id: string, title: string])[],
+  ): ReactElement => (
     <View>
       <Words
         role="heading"
@@ -33,16 +53,16 @@ export function HelpScreen({
       >
         {title}
       </Words>
-      {ids.map(id => (
+      {topics.map(([id, name]) => (
         <ListRow
           key={id}
           testID={`topic-${id}`}
-          label={texts[id].title}
-          onPress={() => show(id)}
+          label={name}
+          onPress={() => navigation.setParams({ topic: id })}
           style={styles.row}
         >
           <Words size={16} style={styles.title}>
-            {texts[id].title}
+            {name}
           </Words>
           <Icon name="chevron-right" tone="muted" />
         </ListRow>
@@ -52,21 +72,59 @@ export function HelpScreen({
 
   return (
     <Page exit="close" title={help.title}>
-      <ScrollView key={topic} tabIndex={0}>
-        {topic ? (
-          <HelpTopic id={topic} />
+      <ScrollView
+        ref={scroll}
+        tabIndex={0}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => {
+          listOffset.current = topic
+            ? listOffset.current
+            : nativeEvent.contentOffset.y;
+        }}
+        onContentSizeChange={() =>
+          scroll.current?.scrollTo({
+            y: topic ? 0 : listOffset.current,
+            animated: false,
+          })
+        }
+      >
+        {form ? (
+          <HelpTopic id={topic} words={form.words[language].help}>
+            <FormExample form={form} />
+          </HelpTopic>
+        ) : isKeyTopic(topic) ? (
+          <HelpTopic id={topic} words={keyHelp[topic]}>
+            <KeyExample id={topic} />
+          </HelpTopic>
         ) : (
           <>
-            {list(help.keys, KEY_TOPIC_IDS)}
-            {list(calculator.panels, FORM_IDS)}
+            {list(
+              help.keys,
+              KEY_TOPIC_IDS.map(id => [id, keyHelp[id].title]),
+            )}
+            {list(
+              calculator.panels,
+              FORMS.map(({ id, words }) => [id, words[language].help.title]),
+            )}
           </>
         )}
       </ScrollView>
-      {topic && (
-        <TextButton
-          testID="all-topics"
-          label={help.allTopics}
-          onPress={() => show()}
+      <Notices />
+      {topic !== '' && (
+        <ButtonRow
+          actions={[
+            {
+              testID: 'all-topics',
+              label: help.allTopics,
+              onPress: () => navigation.setParams({ topic: '' }),
+            },
+            {
+              testID: 'try-it',
+              label: help.tryIt,
+              filled: true,
+              onPress: tryIt,
+            },
+          ]}
         />
       )}
     </Page>

@@ -1,68 +1,65 @@
-import { ReactElement, useCallback, useState } from 'react';
+import { ReactElement, useCallback } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useStore } from 'zustand';
 import { TextButton } from '../components/Button';
-import { ConfirmDialog } from '../components/Dialog';
-import { EmptyState } from '../components/EmptyState';
-import { HistoryRow } from '../components/HistoryRow';
-import { LongList } from '../components/LongList';
-import { HistoryEntry } from '../state/storage/schemas';
+import { ConfirmDialog } from '../components/dialogs/Dialog';
+import { EmptyState } from '../components/lists/EmptyState';
+import { HistoryRow } from '../components/lists/HistoryRow';
+import { LongList } from '../components/lists/LongList';
+import { HistoryRecord } from '../state/storage/rows';
 import { database, useStrings } from '../state/stores/data';
-import { notify } from '../state/stores/notices';
-import { Page } from './Page';
-import { recall } from './recall';
+import { deleteHistoryRow, useList } from '../state/stores/lists';
+import { closeDialog, showDialog } from './DialogScreen';
+import { Notices, Page } from './Page';
+import { reopen } from './reopen';
 import { ScreenProps } from './routes';
-
-function deleteRow(entry: HistoryEntry): void {
-  database.deleteHistory([entry]);
-  notify('rowDeleted', () => database.restoreHistory(entry));
-}
 
 export function HistoryScreen({
   navigation,
 }: ScreenProps<'History'>): ReactElement {
   const { history } = useStrings();
-  const entries = useStore(database.history);
-  const [clearing, setClearing] = useState(false);
+  const list = useList(database.history);
   const onRecall = useCallback(
-    (entry: HistoryEntry) => recall(navigation, entry.solve ?? entry),
+    (record: HistoryRecord) => reopen(navigation, record),
     [navigation],
   );
+  const askToClear = (): void =>
+    showDialog(
+      <ConfirmDialog
+        question={history.clearQuestion}
+        warning={history.clearWarning}
+        verb={history.clearAll}
+        onConfirm={() => database.deleteHistory(list.rows.map(({ id }) => id))}
+        onClose={closeDialog}
+      />,
+    );
   return (
     <Page title={history.title}>
-      {entries.length === 0 ? (
-        <EmptyState
-          icon="history"
-          title={history.empty}
-          hint={history.emptyHint}
+      <GestureHandlerRootView>
+        <LongList
+          {...list}
+          renderRow={row => (
+            <HistoryRow
+              {...row}
+              onRecall={onRecall}
+              onDelete={deleteHistoryRow}
+            />
+          )}
+          empty={
+            <EmptyState
+              icon="history"
+              title={history.empty}
+              hint={history.emptyHint}
+            />
+          }
         />
-      ) : (
-        <GestureHandlerRootView>
-          <LongList
-            items={entries}
-            renderRow={entry => (
-              <HistoryRow
-                entry={entry}
-                onRecall={onRecall}
-                onDelete={deleteRow}
-              />
-            )}
-          />
-          <TextButton
-            testID="history-clear"
-            tone="red"
-            label={history.clearAll}
-            onPress={() => setClearing(true)}
-          />
-        </GestureHandlerRootView>
-      )}
-      {clearing && (
-        <ConfirmDialog
-          question={history.clearQuestion}
-          warning={history.clearWarning}
-          verb={history.clearAll}
-          onConfirm={() => database.deleteHistory(entries)}
-          onClose={() => setClearing(false)}
+      </GestureHandlerRootView>
+      <Notices />
+      {list.rows.length > 0 && (
+        <TextButton
+          testID="history-clear"
+          tone="red"
+          label={history.clearAll}
+          onPress={askToClear}
         />
       )}
     </Page>

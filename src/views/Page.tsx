@@ -1,14 +1,13 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleProp, ViewStyle } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton } from '../components/Button';
 import { Header, HeaderProps } from '../components/Header';
+import { TouchSurface } from '../components/keypad/TouchSurface';
 import { NoticeBar } from '../components/NoticeBar';
 import { MAX_WIDTH, themed } from '../components/theme';
-import { useStrings } from '../state/stores/data';
-
-import { withdrawUndo } from '../state/stores/notices';
+import { useIsBehind, useStrings } from '../state/stores/data';
 
 interface Props extends Omit<HeaderProps, 'leading'> {
   readonly exit?: 'back' | 'close' | 'none';
@@ -19,37 +18,49 @@ interface Props extends Omit<HeaderProps, 'leading'> {
 export function Page({
   exit = 'back',
   children,
+  subtitle,
   ...header
 }: Props): ReactElement {
   const styles = useStyles();
-  const { common } = useStrings();
+  const { common, lists } = useStrings();
   const navigation = useNavigation();
+  const isBehind = useIsBehind();
   const leading = exit !== 'none' && (
     <IconButton
       testID={exit}
       icon={exit === 'back' ? 'arrow-left' : 'close'}
       tone="ink"
       label={common[exit]}
-      onPress={() => {
-        withdrawUndo();
-        navigation.goBack();
-      }}
+      onPress={() => navigation.goBack()}
     />
   );
   return (
     <SafeAreaView style={styles.page}>
-      <View role="main" style={styles.column}>
-        <Header {...header} leading={leading} />
+      <TouchSurface role="main" style={styles.column}>
+        <Header
+          {...header}
+          leading={leading}
+          subtitle={
+            [subtitle, isBehind && lists.unsaved].filter(Boolean).join(' · ') ||
+            undefined
+          }
+        />
         {children}
-        <Notices />
-      </View>
+      </TouchSurface>
     </SafeAreaView>
   );
 }
 
-/** Only the screen in front shows a notice, so that it is announced once. */
-function Notices(): ReactNode {
-  return useIsFocused() && <NoticeBar />;
+/**
+ * Each screen puts this under what scrolls, where it covers nothing and moves no key.
+ * Only the screen in front shows a notice, so that it is announced once.
+ */
+export function Notices({
+  style,
+}: {
+  readonly style?: StyleProp<ViewStyle>;
+}): ReactNode {
+  return useIsFocused() && <NoticeBar style={style} />;
 }
 
 const useStyles = themed(theme => ({

@@ -1,69 +1,144 @@
 import { ReactElement, useCallback, useState } from 'react';
-import { useStore } from 'zustand';
-import { ConfirmDialog } from '../components/Dialog';
-import { EmptyState } from '../components/EmptyState';
-import { LongList } from '../components/LongList';
-import { NameDialog } from '../components/NameDialog';
-import { SavedRow } from '../components/SavedRow';
-import { savedSummary } from '../state/panels/summary';
-import { SavedItem } from '../state/storage/schemas';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../components/Button';
+import { ConfirmDialog } from '../components/dialogs/Dialog';
+import { NameDialog } from '../components/dialogs/NameDialog';
+import { EmptyState } from '../components/lists/EmptyState';
+import { LongList } from '../components/lists/LongList';
+import { SavedRow } from '../components/lists/SavedRow';
+import { TextField } from '../components/TextField';
+import { GUTTER } from '../components/theme';
+import { matcherFor } from '../state/naming';
+import { reportsCsv } from '../state/panels/fan/job/export';
+import { JOB_WORDS } from '../state/panels/fan/job/words';
+import { SavedRecord } from '../state/storage/rows';
 import { database, useSettings, useStrings } from '../state/stores/data';
-import { Page } from './Page';
-import { recall } from './recall';
+import { isFanJob, savedReports } from '../state/stores/fan';
+import { useList } from '../state/stores/lists';
+import { rename } from '../state/stores/saving';
+import { useSubject } from './askToSave';
+import { closeDialog, showDialog } from './DialogScreen';
+import { Notices, Page } from './Page';
+import { reopen } from './reopen';
 import { ScreenProps } from './routes';
+import { sendCsv } from './sharing';
+
+interface ItemProps {
+  readonly id: string;
+  readonly record: SavedRecord;
+}
+
+function EditDialog({ id, record }: ItemProps): ReactElement {
+  return (
+    <NameDialog
+      title={useStrings().saved.edit}
+      subject={useSubject(record)}
+      naming={record}
+      onSave={naming => rename(id, naming)}
+      onClose={closeDialog}
+    />
+  );
+}
+
+function DeleteDialog({ id, record }: ItemProps): ReactElement {
+  const { saved, common } = useStrings();
+  return (
+    <ConfirmDialog
+      question={saved.deleteQuestion(record.name)}
+      warning={saved.deleteWarning}
+      verb={common.delete}
+      onConfirm={() => database.deleteSaved(id)}
+      onClose={closeDialog}
+    />
+  );
+}
+
+const onEdit = (id: string, record: SavedRecord): void =>
+  showDialog(<EditDialog id={id} record={record} />);
+const onDelete = (id: string, record: SavedRecord): void =>
+  showDialog(<DeleteDialog id={id} record={record} />);
 
 export function SavedScreen({
   navigation,
 }: ScreenProps<'Saved'>): ReactElement {
   const strings = useStrings();
   const settings = useSettings();
-  const { saved, common } = strings;
-  const items = useStore(database.saved);
-  const [editing, setEditing] = useState<SavedItem | null>(null);
-  const [deleting, setDeleting] = useState<SavedItem | null>(null);
+  const { saved } = strings;
+  const { rows, state } = useList(database.saved);
+  const [query, setQuery] = useState('');
+  const matches = matcherFor(query);
+  const records = rows.map(({ record }) => record);
   const onOpen = useCallback(
-    (item: SavedItem) => recall(navigation, item),
+    (id: string, record: SavedRecord) =>
+      reopen(navigation, record, { id, name: record.name, note: record.note }),
     [navigation],
   );
+  const shareFans = (): Promise<void> =>
+    sendCsv(
+      JOB_WORDS[strings.language].allFans,
+      reportsCsv(savedReports(records, settings, strings), strings),
+    );
   return (
-    <Page title={saved.title}>
-      {items.length === 0 ? (
-        <EmptyState
-          icon="bookmark-outline"
-          title={saved.empty}
-          hint={saved.emptyHint}
-        />
-      ) : (
-        <LongList
-          items={items}
-          renderRow={item => (
-            <SavedRow
-              item={item}
-              onOpen={onOpen}
-              onEdit={setEditing}
-              onDelete={setDeleting}
+    <Page
+      title={saved.title}
+      actions={[
+        state === 'read' && records.some(isFanJob) && (
+          <IconButton
+            key="share"
+            testID="share-fans"
+            icon="share-variant-outline"
+            label={saved.shareFans}
+            onPress={shareFans}
+          />
+        ),
+      ]}
+    >
+      {rows.length > 0 && state !== 'reading' && (
+        <View style={styles.search}>
+          <TextField
+            testID="saved-search"
+            label={saved.search}
+            value={query}
+            onChangeText={setQuery}
+            autoCorrect={false}
+            returnKeyType="search"
+          />
+        </View>
+      )}
+      <LongList
+        state={state}
+        rows={rows.filter(({ record }) =>
+          matches(`${record.name} ${record.note}`),
+        )}
+        renderRow={row => (
+          <SavedRow
+            {...row}
+            onOpen={onOpen}
+            onEdit={onEdit}
+            onDelete={onDelete}
+          />
+        )}
+        empty={
+          rows.length > 0 ? (
+            <EmptyState
+              icon="bookmark-outline"
+              title={saved.noMatch}
+              hint={saved.noMatchHint}
             />
-          )}
-        />
-      )}
-      {editing && (
-        <NameDialog
-          title={saved.edit}
-          subject={savedSummary(editing, settings, strings)}
-          naming={editing}
-          onSave={naming => database.editSaved(editing.id, naming)}
-          onClose={() => setEditing(null)}
-        />
-      )}
-      {deleting && (
-        <ConfirmDialog
-          question={saved.deleteQuestion(deleting.name)}
-          warning={saved.deleteWarning}
-          verb={common.delete}
-          onConfirm={() => database.deleteSaved(deleting.id)}
-          onClose={() => setDeleting(null)}
-        />
-      )}
+          ) : (
+            <EmptyState
+              icon="bookmark-outline"
+              title={saved.empty}
+              hint={saved.emptyHint}
+            />
+          )
+        }
+      />
+      <Notices />
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: GUTTER, paddingBottom: 8 },
+});

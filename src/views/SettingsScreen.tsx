@@ -9,7 +9,7 @@ import {
   Settings,
 } from '../state/settings';
 import { database, useSettings, useStrings } from '../state/stores/data';
-import { Page } from './Page';
+import { Notices, Page } from './Page';
 
 type Option = Settings[SettingName];
 
@@ -44,6 +44,7 @@ export function SettingsScreen(): ReactElement {
           {words.privacy}
         </Words>
       </ScrollView>
+      <Notices />
     </Page>
   );
 }

@@ -2,12 +2,24 @@ import { ComponentProps, ComponentType, ReactNode } from 'react';
 import { create } from 'zustand';
 
 type Later = typeof import('./later');
+type Part = {
+  [Name in keyof Later]: Name extends Capitalize<Name> ? Name : never;
+}[keyof Later];
 
 const useLater = create<{ parts?: Later; failed?: boolean }>(() => ({}));
 
-export function loadDeferred(): void {
+/** Loads what the keypad can start without, and then does something with it. */
+export function withDeferred(then?: (parts: Later) => void): void {
+  const { parts: loaded } = useLater.getState();
+  if (loaded) {
+    then?.(loaded);
+    return;
+  }
   import('./later').then(
-    parts => useLater.setState({ parts }),
+    parts => {
+      useLater.setState({ parts });
+      then?.(parts);
+    },
     () => useLater.setState({ failed: true }),
   );
 }
@@ -16,7 +28,7 @@ export function loadDeferred(): void {
  * Stands in for a part of `later.ts`, and shows only its children until that
  * has loaded. React.lazy would hold a loaded screen back behind its fallback.
  */
-export function deferred<Name extends keyof Later>(
+export function deferred<Name extends Part>(
   name: Name,
 ): ComponentType<ComponentProps<Later[Name]>> {
   return function Deferred(props): ReactNode {
@@ -25,8 +37,8 @@ export function deferred<Name extends keyof Later>(
     if (failed && 'route' in (props as object)) {
       throw new Error(`${name} did not load`);
     }
-    const Part = parts?.[name] as ComponentType | undefined;
+    const Loaded = parts?.[name] as ComponentType | undefined;
     const { children } = props as { children?: ReactNode };
-    return Part ? <Part {...(props as object)} /> : children;
+    return Loaded ? <Loaded {...(props as object)} /> : children;
   };
 }

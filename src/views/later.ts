@@ -1,9 +1,10 @@
 /** What the keypad can start without. `deferred.tsx` loads it after the first paint. */
-export { LongPress } from '../components/LongPress';
-export { PanelsDialog } from '../components/PanelsDialog';
+export { PanelsDialog } from '../components/dialogs/PanelsDialog';
+export { LongPress } from '../components/keypad/LongPress';
+export { saveDisplay } from './askToSave';
 export { HelpScreen } from './HelpScreen';
 export { HistoryScreen } from './HistoryScreen';
-export { PanelScreen } from './PanelScreen';
+export { PanelScreen } from './panel/PanelScreen';
 export { SavedScreen } from './SavedScreen';
-export { SaveDialog } from './SaveDialog';
 export { SettingsScreen } from './SettingsScreen';
+export { TapeScreen } from './TapeScreen';

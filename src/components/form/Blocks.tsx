@@ -1,103 +1,101 @@
-import { memo, ReactElement, ReactNode } from 'react';
-import { Block } from '../../state/panels/form';
-import { foldSummary, looksTheSame } from '../../state/panels/formView';
-import { inputsOf, shownBlocks } from '../../state/panels/layout';
+import { ReactElement, ReactNode } from 'react';
+import { Block } from '../../state/forms/define/form';
+import { labelOf } from '../../state/forms/present/names';
+import { foldContents } from '../../state/forms/present/view';
 import { useStrings } from '../../state/stores/data';
-
-import { PillChoice } from '../Pills';
-import { Words } from '../Words';
-import { Answers, Outputs } from './Answers';
-import { ColumnHeads, FieldRow, PartProps } from './FieldRow';
+import { PartProps } from './actions';
+import { AnswerRows } from './AnswerRows';
+import { ChoiceRow } from './ChoiceRow';
+import { ColumnHeads, FieldRow } from './FieldRow';
 import { Fold } from './Fold';
-import { PowerChart } from './PowerChart';
-import { Readings } from './Readings';
+import { ItemGrid } from './ItemGrid';
+
+interface Props extends PartProps {
+  /** Results that stand among the answers, and so are left out here. */
+  readonly moved: readonly string[];
+}
 
 function BlockView({
   block,
+  moved,
   ...part
-}: PartProps & { readonly block: Block }): ReactNode {
+}: Props & { readonly block: Block }): ReactNode {
   const { view, actions } = part;
-  const { solution, shown } = view;
+  const { form, variant, editor } = view;
   const strings = useStrings();
   switch (block.type) {
-    case 'inputs':
-      return block.fields.map(field => (
-        <FieldRow key={field.id} fields={[field]} {...part} />
-      ));
+    case 'fields': {
+      const fields = block.ids.flatMap(id =>
+        moved.includes(id) ? [] : (variant.fields.get(id) ?? []),
+      );
+      const results = fields
+        .filter(({ role }) => role === 'result')
+        .map(({ id }) => id);
+      return (
+        <>
+          {fields.map(field =>
+            field.role === 'items' ? (
+              <ItemGrid key={field.id} field={field} {...part} />
+            ) : (
+              field.role === 'input' && (
+                <FieldRow key={field.id} ids={[field.id]} {...part} />
+              )
+            ),
+          )}
+          {view.answers && <AnswerRows ids={results} {...part} />}
+        </>
+      );
+    }
     case 'pairs':
       return (
         <>
           <ColumnHeads />
-          {block.rows.map(row => (
-            <FieldRow key={row[0].id} fields={row} {...part} />
-          ))}
+          {block.rows.map(
+            row =>
+              variant.fields.has(row[0]) && (
+                <FieldRow key={row[0]} ids={row} {...part} />
+              ),
+          )}
         </>
       );
-    case 'readings':
-      return <Readings field={block.field} {...part} />;
-    case 'choice': {
-      const { id, options } = block.choice;
+    case 'choice':
       return (
-        <PillChoice
-          testID={`choice-${id}`}
-          label={strings.choices[id]}
-          options={options}
-          chosen={view.choices[id]}
-          nameOf={option => strings.options[option]}
-          onChoose={option => actions.choose({ [id]: option })}
-        />
-      );
-    }
-    case 'outputs':
-      return <Outputs fields={block.fields} {...part} />;
-    case 'answers':
-      return <Answers {...block} {...part} />;
-    case 'fold':
-      return (
-        <Fold
-          id={block.id}
-          summary={
-            foldSummary(view, block.blocks) ||
-            (block.id === 'air' ? strings.panel.standardAir : '')
-          }
-          open={view.editor.openFolds.includes(block.id)}
-          onToggle={actions.toggleFold}
-        >
-          <Blocks blocks={block.blocks} {...part} />
-        </Fold>
-      );
-    case 'chart':
-      return (
-        solution &&
-        shown && (
-          <>
-            <PowerChart solution={solution} shown={shown} />
-            <Words size={13} tone="muted">
-              {strings.panel.sameFan}
-            </Words>
-          </>
+        block.choice.when?.(variant.choices) !== false && (
+          <ChoiceRow
+            form={form}
+            choice={block.choice}
+            chosen={variant.choices[block.choice.id]}
+            onChoose={actions.choose}
+          />
         )
       );
+    case 'fold': {
+      const open = editor.openFolds.includes(block.id);
+      const { options, values } = foldContents(view, open ? [] : block.blocks);
+      return (
+        <>
+          <Fold
+            id={block.id}
+            title={labelOf(form, block.id, strings)}
+            summary={[
+              ...options.map(option => labelOf(form, option, strings)),
+              ...values,
+            ].join(' · ')}
+            open={open}
+            onToggle={actions.toggleFold}
+          />
+          {open && <Blocks blocks={block.blocks} moved={moved} {...part} />}
+        </>
+      );
+    }
   }
 }
 
-const StableBlock = memo(
-  BlockView,
-  (a, b) =>
-    a.block === b.block &&
-    a.actions === b.actions &&
-    looksTheSame(inputsOf([a.block]), a.view, b.view),
-);
-
 export function Blocks({
   blocks,
-  ...part
-}: PartProps & { readonly blocks: readonly Block[] }): ReactElement {
-  return (
-    <>
-      {shownBlocks(blocks, part.view.choices).map(block => (
-        <StableBlock key={blocks.indexOf(block)} block={block} {...part} />
-      ))}
-    </>
-  );
+  ...rest
+}: Props & { readonly blocks: readonly Block[] }): ReactElement[] {
+  return blocks.map((block, index) => (
+    <BlockView key={index} block={block} {...rest} />
+  ));
 }

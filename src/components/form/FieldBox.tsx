@@ -1,88 +1,83 @@
 import { memo, ReactElement } from 'react';
 import { View } from 'react-native';
-import { Cell } from '../../state/panels/formView';
+import { Cell } from '../../state/forms/present/view';
 import { useStrings } from '../../state/stores/data';
 import { spoken } from '../../state/strings/spoken';
 import { Tappable } from '../Button';
 import { Figure, Fitted } from '../Fitted';
 import { RADIUS, themed } from '../theme';
-import { Words } from '../Words';
 import { FormActions } from './actions';
 import { useReveal } from './RevealingScroll';
 
 interface Props extends Cell {
   readonly id: string;
-  /** For one of the readings. */
-  readonly index?: number;
   readonly name: string;
   readonly width: number;
   readonly actions: FormActions;
 }
 
-export const FieldBox = memo((props: Props): ReactElement => {
-  const { id, index, text, solved, focus, actions, width } = props;
-  const styles = useStyles();
-  const strings = useStrings();
-  const listed = index !== undefined;
-  const room = width - (listed ? 8 : 20);
-  const focused = focus !== 'none';
-  const view = useReveal(focused && `${text} ${props.invalid}`, 'fromHere');
-  const value = text ? spoken(text, strings) : strings.panel.blank;
-  return (
-    <View ref={view} collapsable={false}>
-      <Tappable
-        testID={listed ? `field-${id}-${index}` : `field-${id}`}
-        label={`${props.name}: ${value}${solved ? `, ${strings.panel.solved}` : ''}`}
-        printed={text === value ? undefined : text || props.placeholder}
-        aria-expanded={solved ? undefined : focused}
-        onPress={() =>
-          solved ? actions.openResult(id) : actions.focus({ id, index })
-        }
-        onLongPress={solved ? () => actions.saveResult(id) : undefined}
-        style={[
-          styles.box,
-          { width },
-          solved && styles.solved,
-          focused && styles.focused,
-          listed && styles.listed,
-          props.invalid && styles.invalid,
-        ]}
-      >
-        {solved && <View style={styles.equals} />}
-        {text ? (
-          <Figure
-            size={listed ? 17 : 21}
-            width={room}
-            bold={solved}
-            tone={solved ? 'blue' : 'ink'}
-            style={[styles.value, focus === 'selected' && styles.selected]}
-          >
-            {text}
-          </Figure>
-        ) : (
-          <Fitted size={13} width={room} tone="muted">
-            {props.placeholder}
-          </Fitted>
-        )}
-      </Tappable>
-      {listed && (
-        <Words
-          aria-hidden
-          size={10}
-          tone="muted"
-          allowFontScaling={false}
-          style={styles.number}
+export const FieldBox = memo(
+  ({
+    id,
+    name,
+    text,
+    placeholder,
+    solved,
+    estimated,
+    focus,
+    mark,
+    actions,
+    width,
+  }: Props): ReactElement => {
+    const styles = useStyles();
+    const strings = useStrings();
+    const room = width - 20;
+    const focused = focus !== 'none';
+    const view = useReveal(focused && `${mark}`);
+    const value = text ? spoken(text, strings) : strings.form.blank;
+    return (
+      <View ref={view} collapsable={false}>
+        <Tappable
+          testID={`field-${id}`}
+          label={`${name}: ${value}${solved ? `, ${strings.form[estimated ? 'estimated' : 'solved']}` : ''}`}
+          printed={text === value ? undefined : text || placeholder}
+          aria-expanded={solved ? undefined : focused}
+          onPress={() =>
+            solved ? actions.openResult(id) : actions.focus({ id })
+          }
+          onLongPress={solved ? () => actions.saveResult(id) : undefined}
+          style={[
+            styles.box,
+            { width },
+            solved && styles.solved,
+            focused && styles.focused,
+            mark && styles.invalid,
+          ]}
         >
-          {index + 1}
-        </Words>
-      )}
-    </View>
-  );
-});
+          {solved && <View style={styles.equals} />}
+          {text ? (
+            <Figure
+              size={21}
+              width={room}
+              bold={solved}
+              tone={solved ? 'blue' : 'ink'}
+              style={[styles.value, focus === 'selected' && styles.selected]}
+            >
+              {text}
+            </Figure>
+          ) : (
+            <Fitted size={13} width={room} tone="muted">
+              {placeholder}
+            </Fitted>
+          )}
+        </Tappable>
+      </View>
+    );
+  },
+);
 
 const useStyles = themed(theme => ({
   box: {
-    minHeight: 50,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',
@@ -94,7 +89,6 @@ const useStyles = themed(theme => ({
   },
   solved: { borderColor: theme.blueWash, backgroundColor: theme.blueWash },
   focused: { paddingHorizontal: 6, borderWidth: 3, borderColor: theme.blue },
-  listed: { paddingHorizontal: 0, justifyContent: 'center' },
   invalid: { borderColor: theme.red },
   value: { flexShrink: 1, textAlign: 'right' },
   selected: { backgroundColor: theme.blueWash },
@@ -108,5 +102,4 @@ const useStyles = themed(theme => ({
     borderBottomWidth: 2,
     borderColor: theme.blue,
   },
-  number: { position: 'absolute', top: 4, left: 8, pointerEvents: 'none' },
 }));

@@ -5,6 +5,7 @@ import {
   RefObject,
   use,
   useEffect,
+  useLayoutEffect,
   useRef,
   useState,
 } from 'react';
@@ -12,23 +13,21 @@ import { ScrollView, ScrollViewProps, StyleSheet, View } from 'react-native';
 import { GUTTER } from '../theme';
 
 const BREATHING_ROOM = 8;
-
-/** `fromTop` shows as much as fits of what comes before the view. */
-type Start = 'fromHere' | 'fromTop';
+/** What comes next shows too, where there is room. */
+const LOOK_AHEAD = 56;
 
 interface Revealer {
   readonly content: RefObject<View | null>;
   readonly scroll: RefObject<ScrollView | null>;
   readonly handlers: ScrollViewProps;
   /** Keeps a view on screen, and gives the way to stop. */
-  readonly watch: (view: View | null, start: Start) => () => void;
+  readonly watch: (view: View | null) => () => void;
 }
 
 function createRevealer(): Revealer {
   const content: Revealer['content'] = { current: null };
   const scroll: Revealer['scroll'] = { current: null };
   let watched: View | null = null;
-  let from: Start = 'fromHere';
   let offset = 0;
   let height = 0;
 
@@ -38,9 +37,8 @@ function createRevealer(): Revealer {
       return;
     }
     watched?.measureLayout(content.current, (_x, top, _width, size) => {
-      const lowest = top + size + BREATHING_ROOM - height;
-      const start = from === 'fromTop' ? 0 : offset;
-      const y = Math.min(Math.max(start, lowest), top - BREATHING_ROOM);
+      const lowest = top + size + LOOK_AHEAD - height;
+      const y = Math.min(Math.max(offset, lowest), top - BREATHING_ROOM);
       if (y !== offset) {
         scroll.current?.scrollTo({ y: Math.max(y, 0), animated: false });
       }
@@ -59,9 +57,8 @@ function createRevealer(): Revealer {
         reveal();
       },
     },
-    watch(view, start) {
+    watch(view) {
       watched = view;
-      from = start;
       reveal();
       return () => {
         watched = watched === view ? null : watched;
@@ -73,9 +70,16 @@ function createRevealer(): Revealer {
 const RevealContext = createContext<Revealer | null>(null);
 
 export function RevealingScroll(props: {
+  /** While it is set, each change of it goes back to the top. */
+  readonly toTop?: unknown;
   readonly children: ReactNode;
 }): ReactElement {
   const [revealer] = useState(createRevealer);
+  useLayoutEffect(() => {
+    if (props.toTop) {
+      revealer.scroll.current?.scrollTo({ y: 0, animated: false });
+    }
+  }, [props.toTop, revealer]);
   return (
     <ScrollView
       ref={revealer.scroll}
@@ -90,19 +94,16 @@ export function RevealingScroll(props: {
 }
 
 /** While `reason` is set, the view with this ref is brought on screen: again each time it changes. */
-export function useReveal(
-  reason: unknown,
-  start: Start,
-): RefObject<View | null> {
+export function useReveal(reason: unknown): RefObject<View | null> {
   const view = useRef<View>(null);
   const revealer = use(RevealContext);
   useEffect(
-    () => (reason ? revealer?.watch(view.current, start) : undefined),
-    [reason, revealer, start],
+    () => (reason ? revealer?.watch(view.current) : undefined),
+    [reason, revealer],
   );
   return view;
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 4, paddingHorizontal: GUTTER, paddingVertical: 6 },
+  content: { gap: 5, paddingHorizontal: GUTTER, paddingVertical: 6 },
 });

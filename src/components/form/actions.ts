@@ -1,6 +1,5 @@
-import { Choices } from '../../state/panels/form';
-import { Place } from '../../state/panels/sheet';
-import type { FoldId } from '../../state/strings/types';
+import { Place } from '../../state/forms/sheet';
+import { FormView } from '../../state/forms/present/view';
 
 /** What the parts of a form report. */
 export interface FormActions {
@@ -8,7 +7,13 @@ export interface FormActions {
   readonly focus: (place: Place) => void;
   readonly openResult: (id: string) => void;
   readonly saveResult: (id: string) => void;
-  readonly choose: (choices: Choices) => void;
-  readonly toggleFold: (id: FoldId) => void;
-  readonly carry: () => void;
+  readonly choose: (id: string, option: string) => void;
+  readonly toggleFold: (id: string) => void;
+  readonly undoReplaced: () => void;
+  readonly share: (title: string, text: string) => void;
+}
+
+export interface PartProps {
+  readonly view: FormView;
+  readonly actions: FormActions;
 }

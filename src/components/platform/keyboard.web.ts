@@ -1,4 +1,5 @@
-import { isEntryKey, isKey, Key } from '../../state/calculator/keys';
+import { isKey, Key } from '../../state/calculator/keys';
+import { isEntryKey } from '../../state/entry/entryKeys';
 import type { KeyboardKey } from './keyboard';
 
 const ALIASES: Partial<Record<string, KeyboardKey>> = {
@@ -13,6 +14,7 @@ const ALIASES: Partial<Record<string, KeyboardKey>> = {
   "'": 'ft',
   '"': 'in',
   '?': 'help',
+  '%': 'pct',
   d: 'div',
   x: '*',
   f: 'ft',

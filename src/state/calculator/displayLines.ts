@@ -1,24 +1,33 @@
 /** The display in words, ready to draw and to speak. */
 import { fractionRounding } from '../format/fraction';
-import { formatExtent, fractionUnit } from '../format/quantity';
+import { formatExtent, fractionUnit, resolutionOf } from '../format/quantity';
 import { Fault } from '../math/fault';
 import { kindOf, Quantity } from '../math/quantity';
 import { Settings } from '../settings';
 import { causeOf } from '../strings/describe';
 import { spoken } from '../strings/spoken';
 import type { Strings } from '../strings/types';
-import { Draft } from './draft';
-import { expressionLine, mainLine } from './readout';
+import { Calculation } from './calculation';
+import { Draft, shownValue } from './draft';
+import { listTerms, outermost } from './expression';
+import { openText, termText } from './expressionText';
+import { mainLine, workedText } from './readout';
 import { Calculator } from './reducer';
-import { shownValue } from './shownValue';
+
+/** A stretch of the expression. A term that will be an error is marked. */
+export interface Piece {
+  readonly text: string;
+  readonly marked: boolean;
+}
 
 export interface DisplayLines {
   readonly phase: Draft['phase'];
-  readonly expression: string;
+  /** The last finished calculation. */
+  readonly previous: string;
+  readonly expression: readonly Piece[];
   readonly main: string;
   readonly detail: string;
-  /** The detail line is asking for a second key. */
-  readonly prompting: boolean;
+  readonly detailIs: 'note' | 'prompt' | 'cause';
   readonly spoken: string;
 }
 
@@ -37,7 +46,7 @@ export function lengthLine(
     .join(' · ');
   const rounding =
     !asTyped && fractionUnit(q, settings)
-      ? fractionRounding(q.value, settings.fractionDenominator)
+      ? fractionRounding(q.value, resolutionOf(q, settings))
       : 0;
   const { roundedUp, roundedDown } = strings.calculator;
   return rounding === 0
@@ -45,23 +54,65 @@ export function lengthLine(
     : `${rounding > 0 ? roundedUp : roundedDown} · ${exact}`;
 }
 
+function expressionOf(calculation: Calculation, settings: Settings): Piece[] {
+  const { phase, sum } = calculation;
+  if (phase === 'finished' && workedText(calculation, settings) === null) {
+    return [];
+  }
+  return [
+    ...listTerms(outermost(sum).terms).map(term => ({
+      text: termText(term, settings),
+      marked: term.fault !== null,
+    })),
+    { text: openText(sum, settings).trim(), marked: phase === 'error' },
+    { text: phase === 'editing' ? '' : '=', marked: false },
+  ].filter(({ text }) => text !== '');
+}
+
+function previousLine(
+  [previous]: readonly Calculation[],
+  settings: Settings,
+): string {
+  const value = previous?.phase === 'finished' && mainLine(previous, settings);
+  if (!previous || typeof value !== 'string') {
+    return '';
+  }
+  const worked = workedText(previous, settings);
+  return worked ? `${worked} = ${value}` : value;
+}
+
 export function displayLines(
-  { draft, awaiting }: Pick<Calculator, 'draft' | 'awaiting'>,
+  { calculation, earlier, awaiting, shifted }: Calculator,
   settings: Settings,
   strings: Strings,
 ): DisplayLines {
-  const line = mainLine(draft, settings);
+  const line = mainLine(calculation, settings);
   const failed = line instanceof Fault;
   const main = failed ? strings.headlines[line.headline] : line;
-  const detail = failed
-    ? causeOf(line, strings)
-    : lengthLine(shownValue(draft), settings, strings, draft.entry !== null);
+  const fault = failed ? line : outermost(calculation.sum).terms?.total;
+  const cause = fault instanceof Fault && causeOf(fault, strings);
+  const prompt =
+    awaiting &&
+    strings.calculator[
+      awaiting === 'help' && shifted
+        ? 'helpFnPrompt'
+        : (`${awaiting}Prompt` as const)
+    ];
   return {
-    phase: failed ? 'error' : draft.phase,
-    expression: expressionLine(draft, settings),
+    phase: failed ? 'error' : calculation.phase,
+    previous: previousLine(earlier, settings),
+    expression: expressionOf(calculation, settings),
     main,
-    detail: awaiting ? strings.calculator[`${awaiting}Prompt`] : detail,
-    prompting: awaiting !== null,
-    spoken: failed ? `${main}. ${detail}` : spoken(main, strings),
+    detail:
+      prompt ||
+      cause ||
+      lengthLine(
+        shownValue(calculation),
+        settings,
+        strings,
+        calculation.entry !== null,
+      ),
+    detailIs: prompt ? 'prompt' : cause ? 'cause' : 'note',
+    spoken: failed ? `${main}. ${cause}` : spoken(main, strings),
   };
 }

@@ -1,87 +1,68 @@
+import { Entry, Refusal as EntryRefusal } from '../entry/entry';
+import { entryValue } from '../entry/entryValue';
 import { attempt, Fault } from '../math/fault';
 import { Quantity } from '../math/quantity';
-import { Entry } from './entry';
-import { entryValue } from './entryValue';
-import { last, operand, Token, Tokens } from './tokens';
+import { asAnswer, withOperand } from './evaluate';
+import {
+  EMPTY_SUM,
+  last,
+  lastOperand,
+  operand,
+  Outcome,
+  standsAlone,
+  Sum,
+} from './expression';
 
-/** The calculation on the display. */
+/** What is on the display. */
 export interface Draft {
-  readonly phase: 'editing' | 'answer' | 'error';
-  /** After an answer or an error, that one operand. */
-  readonly tokens: Tokens;
+  /** A finished value has nothing else pending, and makes way for the next value keyed. */
+  readonly phase: 'editing' | 'finished' | 'error';
+  readonly sum: Sum;
   readonly entry: Entry | null;
-  /** The expression that gave the answer or the error. */
-  readonly worked: Tokens | null;
-  /** Functions, and any ± after them, just applied to a finished answer. A new number takes them over. */
-  readonly movable: Tokens | null;
-  /** What Backspace returns to. */
-  readonly before: Draft | null;
-  readonly keyCount: number;
 }
 
-export const EMPTY_DRAFT: Draft = {
-  phase: 'editing',
-  tokens: [],
-  entry: null,
-  worked: null,
-  movable: null,
-  before: null,
-  keyCount: 0,
-};
+export type Refusal = EntryRefusal | 'tooManyKeys' | 'emptyMemory' | 'useConv';
 
-const TIMES: Token = { type: 'operator', name: '*' };
-
-export const edited = (
-  before: Draft,
-  tokens: Tokens,
-  entry: Entry | null = null,
-): Draft => ({
+export const editing = (sum: Sum, entry: Entry | null = null): Draft => ({
   phase: 'editing',
-  tokens,
+  sum,
   entry,
-  worked: null,
-  movable: null,
-  before,
-  keyCount: before.keyCount + 1,
 });
 
-export const answered = (value: Quantity, worked: Tokens | null): Draft => ({
-  ...EMPTY_DRAFT,
-  phase: 'answer',
-  tokens: [operand(value)],
-  worked,
+export const EMPTY_DRAFT = editing(EMPTY_SUM);
+
+/** After a key that gives a value at once. */
+export const gave = (value: Outcome, sum: Sum): Draft => ({
+  phase:
+    value instanceof Fault
+      ? 'error'
+      : standsAlone(sum)
+        ? 'finished'
+        : 'editing',
+  sum,
+  entry: null,
 });
 
-export const failed = (before: Draft, fault: Fault, worked: Tokens): Draft => ({
-  ...edited(before, [operand(fault)]),
-  phase: 'error',
-  worked,
-});
+const typedValue = (entry: Entry): Quantity => entryValue(entry, 'calculator');
 
-const typedValue = (entry: Entry): Quantity => entryValue(entry, 'in');
+/** The sum, with what is being typed as its last operand. */
+export const committed = ({ sum, entry }: Draft): Sum =>
+  entry === null
+    ? sum
+    : withOperand(
+        sum,
+        operand(attempt(typedValue, entry), { type: 'typed', entry }),
+      );
 
-/** The tokens, with what is being typed as the last of them. */
-export function committed({ tokens, entry }: Draft): Tokens {
-  if (entry === null) {
-    return tokens;
-  }
-  const typed = operand(attempt(typedValue, entry), { type: 'typed', entry });
-  return [...tokens, typed];
-}
+/** The last value of the term being keyed, or else the total so far. */
+export const shownIn = ({ tokens, terms }: Sum): Outcome | null =>
+  last(tokens)?.type === 'sign'
+    ? null
+    : (lastOperand(tokens)?.value ?? terms?.total ?? null);
 
-/** Where a new value goes: a finished calculation makes way for it. */
-export function startingPoint(draft: Draft): Draft {
-  if (draft.movable) {
-    return draft.movable.reduce(
-      (start, token) => edited(start, [...start.tokens, token]),
-      EMPTY_DRAFT,
-    );
-  }
-  return draft.phase === 'editing' ? draft : EMPTY_DRAFT;
-}
-
-/** The tokens that a new value follows. Values side by side multiply. */
-export function leadingTokens(start: Draft): Tokens {
-  const tokens = committed(start);
-  return last(tokens)?.type === 'operand' ? [...tokens, TIMES] : tokens;
+/** Null where the display holds no usable value. */
+export function shownValue(draft: Draft): Quantity | null {
+  const shown = shownIn(committed(draft));
+  const value = shown && asAnswer(shown);
+  return value instanceof Fault ? null : value;
 }

@@ -1,21 +1,28 @@
+import { entryText } from '../entry/entryText';
 import { formatQuantity } from '../format/quantity';
 import { extentLabel } from '../format/scales';
 import { Fault } from '../math/fault';
+import { kindOf } from '../math/quantity';
 import { Settings } from '../settings';
-import { entryText } from './entryText';
-import { FunctionKey } from './keys';
-import { Operand, Source, Token, Tokens } from './tokens';
+import {
+  listTerms,
+  Operand,
+  Sign,
+  Source,
+  Sum,
+  Term,
+  Token,
+  Tokens,
+} from './expression';
 
 const SYMBOLS = {
-  '+': ' + ',
-  '-': ' − ',
   '*': ' × ',
   div: ' ÷ ',
+  '?': ' ? ',
+  '-': '−',
+  neg: '−',
   pi: 'π',
   arck: 'ArcK',
-};
-
-const BEFORE: Record<FunctionKey | 'neg', string> = {
   sq: 'x² ',
   cube: 'x³ ',
   sqrt: '√',
@@ -26,11 +33,8 @@ const BEFORE: Record<FunctionKey | 'neg', string> = {
   asin: 'sin⁻¹ ',
   acos: 'cos⁻¹ ',
   atan: 'tan⁻¹ ',
-  neg: '−',
 };
-
-/** Stands for an error that an operator has carried along. */
-const UNKNOWN = '?';
+const AFTER = { sq: '²', cube: '³', pct: '%' };
 
 function bracketed(inner: Operand, settings: Settings, always = false): string {
   const text = operandText(inner, settings);
@@ -41,21 +45,25 @@ function bracketed(inner: Operand, settings: Settings, always = false): string {
 function sourceText(source: Source, settings: Settings): string {
   switch (source.type) {
     case 'typed':
-      return entryText(source.entry, { fractionUnit: 'in', open: false });
+      return entryText(source.entry, 'calculator');
     case 'constant':
       return SYMBOLS[source.name];
     case 'group':
-      return `(${expressionText(source.tokens, settings)})`;
+      return `(${termsText(source.terms, settings)})`;
+    case 'signed':
+      return SYMBOLS.neg + operandText(source.to, settings);
+    case 'converted':
+      return operandText(source.to, settings);
     case 'attached':
       return source.unit === 'dms'
         ? `${bracketed(source.to, settings)}°`
         : `${bracketed(source.to, settings)} ${extentLabel(source.unit, source.power)}`;
-    case 'applied':
-      if (source.name === 'sq' || source.name === 'cube') {
-        const power = source.name === 'sq' ? '²' : '³';
-        return bracketed(source.to, settings) + power;
-      }
-      return BEFORE[source.name].trim() + bracketed(source.to, settings, true);
+    case 'applied': {
+      const { name, to } = source;
+      return name === 'sq' || name === 'cube' || name === 'pct'
+        ? bracketed(to, settings) + AFTER[name]
+        : SYMBOLS[name].trim() + bracketed(to, settings, true);
+    }
   }
 }
 
@@ -63,26 +71,50 @@ export function operandText(
   { value, source }: Operand,
   settings: Settings,
 ): string {
-  if (source) {
+  // Conv gives a plain number its unit, which the number alone would not show.
+  const gainedUnit =
+    source?.type === 'converted' &&
+    !(source.to.value instanceof Fault) &&
+    kindOf(source.to.value) === 'none';
+  if (source && !gainedUnit) {
     return sourceText(source, settings);
   }
-  return value instanceof Fault ? UNKNOWN : formatQuantity(value, settings);
+  return value instanceof Fault ? '?' : formatQuantity(value, settings);
 }
 
-function tokenText(token: Token, settings: Settings): string {
-  switch (token.type) {
-    case 'operand':
-      return operandText(token, settings);
-    case 'operator':
-      return SYMBOLS[token.name];
-    case 'prefix':
-      return BEFORE[token.name];
-    case 'sign':
-      return BEFORE.neg;
-    case 'open':
-      return '(';
+const tokenText = (token: Token, settings: Settings): string =>
+  token.type === 'operand' ? operandText(token, settings) : SYMBOLS[token.name];
+
+function signed(
+  sign: Sign | null,
+  isFirst: boolean,
+  tokens: Tokens,
+  settings: Settings,
+): string {
+  const text = tokens.map(token => tokenText(token, settings)).join('');
+  return sign === '-' ? `− ${text}` : isFirst ? text : `+ ${text}`;
+}
+
+export const termText = (
+  { sign, earlier, tokens }: Term,
+  settings: Settings,
+): string => signed(sign, earlier === null, tokens, settings);
+
+export const termsText = (end: Term, settings: Settings): string =>
+  listTerms(end)
+    .map(term => termText(term, settings))
+    .join(' ');
+
+/** The outermost term being keyed, with any parentheses that are open in it. */
+export function openText(
+  { terms, sign, tokens, outer }: Sum,
+  settings: Settings,
+): string {
+  const own =
+    terms && !sign ? '' : signed(sign, terms === null, tokens, settings);
+  if (outer === null) {
+    return own;
   }
+  const inside = terms ? `${termsText(terms, settings)} ` : '';
+  return `${openText(outer, settings)}(${inside}${own}`;
 }
-
-export const expressionText = (tokens: Tokens, settings: Settings): string =>
-  tokens.map(token => tokenText(token, settings)).join('');

@@ -1,34 +1,54 @@
-/** The lines of the display. */
+/** The figures on the display, before any words are put to them. */
+import { entryText } from '../entry/entryText';
 import { formatQuantity } from '../format/quantity';
 import { Fault } from '../math/fault';
 import { kindOf } from '../math/quantity';
 import { Settings } from '../settings';
-import { Draft } from './draft';
-import { entryText } from './entryText';
-import { expressionText, operandText } from './expressionText';
-import { lastOperand } from './tokens';
+import { Draft, shownIn } from './draft';
+import { closeAll } from './evaluate';
+import { last, lastOperand, Outcome } from './expression';
+import { operandText, termsText } from './expressionText';
 
-export function mainLine(draft: Draft, settings: Settings): string | Fault {
-  if (draft.entry) {
-    return entryText(draft.entry, { fractionUnit: 'in', open: true });
+/** A mix of units can pass through an expression, but has no way to be read. */
+export const outcomeText = (
+  value: Outcome,
+  settings: Settings,
+): string | Fault =>
+  value instanceof Fault
+    ? value
+    : kindOf(value)
+      ? formatQuantity(value, settings)
+      : '?';
+
+export function mainLine(
+  { phase, sum, entry }: Draft,
+  settings: Settings,
+  open = true,
+): string | Fault {
+  const signed = last(sum.tokens)?.type === 'sign';
+  if (entry) {
+    return entryText(
+      signed ? { ...entry, negative: !entry.negative } : entry,
+      'calculator',
+      open,
+    );
   }
-  const shown = lastOperand(draft.tokens);
+  const shown = shownIn(sum);
   if (shown === null) {
-    return '0';
+    return signed ? '-' : '0';
   }
-  const { value, source } = shown;
-  if (value instanceof Fault) {
-    // An error that is not a function's waits for =.
-    return source ? operandText(shown, settings) : value;
-  }
-  return kindOf(value)
-    ? formatQuantity(value, settings)
-    : operandText(shown, settings);
+  const keyed = lastOperand(sum.tokens);
+  // An error that is not a function's waits for its term to end.
+  const unreadable =
+    shown instanceof Fault ? phase !== 'error' : kindOf(shown) === null;
+  return keyed && unreadable
+    ? operandText(keyed, settings)
+    : outcomeText(shown, settings);
 }
 
-export function expressionLine(draft: Draft, settings: Settings): string {
-  if (draft.phase === 'editing') {
-    return expressionText(draft.tokens, settings);
-  }
-  return draft.worked ? `${expressionText(draft.worked, settings)} =` : '';
+/** What a finished value was worked from. Null if that reads just as the value does. */
+export function workedText(draft: Draft, settings: Settings): string | null {
+  const terms = closeAll(draft.sum);
+  const text = terms && termsText(terms, settings);
+  return text?.replace(/^− ?/, '-') === mainLine(draft, settings) ? null : text;
 }

@@ -1,13 +1,21 @@
+import { isUnitKey } from '../entry/entryKeys';
 import { Quantity } from '../math/quantity';
 import { Settings } from '../settings';
-import { Draft, EMPTY_DRAFT } from './draft';
-import { finish } from './editing';
-import { Refusal } from './entry';
-import { EDITS } from './keyEdits';
-import { isFunctionKey, isUnitKey, Key, SHIFTED } from './keys';
-import { convert, settle, shownValue } from './shownValue';
+import {
+  BLANK,
+  Calculation,
+  isAnswer,
+  isTooLong,
+  Move,
+  startsValue,
+  step,
+  typeOf,
+} from './calculation';
+import { Refusal, shownValue } from './draft';
+import { isEditKey, Key, SHIFTED } from './keys';
 
-const MAX_KEYS = 500;
+/** How many finished calculations Backspace can go back through. */
+const MOST_EARLIER = 10;
 
 /** What the last key asks of the app around the calculator. */
 export type Effect =
@@ -16,7 +24,9 @@ export type Effect =
   | { readonly type: 'help'; readonly key: Key };
 
 export interface Calculator {
-  readonly draft: Draft;
+  readonly calculation: Calculation;
+  /** Newest first. */
+  readonly earlier: readonly Calculation[];
   readonly memory: Quantity | null;
   readonly shifted: boolean;
   /** The key that is waiting for a second key. */
@@ -25,7 +35,8 @@ export interface Calculator {
 }
 
 export const NEW_CALCULATOR: Calculator = {
-  draft: EMPTY_DRAFT,
+  calculation: BLANK,
+  earlier: [],
   memory: null,
   shifted: false,
   awaiting: null,
@@ -33,94 +44,145 @@ export const NEW_CALCULATOR: Calculator = {
 };
 
 const WORKED: Effect = { type: 'worked' };
-const STORED: Effect = { type: 'stored' };
 
-const after = (
-  { draft, memory }: Calculator,
-  next: Draft | Refusal,
-): Calculator =>
-  typeof next === 'string'
-    ? {
-        ...NEW_CALCULATOR,
-        draft,
-        memory,
-        effect: { type: 'refused', refusal: next },
-      }
-    : { draft: next, memory, shifted: false, awaiting: null, effect: null };
-
-/** For the keys that can finish a calculation. */
-function afterWork(state: Calculator, next: Draft | Refusal): Calculator {
-  const result = after(state, next);
-  const isNew = result.draft !== state.draft && result.draft.phase === 'answer';
-  return isNew ? { ...result, effect: WORKED } : result;
-}
-
-function store(state: Calculator): Calculator {
-  const result = after(state, settle(state.draft));
-  const memory = shownValue(result.draft);
-  return memory ? { ...result, memory, effect: STORED } : result;
-}
-
-/** The keys that add nothing to an expression. */
-function command(state: Calculator, key: Key): Calculator {
-  const { draft, awaiting } = state;
-  switch (key) {
-    case '=':
-      return afterWork(state, finish(draft));
-    case 'fn':
-      return { ...state, shifted: !state.shifted, effect: null };
-    case 'help':
-      return { ...state, awaiting: key, effect: null };
-    case 'conv':
-      return { ...after(state, draft), awaiting: awaiting ? null : key };
-    case 'back':
-      return after(state, awaiting ? draft : (draft.before ?? draft));
-    case 'store':
-      return store(state);
-    default:
-      return after(state, EMPTY_DRAFT);
-  }
-}
-
-/** A key that follows Fn, Conv or Help. */
-function pressSecond(
+const unchanged = (
   state: Calculator,
-  pressed: Key,
+  effect: Effect | null = null,
+): Calculator => ({
+  ...state,
+  shifted: false,
+  awaiting: null,
+  effect,
+});
+
+/** A finished value or an error makes way for a new value, and an answer goes on as its value alone. */
+function startFor(
+  calculation: Calculation,
+  move: Move,
+  settings: Settings,
+): Calculation {
+  const type = typeOf(move);
+  const repeats = type === 'recall' && typeOf(calculation.move) === type;
+  if (
+    (startsValue(type) && !repeats) ||
+    (type === 'neg' && calculation.phase === 'error')
+  ) {
+    return BLANK;
+  }
+  const value = calculation.move === '=' && shownValue(calculation);
+  return value
+    ? (step(BLANK, { type: 'carry', value }, settings) as Calculation)
+    : calculation;
+}
+
+export function make(
+  state: Calculator,
+  move: Move,
   settings: Settings,
 ): Calculator {
-  const { draft, shifted, awaiting } = state;
-  const key = shifted ? (SHIFTED[pressed] ?? pressed) : pressed;
-  // Fn passes through Help once, so that shifted functions have topics too.
-  if (awaiting === 'help' && (key !== 'fn' || shifted)) {
-    return { ...after(state, draft), effect: { type: 'help', key } };
+  const { calculation, earlier, memory } = state;
+  const isOver = calculation.phase !== 'editing';
+  // Neither adds anything to a value that is already finished.
+  const ends = move === '=' || move === 'store';
+  if (ends && isAnswer(calculation)) {
+    return unchanged(state);
   }
-  if (awaiting === 'conv' && isUnitKey(key)) {
-    return afterWork(state, convert(draft, key, settings));
+  const start = isOver ? startFor(calculation, move, settings) : calculation;
+  const next = step(start, move, settings);
+  if (typeof next === 'string') {
+    return unchanged(state, { type: 'refused', refusal: next });
   }
-  return EDITS.has(key)
-    ? press(after(state, draft), key, settings)
-    : command(state, key);
+  if (next === start) {
+    return unchanged(state);
+  }
+  if (isTooLong(next)) {
+    return unchanged(state, { type: 'refused', refusal: 'tooManyKeys' });
+  }
+  return {
+    calculation: next,
+    earlier:
+      start === calculation
+        ? earlier
+        : [calculation, ...earlier].slice(0, MOST_EARLIER),
+    memory,
+    shifted: false,
+    awaiting: null,
+    effect:
+      next.phase === 'finished' && !(ends && isOver) && move !== 'store'
+        ? WORKED
+        : null,
+  };
+}
+
+function back(state: Calculator): Calculator {
+  const { calculation, earlier } = state;
+  const { before } = calculation;
+  if (before === null || isAnswer(calculation)) {
+    return unchanged(state);
+  }
+  const [previous, ...rest] = earlier;
+  return previous && (before === BLANK || typeOf(before.move) === 'carry')
+    ? { ...unchanged(state), calculation: previous, earlier: rest }
+    : { ...unchanged(state), calculation: before };
+}
+
+/** Storing zero, as a blank display shows, empties the memory. */
+function store(state: Calculator, settings: Settings): Calculator {
+  const next = make(state, 'store', settings);
+  const value = shownValue(next.calculation);
+  if (value === null && next.calculation !== BLANK) {
+    return next.calculation.phase === 'error'
+      ? next
+      : unchanged(state, { type: 'refused', refusal: 'numberFirst' });
+  }
+  return {
+    ...next,
+    memory: value?.value.sign() ? value : null,
+    effect: { type: 'stored' },
+  };
 }
 
 export function press(
   state: Calculator,
-  key: Key,
+  pressed: Key,
   settings: Settings,
 ): Calculator {
-  if (state.shifted || state.awaiting) {
-    return pressSecond(state, key, settings);
+  const { shifted, awaiting, memory } = state;
+  const key = shifted ? (SHIFTED[pressed] ?? pressed) : pressed;
+  // Fn passes through Help once, so that shifted functions have topics too.
+  if (awaiting === 'help' && (key !== 'fn' || shifted)) {
+    return unchanged(state, { type: 'help', key });
   }
-  const edit = EDITS.get(key);
-  if (edit === undefined) {
-    return command(state, key);
+  if (awaiting === 'conv' && isUnitKey(key)) {
+    return make(state, { type: 'convert', unit: key }, settings);
   }
-  const { draft } = state;
-  // Even at the limit, a key may lead out of an error.
-  const full =
-    draft.keyCount >= MAX_KEYS &&
-    (draft.phase !== 'error' || isFunctionKey(key));
-  return after(
-    state,
-    full ? 'tooManyKeys' : edit(draft, settings, state.memory),
-  );
+  if (isEditKey(key)) {
+    return key === 'store'
+      ? store(state, settings)
+      : make(state, key, settings);
+  }
+  switch (key) {
+    case 'fn':
+      return { ...state, shifted: !shifted, effect: null };
+    case 'help':
+      return { ...state, awaiting: key, effect: null };
+    case 'conv':
+      return { ...unchanged(state), awaiting: awaiting ? null : key };
+    case 'recall':
+      return memory
+        ? make(state, { type: 'recall', value: memory }, settings)
+        : unchanged(state, { type: 'refused', refusal: 'emptyMemory' });
+    case 'back':
+      return shifted || awaiting
+        ? { ...unchanged(state), awaiting: shifted ? awaiting : null }
+        : back(state);
+    case 'clear':
+      return { ...NEW_CALCULATOR, memory };
+  }
 }
+
+export const pressAll = (
+  keys: readonly Key[],
+  settings: Settings,
+  from: Calculator = NEW_CALCULATOR,
+): Calculator => keys.reduce((state, key) => press(state, key, settings), from);

@@ -10,12 +10,27 @@ import {
   extentLabel,
   formatOn,
   VELOCITY_PRESSURE_SCALES,
+  withLabel,
 } from './scales';
+
+const formatOf = (
+  q: Quantity,
+  settings: Settings,
+): Settings['dimensionFormat'] =>
+  q.style === 'fraction' || q.style === 'decimal'
+    ? 'ftInFrac'
+    : settings.dimensionFormat;
+
+export const resolutionOf = (
+  q: Quantity,
+  { fractionDenominator }: Settings,
+): number =>
+  q.style === 'fine' ? Math.max(32, fractionDenominator) : fractionDenominator;
 
 /** The unit that a length, area or volume reads in. */
 function shownUnit(q: Quantity, settings: Settings): LengthUnit {
   const typed = q.unit ?? (settings.airUnits === 'si' ? 'm' : 'ft');
-  switch (q.style ? 'ftInFrac' : settings.dimensionFormat) {
+  switch (formatOf(q, settings)) {
     case 'ftInFrac':
       return typed;
     case 'decFt':
@@ -33,9 +48,8 @@ export function fractionUnit(
   settings: Settings,
 ): 'ft' | 'in' | null {
   const unit = shownUnit(q, settings);
-  const asFraction = q.style
-    ? q.style === 'fraction'
-    : settings.dimensionFormat === 'ftInFrac';
+  const asFraction =
+    q.style !== 'decimal' && formatOf(q, settings) === 'ftInFrac';
   return asFraction && isImperial(unit) ? unit : null;
 }
 
@@ -50,7 +64,7 @@ export const formatExtent = (
 function formatLength(q: Quantity, settings: Settings): string {
   const unit = fractionUnit(q, settings);
   return (
-    (unit && formatFraction(q.value, unit, settings.fractionDenominator)) ??
+    (unit && formatFraction(q.value, unit, resolutionOf(q, settings))) ??
     formatExtent(q.value, shownUnit(q, settings), 1, settings.decimals)
   );
 }
@@ -91,6 +105,9 @@ export function formatQuantity(q: Quantity, settings: Settings): string {
       return formatOn(scales[settings.airUnits], q.value);
     }
     default:
+      if (q.label) {
+        return withLabel(formatNumber(q.value, Math.max(decimals, 1)), q.label);
+      }
       return q.angle
         ? formatAngle(q.value, q.angle, decimals)
         : formatNumber(q.value, decimals);

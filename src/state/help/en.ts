@@ -1,6 +1,6 @@
-import type { HelpText } from './text';
+import type { KeyHelp } from './topics';
 
-export const en: HelpText = {
+export const en: KeyHelp = {
   lengths: {
     title: 'Feet and inches',
     text: 'Key the number, then its unit. A number after feet is inches, so the last Inch is optional. Press a unit twice for square, and three times for cubic. An answer is in feet if you typed feet anywhere.',
@@ -8,7 +8,7 @@ export const en: HelpText = {
   },
   fractions: {
     title: 'Fractions',
-    text: 'Key the top, /, then the bottom. A fraction alone is inches. Press Inch between the whole inches and the fraction. Leave out the bottom to use the resolution in Settings. After anything but a whole number, / divides.',
+    text: 'Key the top, /, then the bottom. A fraction that a tape has is inches, and any other, such as 5 / 12, is a plain quotient. With a unit in the value, 3 1 / 2 is three and a half; where the digits could split two ways, press Inch before the fraction. Leave out the bottom to use the resolution in Settings.',
     formula: ['3 Inch 1 / 2 = 3-1/2 in', '3 / = 3/16 in, at 1/16'],
   },
   metric: {
@@ -18,7 +18,7 @@ export const en: HelpText = {
   },
   convert: {
     title: 'Conv',
-    text: 'Conv, then a unit, converts the value shown. Feet and Inch give fractions; do it again for decimals. Conv, then the degrees key, switches between D:M:S and decimal degrees.',
+    text: 'Conv, then a unit, converts the value shown. Feet and Inch give fractions first, unless the display already shows that unit in fractions: then they give decimals. Conv, then the degrees key, switches between D:M:S and decimal degrees.',
     formula: ['1 ft = 0.3048 m', '1 in = 25.4 mm'],
   },
   digits: {
@@ -37,8 +37,18 @@ export const en: HelpText = {
   },
   equals: {
     title: 'Equals',
-    text: 'Works out the expression and adds it to History. An operator next goes on from the full value, not the rounded one. Long-press the answer to save it.',
+    text: 'Works out the expression and adds it to History. An operator next goes on from the full value, not the rounded one, and a number starts a new calculation, with no need for Clear. Long-press the answer to save it.',
     formula: ['( ), then powers and roots, then × ÷, then + −'],
+  },
+  tape: {
+    title: 'The tape',
+    text: 'Tap the display to see each length that was added or subtracted, with the total so far. Tap a line to key it again or remove it, and the total follows. It works on the last answer too.',
+    formula: ['so far = the line above + this line'],
+  },
+  percent: {
+    title: 'Percent',
+    text: 'Fn, then ÷. After + or − it is that share of the total so far. Anywhere else it is a hundredth.',
+    formula: ['120 + 10% = 120 + 12', '200 × 15% = 30'],
   },
   parentheses: {
     title: 'Parentheses',
@@ -57,7 +67,7 @@ export const en: HelpText = {
   },
   roots: {
     title: 'Square root and cube root',
-    text: 'Acts on the value before it, or on the next if there is none. The square root of an area and the cube root of a volume are lengths. The cube root is Fn, then √.',
+    text: 'Acts at once on the value shown. With none, after Clear or an operator, it waits for the next. The square root of an area and the cube root of a volume are lengths. The cube root is Fn, then √.',
     formula: ['√x × √x = x', '(³√x)³ = x'],
   },
   trig: {
@@ -100,17 +110,17 @@ export const en: HelpText = {
   },
   memory: {
     title: 'Store and Recall',
-    text: "Store keeps the value shown, with its unit, even after the app closes. Recall enters it. In a panel, Recall takes the calculator's display instead.",
+    text: "Store keeps the value shown, with its unit, even after the app closes, and storing zero empties the memory. Recall enters it. In a panel, Recall takes the calculator's display instead.",
     formula: ['Recall = the last value stored'],
   },
   backspace: {
     title: 'Backspace',
-    text: 'Takes back the last key: a digit, a unit, an operator or a function. After an error it brings the expression back. It leaves an answer alone.',
+    text: 'Takes back the last key: a digit, a unit, an operator, a function, Fn or Conv. Taking back a stray key after an answer brings that answer back. It leaves an answer alone.',
     formula: ['one press = one key back'],
   },
   clear: {
     title: 'Clear',
-    text: 'Empties the whole expression. The memory, History and the panels keep their values.',
+    text: 'Empties the whole expression, and offers Undo if that held more than one value. The memory, History and the panels keep their values.',
     formula: ['display = 0'],
   },
   shift: {
@@ -122,149 +132,5 @@ export const en: HelpText = {
     title: 'Help',
     text: 'Help, then a key, explains that key without pressing it, so what you typed stays as it was. For a corner function, press Help, Fn, then its key.',
     formula: ['Help + a key = its topic', 'Help + Help = all topics'],
-  },
-  fanLaws: {
-    title: 'Fan laws',
-    text: "Type what you measured under Now, and any one value under New. That row sets the speed ratio r, and the rest follow. Under Motor limit, add the nameplate to see the load; with amps, power is estimated. The motor's limit is not the wheel's: check the fan's rated speed. The laws hold for the same fan on an unchanged system.",
-    formula: [
-      'r = RPM₂ ÷ RPM₁',
-      'CFM₂ = CFM₁ × r',
-      'SP₂ = SP₁ × r² × ρ₂ ÷ ρ₁',
-      'BHP₂ = BHP₁ × r³ × ρ₂ ÷ ρ₁',
-      'motor sheave₂ = motor sheave₁ × r',
-      'Hz₂ = Hz₁ × r',
-      'load = BHP₂ ÷ motor HP',
-    ],
-  },
-  velocity: {
-    title: 'Velocity and velocity pressure',
-    text: 'Velocity pressure, velocity, airflow and duct size each follow from the others. Use inside sizes. Thin air reads low, so set altitude and temperature under Air: at 5,280 ft the plain 4005 is 9% short.',
-    formula: [
-      'V = 4005 × √(VP × 0.075 ÷ ρ)',
-      'CFM = V × area in sq ft',
-      'ρ = air density in lb/cu ft',
-    ],
-  },
-  traverse: {
-    title: 'Duct traverse',
-    text: 'Type each reading and press Next. Tap one to correct or remove it. Each pressure becomes a velocity before averaging; a reading at or below zero counts as zero. The duct and air are shared with Velocity. Use in Fan laws carries the measured and design airflow over.',
-    formula: [
-      'V = 4005 × (Σ√VP ÷ n) × √(0.075 ÷ ρ)',
-      'CFM = V × area in sq ft',
-      'even: over 75% of VPs above a tenth of the highest',
-    ],
-  },
-  polar: {
-    title: 'Polar and rectangular',
-    text: 'Finds a point by x and y, or by radius and angle. From a radius and one coordinate, the other is given on the positive side.',
-    formula: ['x = r × cos θ', 'y = r × sin θ', 'r = √(x² + y²)'],
-  },
-  segment: {
-    title: 'Arc and segment',
-    text: 'Finds the radius of a curve from its chord and rise, and everything else about the arc. A chord and a radius give the shorter of the two arcs.',
-    formula: [
-      'r = (chord² ÷ 4 + rise²) ÷ (2 × rise)',
-      'arc = r × θ × ArcK',
-      'sector = π × r² × θ ÷ 360',
-      'segment = sector − r² × sin θ ÷ 2',
-    ],
-  },
-  ratios: {
-    title: 'Trig ratios',
-    text: 'Gives the sine, cosine and tangent of an angle, or the angle from any one of them, also in D:M:S.',
-    formula: ['sin² θ + cos² θ = 1', 'tan θ = sin θ ÷ cos θ'],
-  },
-  rightTriangle: {
-    title: 'Right triangle',
-    text: 'Any two of run, rise, diagonal and angle give the other two. The angle is between the run and the diagonal.',
-    formula: ['diagonal = √(run² + rise²)', 'θ = tan⁻¹(rise ÷ run)'],
-  },
-  triangle: {
-    title: 'Any triangle',
-    text: 'Solves a triangle with no right angle from three sides, two sides and the angle between them, or a side and two angles. Angle A faces side a.',
-    formula: [
-      'c² = a² + b² − 2ab × cos C',
-      'a ÷ sin A = b ÷ sin B',
-      'area = ab × sin C ÷ 2',
-    ],
-  },
-  offset: {
-    title: 'Offset with two elbows',
-    text: 'Two equal elbows, with straight duct between, move a run over by the offset. Travel and run are between the work points, where the centerlines cross. Arcs and wrappers are for one elbow, with no seam allowance.',
-    formula: [
-      'travel = offset ÷ sin θ',
-      'run = offset ÷ tan θ',
-      'straight = travel − 2R × tan(θ ÷ 2)',
-      'overall = run + 2R × tan(θ ÷ 2)',
-      'heel wrapper = (R + W ÷ 2) × θ × ArcK',
-      'throat wrapper = (R − W ÷ 2) × θ × ArcK',
-    ],
-  },
-  ogee: {
-    title: 'Ogee offset',
-    text: 'An S of two equal bends with no straight between. Swing the heel and throat radii to lay out the cheek. The wrapper is the stretch-out of the whole S, the same for both sides, with no seam allowance.',
-    formula: [
-      'θ = tan⁻¹(offset ÷ length)',
-      'R = (length² + offset²) ÷ (4 × offset)',
-      'wrapper = R × 4θ × ArcK',
-      'heel, throat = R ± width ÷ 2',
-    ],
-  },
-  box: {
-    title: 'Box',
-    text: 'The area of a rectangle, and with a height, the volume of a room or plenum.',
-    formula: ['area = length × width', 'volume = area × height'],
-  },
-  circle: {
-    title: 'Circle',
-    text: 'Any one of diameter, radius, circumference and area gives the rest.',
-    formula: ['circumference = 2π × r', 'area = π × r²'],
-  },
-  column: {
-    title: 'Column',
-    text: 'The surface and volume of a cylinder. The surface counts both ends.',
-    formula: ['area = 2π × r × h + 2π × r²', 'volume = π × r² × h'],
-  },
-  cone: {
-    title: 'Cone',
-    text: 'The slant height is the radius that you swing for the flat pattern. The lateral area leaves out the base.',
-    formula: [
-      'slant = √(r² + h²)',
-      'lateral area = π × r × slant',
-      'volume = π × r² × h ÷ 3',
-    ],
-  },
-  rafter: {
-    title: 'Rafters',
-    text: "Lengths are to center lines, with nothing allowed for the ridge or an overhang. The hip figures serve for a valley too. The cheek cut is the saw's bevel. An irregular hip joins two roofs of different pitch.",
-    formula: [
-      'common = √(run² + rise²)',
-      'plumb = tan⁻¹(rise ÷ run)',
-      'level = 90° − plumb',
-      'run₂ = rise × 12 ÷ pitch₂',
-      'hip = √(run² + run₂² + rise²)',
-      'cheek = tan⁻¹(run₂ ÷ run)',
-    ],
-  },
-  stair: {
-    title: 'Stair',
-    text: 'Gives the fewest equal risers that are no taller than you allow. The top floor is the last step, so there is one tread fewer. The riser reads to 1/32, because its error adds up over the flight.',
-    formula: [
-      'risers = rise ÷ tallest riser, rounded up',
-      'riser = rise ÷ risers',
-      'treads = risers − 1',
-      'run = treads × tread',
-      'stringer = treads × √(riser² + tread²)',
-    ],
-  },
-  slope: {
-    title: 'Slope and drain',
-    text: 'How far a drain falls over its run. Slope is in inches per foot; percent and angle say the same another way.',
-    formula: ['drop = run × slope', 'percent = 100 × drop ÷ run'],
-  },
-  squareUp: {
-    title: 'Square-up',
-    text: 'A frame or curb is square when both of its diagonals measure this.',
-    formula: ['diagonal = √(length² + width²)'],
   },
 };

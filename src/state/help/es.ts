@@ -1,7 +1,7 @@
 /** Model-translated from the English. */
-import type { HelpText } from './text';
+import type { KeyHelp } from './topics';
 
-export const es: HelpText = {
+export const es: KeyHelp = {
   lengths: {
     title: 'Pies y pulgadas',
     text: 'Pulse el número y luego su unidad. Un número después de pies son pulgadas, así que el último Pulg es opcional. Pulse la unidad dos veces para cuadrada y tres para cúbica. El resultado sale en pies si escribió pies en cualquier parte.',
@@ -9,7 +9,7 @@ export const es: HelpText = {
   },
   fractions: {
     title: 'Fracciones',
-    text: 'Pulse el numerador, / y el denominador. Una fracción sola son pulgadas. Pulse Pulg entre las pulgadas enteras y la fracción. Sin denominador se usa la resolución de Ajustes. Si no sigue a un número entero, / divide.',
+    text: 'Pulse el numerador, / y el denominador. Una fracción que está en la cinta son pulgadas, y cualquier otra, como 5 / 12, es un cociente. Si el valor lleva unidad, 3 1 / 2 es tres y medio; si las cifras se pueden separar de dos formas, pulse Pulg antes de la fracción. Sin denominador se usa la resolución de Ajustes.',
     formula: ['3 Pulg 1 / 2 = 3-1/2 in', '3 / = 3/16 in, a 1/16'],
   },
   metric: {
@@ -19,7 +19,7 @@ export const es: HelpText = {
   },
   convert: {
     title: 'Conv',
-    text: 'Conv y luego una unidad convierte el valor mostrado. Pies y Pulg dan fracciones; repita para ver decimales. Conv y la tecla de grados alterna entre G:M:S y grados decimales.',
+    text: 'Conv y luego una unidad convierte el valor mostrado. Pies y Pulg dan primero fracciones, salvo que la pantalla ya muestre esa unidad en fracciones: entonces dan decimales. Conv y la tecla de grados alterna entre G:M:S y grados decimales.',
     formula: ['1 ft = 0.3048 m', '1 in = 25.4 mm'],
   },
   digits: {
@@ -38,8 +38,18 @@ export const es: HelpText = {
   },
   equals: {
     title: 'Igual',
-    text: 'Resuelve la expresión y la añade al Historial. Si sigue con un operador, se usa el valor completo y no el redondeado. Mantenga pulsado el resultado para guardarlo.',
+    text: 'Resuelve la expresión y la añade al Historial. Si sigue con un operador, se usa el valor completo y no el redondeado; un número empieza un cálculo nuevo, sin tener que borrar. Mantenga pulsado el resultado para guardarlo.',
     formula: ['( ), luego potencias y raíces, luego × ÷, luego + −'],
+  },
+  tape: {
+    title: 'La cinta',
+    text: 'Toque la pantalla para ver cada medida sumada o restada, con la suma hasta ahí. Toque una línea para escribirla de nuevo o quitarla, y el total se actualiza. Sirve también con el último resultado.',
+    formula: ['suma = la línea anterior + esta línea'],
+  },
+  percent: {
+    title: 'Por ciento',
+    text: 'Fn y luego ÷. Tras + o − es esa parte de la suma hasta ahí. En otro lugar es un centésimo.',
+    formula: ['120 + 10% = 120 + 12', '200 × 15% = 30'],
   },
   parentheses: {
     title: 'Paréntesis',
@@ -58,7 +68,7 @@ export const es: HelpText = {
   },
   roots: {
     title: 'Raíz cuadrada y cúbica',
-    text: 'Actúa sobre el valor anterior, o sobre el siguiente si no hay ninguno. La raíz cuadrada de un área y la cúbica de un volumen son longitudes. La cúbica es Fn y luego √.',
+    text: 'Actúa de inmediato sobre el valor mostrado. Si no hay ninguno, tras Borrar o un operador, espera al siguiente. La raíz cuadrada de un área y la cúbica de un volumen son longitudes. La cúbica es Fn y luego √.',
     formula: ['√x × √x = x', '(³√x)³ = x'],
   },
   trig: {
@@ -101,17 +111,17 @@ export const es: HelpText = {
   },
   memory: {
     title: 'Memoria y Traer',
-    text: 'Memoria guarda el valor mostrado, con su unidad, aunque cierre la aplicación. Traer lo escribe. En un panel, Traer toma lo que muestra la calculadora.',
+    text: 'Memoria guarda el valor mostrado, con su unidad, aunque cierre la aplicación, y guardar cero la vacía. Traer lo escribe. En un panel, Traer toma lo que muestra la calculadora.',
     formula: ['Traer = el último valor memorizado'],
   },
   backspace: {
     title: 'Retroceso',
-    text: 'Deshace la última tecla: una cifra, una unidad, un operador o una función. Tras un error recupera la expresión. No altera un resultado.',
+    text: 'Deshace la última tecla: una cifra, una unidad, un operador, una función, Fn o Conv. Al deshacer una tecla pulsada sin querer tras un resultado, vuelve ese resultado. No altera un resultado.',
     formula: ['una pulsación = una tecla atrás'],
   },
   clear: {
     title: 'Borrar',
-    text: 'Vacía toda la expresión. La memoria, el Historial y los paneles conservan sus valores.',
+    text: 'Vacía toda la expresión, y ofrece Deshacer si tenía más de un valor. La memoria, el Historial y los paneles conservan sus valores.',
     formula: ['pantalla = 0'],
   },
   shift: {
@@ -123,155 +133,5 @@ export const es: HelpText = {
     title: 'Ayuda',
     text: 'Ayuda y luego una tecla explica esa tecla sin aplicarla, así que lo escrito no cambia. Para una función de esquina, pulse Ayuda, Fn y su tecla.',
     formula: ['Ayuda + una tecla = su tema', 'Ayuda + Ayuda = todos los temas'],
-  },
-  fanLaws: {
-    title: 'Leyes de los ventiladores',
-    text: 'Escriba lo medido en Antes y un solo valor en Después. Esa fila fija la relación de velocidad r, y de ahí sale lo demás. En Límite del motor, añada los datos de placa para ver la carga; con los amperios se estima la potencia. El límite del motor no es el del rodete: revise la velocidad máxima del ventilador. Las leyes valen para el mismo ventilador en un sistema sin cambios.',
-    formula: [
-      'r = RPM₂ ÷ RPM₁',
-      'CFM₂ = CFM₁ × r',
-      'SP₂ = SP₁ × r² × ρ₂ ÷ ρ₁',
-      'BHP₂ = BHP₁ × r³ × ρ₂ ÷ ρ₁',
-      'polea del motor₂ = polea del motor₁ × r',
-      'Hz₂ = Hz₁ × r',
-      'carga = BHP₂ ÷ HP del motor',
-    ],
-  },
-  velocity: {
-    title: 'Velocidad y presión de velocidad',
-    text: 'La presión de velocidad, la velocidad, el caudal y el tamaño del ducto se deducen unos de otros. Use medidas interiores. El aire ligero marca de menos, así que indique altitud y temperatura en Aire: a 5280 ft el 4005 solo se queda corto un 9%.',
-    formula: [
-      'V = 4005 × √(VP × 0.075 ÷ ρ)',
-      'CFM = V × área en ft²',
-      'ρ = densidad del aire en lb/ft³',
-    ],
-  },
-  traverse: {
-    title: 'Recorrido de ducto',
-    text: 'Escriba cada lectura y pulse Sig. Toque una para corregirla o quitarla. Cada presión se pasa a velocidad antes de promediar; una lectura de cero o menos cuenta como cero. El ducto y el aire se comparten con Velocidad. Usar en leyes del ventilador lleva allá el caudal medido y el de diseño.',
-    formula: [
-      'V = 4005 × (Σ√VP ÷ n) × √(0.075 ÷ ρ)',
-      'CFM = V × área en ft²',
-      'parejo: más del 75% de las VP sobre un décimo de la máxima',
-    ],
-  },
-  polar: {
-    title: 'Polar y rectangular',
-    text: 'Ubica un punto por x e y, o por radio y ángulo. Con el radio y una coordenada, la otra se da del lado positivo.',
-    formula: ['x = r × cos θ', 'y = r × sin θ', 'r = √(x² + y²)'],
-  },
-  segment: {
-    title: 'Arco y segmento',
-    text: 'Halla el radio de una curva con su cuerda y su flecha, y todo lo demás del arco. Con cuerda y radio se da el menor de los dos arcos.',
-    formula: [
-      'r = (cuerda² ÷ 4 + flecha²) ÷ (2 × flecha)',
-      'arco = r × θ × ArcK',
-      'sector = π × r² × θ ÷ 360',
-      'segmento = sector − r² × sin θ ÷ 2',
-    ],
-  },
-  ratios: {
-    title: 'Razones trigonométricas',
-    text: 'Da el seno, el coseno y la tangente de un ángulo, o el ángulo a partir de uno de ellos, también en G:M:S.',
-    formula: ['sin² θ + cos² θ = 1', 'tan θ = sin θ ÷ cos θ'],
-  },
-  rightTriangle: {
-    title: 'Triángulo rectángulo',
-    text: 'Con dos datos entre avance, elevación, diagonal y ángulo salen los otros dos. El ángulo está entre el avance y la diagonal.',
-    formula: [
-      'diagonal = √(avance² + elevación²)',
-      'θ = tan⁻¹(elevación ÷ avance)',
-    ],
-  },
-  triangle: {
-    title: 'Triángulo oblicuo',
-    text: 'Resuelve un triángulo sin ángulo recto con tres lados, dos lados y el ángulo entre ellos, o un lado y dos ángulos. El ángulo A es el opuesto al lado a.',
-    formula: [
-      'c² = a² + b² − 2ab × cos C',
-      'a ÷ sin A = b ÷ sin B',
-      'área = ab × sin C ÷ 2',
-    ],
-  },
-  offset: {
-    title: 'Desvío con dos codos',
-    text: 'Dos codos iguales, con un tramo recto en medio, desplazan el ducto. El recorrido y el avance van entre los vértices, donde se cruzan los ejes. Arcos y envolventes son de un solo codo, sin margen de engargolado.',
-    formula: [
-      'recorrido = desvío ÷ sin θ',
-      'avance = desvío ÷ tan θ',
-      'recto = recorrido − 2R × tan(θ ÷ 2)',
-      'total = avance + 2R × tan(θ ÷ 2)',
-      'talón = (R + W ÷ 2) × θ × ArcK',
-      'garganta = (R − W ÷ 2) × θ × ArcK',
-    ],
-  },
-  ogee: {
-    title: 'Desvío en S',
-    text: 'Una S de dos curvas iguales, sin tramo recto. Trace el costado con los radios de talón y garganta. La envolvente es el desarrollo de toda la S, igual en ambos lados, sin margen de engargolado.',
-    formula: [
-      'θ = tan⁻¹(desvío ÷ largo)',
-      'R = (largo² + desvío²) ÷ (4 × desvío)',
-      'envolvente = R × 4θ × ArcK',
-      'talón, garganta = R ± ancho ÷ 2',
-    ],
-  },
-  box: {
-    title: 'Caja',
-    text: 'El área de un rectángulo y, con la altura, el volumen de un cuarto o de un pleno.',
-    formula: ['área = largo × ancho', 'volumen = área × altura'],
-  },
-  circle: {
-    title: 'Círculo',
-    text: 'Con el diámetro, el radio, la circunferencia o el área salen los demás.',
-    formula: ['circunferencia = 2π × r', 'área = π × r²'],
-  },
-  column: {
-    title: 'Cilindro',
-    text: 'La superficie y el volumen de un cilindro. La superficie incluye ambas tapas.',
-    formula: ['área = 2π × r × h + 2π × r²', 'volumen = π × r² × h'],
-  },
-  cone: {
-    title: 'Cono',
-    text: 'La generatriz es el radio con que se traza la plantilla. El área lateral no incluye la base.',
-    formula: [
-      'generatriz = √(r² + h²)',
-      'área lateral = π × r × generatriz',
-      'volumen = π × r² × h ÷ 3',
-    ],
-  },
-  rafter: {
-    title: 'Cabios',
-    text: 'Los largos son a ejes, sin descontar la cumbrera ni sumar el alero. Los datos de la limatesa sirven también para la limahoya. El corte lateral es el bisel de la sierra. Una limatesa irregular une dos techos de distinta pendiente.',
-    formula: [
-      'común = √(avance² + elevación²)',
-      'a plomo = tan⁻¹(elevación ÷ avance)',
-      'a nivel = 90° − a plomo',
-      'avance₂ = elevación × 12 ÷ pendiente₂',
-      'limatesa = √(avance² + avance₂² + elevación²)',
-      'lateral = tan⁻¹(avance₂ ÷ avance)',
-    ],
-  },
-  stair: {
-    title: 'Escalera',
-    text: 'Da el menor número de contrahuellas iguales que no pasan del máximo. El piso de arriba es el último escalón, así que hay una huella menos. La contrahuella se da a 1/32, porque su error se acumula.',
-    formula: [
-      'n = altura ÷ máxima, redondeado hacia arriba',
-      'contrahuella = altura ÷ n',
-      'huellas = n − 1',
-      'avance = huellas × huella',
-      'zanca = huellas × √(contrahuella² + huella²)',
-    ],
-  },
-  slope: {
-    title: 'Pendiente y drenaje',
-    text: 'Cuánto baja un drenaje a lo largo de su avance. La pendiente va en pulgadas por pie; el porcentaje y el ángulo dicen lo mismo de otra forma.',
-    formula: [
-      'caída = avance × pendiente',
-      'porcentaje = 100 × caída ÷ avance',
-    ],
-  },
-  squareUp: {
-    title: 'Escuadra',
-    text: 'Un marco o una base está a escuadra cuando sus dos diagonales miden esto.',
-    formula: ['diagonal = √(largo² + ancho²)'],
   },
 };

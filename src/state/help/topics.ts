@@ -1,18 +1,11 @@
-/** Help's topics and worked examples. A test runs each example through the engine. */
-import { DIGITS, Key } from '../calculator/keys';
-import { FormId } from '../panels/form';
-import { Script } from '../panels/script';
-import { each } from '../strings/types';
+/** Help's topics for the keys, and their worked examples. A test runs each example through the engine. */
+import { Key, KEYS, parseKeys, SHIFTED } from '../calculator/keys';
+import { DIGITS } from '../entry/entryKeys';
 
 export interface KeyTopic {
   readonly covers: readonly Key[];
   readonly keys: string;
   readonly shows: string;
-}
-
-export interface FormTopic {
-  readonly inputs: Script;
-  readonly results: Readonly<Record<string, string>>;
 }
 
 const topic = (covers: Key[], keys: string, shows: string): KeyTopic => ({
@@ -21,7 +14,7 @@ const topic = (covers: Key[], keys: string, shows: string): KeyTopic => ({
   shows,
 });
 
-export const KEY_TOPICS = each<KeyTopic>()({
+export const KEY_TOPICS = {
   lengths: topic(
     ['ft', 'in'],
     '5 ft 3 in 1 / 2 + 2 ft 9 in 3 / 4 =',
@@ -33,6 +26,8 @@ export const KEY_TOPICS = each<KeyTopic>()({
   digits: topic([...DIGITS, '.'], '12.5 * 4 =', '50'),
   arithmetic: topic(['+', '-', '*', 'div'], '2 ft * 18 in =', '3 SQ FT'),
   equals: topic(['='], '10 ft div 7 = * 7 =', '10 FT'),
+  tape: topic([], '12 ft 4 in + 8 ft 7 in - 3 in =', '20 FT 8 IN'),
+  percent: topic(['pct'], '120 ft ft + 10 pct =', '132 SQ FT'),
   parentheses: topic(['(', ')'], '( 3 + 4 ) * 2 =', '14'),
   sign: topic(['neg'], '5 ft 3 in neg =', '-5 FT 3 IN'),
   powers: topic(['sq', 'cube'], '12 in sq =', '144 SQ IN'),
@@ -50,127 +45,26 @@ export const KEY_TOPICS = each<KeyTopic>()({
   memory: topic(['store', 'recall'], '16 in store 3 * recall =', '48 IN'),
   backspace: topic(['back'], '123 back', '12'),
   clear: topic(['clear'], '5 + 3 clear 4 =', '4'),
-  shift: topic(['fn'], '30 fn 7', '0.5'),
+  shift: topic(['fn'], '30 sin', '0.5'),
   help: topic(['help'], '12 help + 3', '123'),
-});
-
-export const FORM_TOPICS: Record<FormId, FormTopic> = {
-  fanLaws: {
-    inputs: {
-      cfm1: '2000',
-      rpm1: '1000',
-      sp1: '0.5',
-      bhp1: '1',
-      rpm2: '1200',
-      motorHp: '2',
-    },
-    results: {
-      cfm2: '2400 CFM',
-      sp2: '0.72 IN WC',
-      bhp2: '1.728 BHP',
-      motorLoad: '86.4%',
-      maxRpm: '1259.9 RPM',
-    },
-  },
-  velocity: {
-    inputs: { vp: '0.25', width: '24', height: '12' },
-    results: { velocity: '2002.5 FPM', area: '2 SQ FT', cfm: '4005 CFM' },
-  },
-  traverse: {
-    inputs: {
-      width: '24',
-      height: '12',
-      designCfm: '4200',
-      readings: ['0.16', '0.25', '0.36'],
-    },
-    results: {
-      velocity: '2002.5 FPM',
-      cfm: '4005 CFM',
-      percentOfDesign: '95.4%',
-    },
-  },
-  polar: {
-    inputs: { x: '3', y: '4' },
-    results: { radius: '5 IN', angle: '53.1301°' },
-  },
-  segment: {
-    inputs: { chord: '24', rise: '4' },
-    results: { radius: '20 IN', angle: '73.7398°', arc: '25-3/4 IN' },
-  },
-  ratios: {
-    inputs: { angle: '30' },
-    results: { sin: '0.5', cos: '0.866', tan: '0.5774' },
-  },
-  rightTriangle: {
-    inputs: { run: '4 ft', rise: '3 ft' },
-    results: { diagonal: '5 FT', angle: '36.8699°' },
-  },
-  triangle: {
-    inputs: { a: '8', b: '5', angleC: '60' },
-    results: { c: '7 IN', area: '17.3205 SQ IN' },
-  },
-  offset: {
-    inputs: { offset: '12', angle: '30', radius: '18', width: '12' },
-    results: {
-      travel: '24 IN',
-      straight: '14-3/8 IN',
-      heelWrapper: '12-9/16 IN',
-      throatWrapper: '6-5/16 IN',
-    },
-  },
-  ogee: {
-    inputs: { length: '24', offset: '12', width: '10' },
-    results: {
-      radius: '15 IN',
-      wrapper: '27-13/16 IN',
-      heelRadius: '20 IN',
-      throatRadius: '10 IN',
-    },
-  },
-  box: {
-    inputs: { length: '10 ft', width: '12 ft', height: '8 ft' },
-    results: { area: '120 SQ FT', volume: '960 CU FT' },
-  },
-  circle: {
-    inputs: { diameter: '10' },
-    results: { circumference: '31-7/16 IN', area: '78.5398 SQ IN' },
-  },
-  column: {
-    inputs: { diameter: '2 ft', height: '5 ft' },
-    results: { area: '37.6991 SQ FT', volume: '15.708 CU FT' },
-  },
-  cone: {
-    inputs: { diameter: '6', height: '4' },
-    results: {
-      slant: '5 IN',
-      lateralArea: '47.1239 SQ IN',
-      volume: '37.6991 CU IN',
-    },
-  },
-  rafter: {
-    inputs: { pitch: '5', run: '12 ft' },
-    results: { common: '13 FT', plumb: '22.6199°', hip: '17 FT 8-5/16 IN' },
-  },
-  stair: {
-    inputs: { rise: '108', maxRiser: '7 in 3 / 4', tread: '10' },
-    results: { risers: '14', riser: '7-23/32 IN', treads: '13', run: '130 IN' },
-  },
-  slope: {
-    inputs: { run: '30 ft', slope: '1 / 4' },
-    results: { drop: '7-1/2 IN', percent: '2.0833%' },
-  },
-  squareUp: {
-    inputs: { length: '12 ft', width: '9 ft' },
-    results: { diagonal: '15 FT' },
-  },
 };
 
 export type KeyTopicId = keyof typeof KEY_TOPICS;
-export type TopicId = KeyTopicId | FormId;
 
 export const KEY_TOPIC_IDS = Object.keys(KEY_TOPICS) as KeyTopicId[];
 
-export const isKeyTopic = (id: TopicId): id is KeyTopicId => id in KEY_TOPICS;
+export const isKeyTopic = (id: string): id is KeyTopicId => id in KEY_TOPICS;
 
 export const topicOfKey = (key: Key): KeyTopicId | undefined =>
   KEY_TOPIC_IDS.find(id => KEY_TOPICS[id].covers.includes(key));
+
+/** The keys as they are tapped: Clear first, and Fn before a corner function. */
+export const exampleKeys = (id: KeyTopicId): Key[] =>
+  parseKeys(`clear ${KEY_TOPICS[id].keys}`).flatMap((key): Key[] =>
+    KEYS.some(base => SHIFTED[base] === key) ? ['fn', key] : [key],
+  );
+
+export type KeyHelp = Record<
+  KeyTopicId,
+  { title: string; text: string; formula: readonly string[] }
+>;

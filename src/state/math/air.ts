@@ -1,57 +1,31 @@
-/** Dry air, in SI units throughout: temperatures are kelvins. */
-import { decimal, Real, ZERO } from './real';
-import {
-  fahrenheit,
-  FPM,
-  INCH_OF_WATER,
-  METRES,
-  POUND_PER_CUBIC_FOOT,
-} from './units';
+/** The parts of the air's behaviour that no short formula gives. SI units throughout: temperatures are kelvins. */
+import { decimal, Real, real } from './real';
+import { METRES } from './units';
 
-export const STANDARD_DENSITY = POUND_PER_CUBIC_FOOT.times(0.075);
-export const STANDARD_TEMPERATURE = fahrenheit(70);
-const LAPSE_PER_METRE = decimal('0.0000068754').over(METRES.ft);
-const PRESSURE_EXPONENT = decimal('5.2559');
-/** The velocity of standard air at one inch of velocity pressure. */
-const PITOT_CONSTANT = FPM.times(4005);
+export const LAPSE_PER_METRE = decimal('0.0000068754').over(METRES.ft);
+export const PRESSURE_EXPONENT = decimal('5.2559');
 
-/** (1 − lapse × altitude) to the power 5.2559, by the binomial series. */
-function pressureRatio(altitude: Real): Real {
+/** The standard atmosphere's pressure, as a share of that at sea level, by the binomial series. */
+export function pressureRatio(altitude: Real): Real {
   const { top, bottom } = PRESSURE_EXPONENT;
   return LAPSE_PER_METRE.times(altitude)
     .negated()
     .series(k => [top - (k - 1n) * bottom, k * bottom]);
 }
 
-export const airDensity = (altitude: Real, temperature: Real): Real =>
-  STANDARD_DENSITY.times(pressureRatio(altitude))
-    .times(STANDARD_TEMPERATURE)
-    .over(temperature);
+/** Above this, water has no saturation pressure. */
+export const CRITICAL_TEMPERATURE = real(647.096);
 
-export const pitotVelocity = (velocityPressure: Real, density: Real): Real =>
-  velocityPressure
-    .over(INCH_OF_WATER)
-    .times(STANDARD_DENSITY.over(density))
-    .sqrt()
-    .times(PITOT_CONSTANT);
-
-export const velocityPressureOf = (velocity: Real, density: Real): Real =>
-  velocity
-    .over(PITOT_CONSTANT)
-    .squared()
-    .times(density.over(STANDARD_DENSITY))
-    .times(INCH_OF_WATER);
-
-/** A reading at or below zero counts as zero, and stays in the count. */
-export const forward = (reading: Real): Real =>
-  reading.sign() > 0 ? reading : ZERO;
-
-export const sum = (values: readonly Real[]): Real =>
-  values.reduce((total, value) => total.plus(value), ZERO);
-
-/** How many velocity pressures are above a tenth of the highest. */
-export function countStrong(pressures: readonly Real[]): number {
-  const highest = pressures.reduce((most, next) => most.max(next), ZERO);
-  const threshold = highest.over(10);
-  return pressures.filter(pressure => pressure.exceeds(threshold)).length;
+/** The pressure of water vapour in saturated air, by the saturation equation of IAPWS-IF97. */
+export function saturationPressure(temperature: Real): Real {
+  const theta = temperature.plus(
+    real(-0.23855557567849).over(temperature.minus(650.17534844798)),
+  );
+  const quadratic = (square: number, linear: number, constant: number): Real =>
+    theta.times(square).plus(linear).times(theta).plus(constant);
+  const a = quadratic(1, 1167.0521452767, -724213.16703206);
+  const b = quadratic(-17.073846940092, 12020.82470247, -3232555.0322333);
+  const c = quadratic(14.91510861353, -4823.2657361591, 405113.40542057);
+  const root = b.squared().minus(a.times(c).times(4)).sqrt();
+  return c.times(2).over(root.minus(b)).squared().squared().times(1e6);
 }

@@ -20,10 +20,14 @@ export function greatestCommonDivisor(first: bigint, second: bigint): bigint {
 
 /** The largest whole number whose power is at most n, for n above zero. */
 export function wholeRoot(n: bigint, degree: bigint): bigint {
-  // Newton's method falls steadily from any start above the root.
-  let root = 1n << (BigInt(bitLength(n)) / degree + 1n);
+  // Newton's method falls steadily from any start above the root, and a double gives one that is right to 40 bits.
+  const order = Number(degree);
+  const dropped = BigInt(Math.max(0, Math.ceil(bitLength(n) / order) - 50));
+  const head = Number(n >> (dropped * degree)) ** (1 / order);
+  let root = BigInt(Math.ceil(head * (1 + 2 ** -40)) + 1) << dropped;
+  const lower = degree - 1n;
   for (;;) {
-    const next = ((degree - 1n) * root + n / root ** (degree - 1n)) / degree;
+    const next = (lower * root + n / root ** lower) / degree;
     if (next >= root) {
       return root;
     }

@@ -12,7 +12,7 @@ import { Real } from './real';
 import { ARC_K } from './trig';
 import { AngleUnit, leadingUnit, LengthUnit, unitSize } from './units';
 
-/** A way of reading that overrides the settings. `fine` is for velocity pressure. */
+/** A way of reading that overrides the settings. `fine` is for velocity pressure, and for a length to 1/32. */
 export const STYLES = ['fraction', 'decimal', 'fine'] as const;
 export type Style = (typeof STYLES)[number];
 
@@ -25,6 +25,10 @@ export interface Quantity {
   readonly angle: AngleUnit | null;
   /** Arithmetic drops it. */
   readonly style: Style | null;
+  /** The unit of a plain number from a panel, such as RPM. Arithmetic drops it. */
+  readonly label?: string;
+  /** So much for each degree, as ArcK is. An angle cancels it. */
+  readonly perDegree?: boolean;
 }
 
 export const quantity = (
@@ -54,7 +58,10 @@ export const angleOf = (degrees: Real, unit: AngleUnit): Quantity =>
 export const degreesIn = (q: Quantity, assumed: AngleUnit): Real =>
   (q.angle ?? assumed) === 'rad' ? q.value.over(ARC_K) : q.value;
 
-export const ARC_CONSTANT = quantity(ARC_K);
+export const ARC_CONSTANT: Quantity = { ...quantity(ARC_K), perDegree: true };
+
+export const inDegrees = (q: Quantity): Quantity =>
+  q.angle === 'rad' ? angleOf(degreesIn(q, 'deg'), 'deg') : q;
 
 export const kindOf = (q: Quantity): Kind | null =>
   q.angle ? 'angle' : q.dimension.kind;
@@ -79,6 +86,13 @@ export const negate = (q: Quantity): Quantity => ({
 const inAngleUnit = (q: Quantity, unit: AngleUnit): Real =>
   q.angle === unit ? q.value : angleOf(degreesIn(q, unit), unit).value;
 
+export function subtract(a: Quantity, b: Quantity): Quantity {
+  if (!sameDimension(a.dimension, b.dimension)) {
+    throw new Fault('subtractKinds', kindOf(b), kindOf(a));
+  }
+  return add(a, negate(b));
+}
+
 export function add(a: Quantity, b: Quantity): Quantity {
   if (!sameDimension(a.dimension, b.dimension)) {
     throw new Fault('addKinds', kindOf(b), kindOf(a));
@@ -88,7 +102,8 @@ export function add(a: Quantity, b: Quantity): Quantity {
     ? inAngleUnit(a, angle).plus(inAngleUnit(b, angle))
     : a.value.plus(b.value);
   const unit = leadingUnit(a.unit, b.unit);
-  return quantity(sum.checked(), a.dimension, unit, angle);
+  const total = quantity(sum.checked(), a.dimension, unit, angle);
+  return a.perDegree && b.perDegree ? { ...total, perDegree: true } : total;
 }
 
 function product(
@@ -111,15 +126,18 @@ export function multiply(a: Quantity, b: Quantity): Quantity {
   if (a.angle && b.angle) {
     throw new Fault('unknownKind');
   }
-  // ArcK is so much a degree, so it leaves no degrees behind.
-  const cancels = a === ARC_CONSTANT || b === ARC_CONSTANT;
-  const angle = cancels ? null : (a.angle ?? b.angle);
-  return product(a.value.times(b.value), a, b, 1, angle);
+  const angle = a.angle ?? b.angle;
+  if (!a.perDegree && !b.perDegree) {
+    return product(a.value.times(b.value), a, b, 1, angle);
+  }
+  const value = inDegrees(a).value.times(inDegrees(b).value);
+  return { ...product(value, a, b, 1, null), perDegree: angle === null };
 }
 
 export function divide(a: Quantity, b: Quantity): Quantity {
   const divisor = a.angle && b.angle ? inAngleUnit(b, a.angle) : b.value;
-  return product(a.value.over(divisor), a, b, -1, b.angle ? null : a.angle);
+  const q = product(a.value.over(divisor), a, b, -1, b.angle ? null : a.angle);
+  return a.perDegree && !b.perDegree ? { ...q, perDegree: true } : q;
 }
 
 export function root(q: Quantity, degree: 2 | 3): Quantity {

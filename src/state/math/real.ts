@@ -9,6 +9,7 @@ const LAST_BIT = 2 ** -PRECISION;
 const ROOMY = 1n << 512n;
 const LEAST_ROOMY = -ROOMY;
 const LARGEST_EXACT_DENOMINATOR = 1n << 2048n;
+const MOST_TERMS = 400n;
 const SMALLEST = 1e-308;
 /** A result is refused unless this share of it is beyond doubt. */
 const WORST_ERROR = 1e-20;
@@ -121,6 +122,10 @@ export class Real {
     let term = one;
     let k = 0n;
     while (term !== 0n) {
+      // Only a value lost in its own error bound can fail to converge.
+      if (k > MOST_TERMS) {
+        throw new Fault('precisionLost');
+      }
       sum += term;
       const [top, bottom] = step(++k);
       term = (term * z * top) / (bottom << FIXED_POINT);
@@ -144,7 +149,13 @@ export class Real {
   }
 
   compare(other: Numeric): -1 | 0 | 1 {
-    return this.minus(other).sign();
+    const b = real(other);
+    if (this.error > 0 || b.error > 0) {
+      return this.minus(b).sign();
+    }
+    const left = this.top * b.bottom;
+    const right = b.top * this.bottom;
+    return left > right ? 1 : left < right ? -1 : 0;
   }
 
   exceeds(other: Numeric): boolean {
@@ -175,6 +186,14 @@ export class Real {
     return this.exceeds(nearest) ? nearest.plus(1) : nearest;
   }
 
+  floor(): Real {
+    return this.negated().ceil().negated();
+  }
+
+  isWhole(): boolean {
+    return this.compare(new Real(this.round())) === 0;
+  }
+
   /** This value as a result: in range, trustworthy, and free of residue. */
   checked(): Real {
     const { top, bottom, error } = this;
@@ -185,12 +204,12 @@ export class Real {
     if (size === Infinity) {
       throw new Fault('tooLarge');
     }
+    if (top !== 0n && size + error < SMALLEST) {
+      throw new Fault('tooSmall');
+    }
     const isZero = this.sign() === 0;
     if (!(this.error <= WORST_ERROR * (isZero ? 1 : size))) {
       throw new Fault('precisionLost');
-    }
-    if (!isZero && size < SMALLEST) {
-      throw new Fault('tooSmall');
     }
     return isZero ? ZERO : this;
   }

@@ -46,7 +46,10 @@ export function direction(x: Real, y: Real): Real {
   if (x.sign() === 0) {
     return real(90 * y.sign());
   }
-  const angle = atan(y.over(x));
+  // The smaller over the larger, which can't overflow.
+  const angle = y.abs().exceeds(x.abs())
+    ? real(90 * x.sign() * y.sign()).minus(atan(x.over(y)))
+    : atan(y.over(x));
   return x.sign() > 0 ? angle : angle.plus(y.sign() < 0 ? -180 : 180);
 }
 

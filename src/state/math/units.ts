@@ -40,6 +40,7 @@ export const CFM = METRES.ft.cubed().over(60);
 export const LITRE_PER_SECOND = ONE.over(1000);
 export const FPM = METRES.ft.over(60);
 export const INCH_OF_WATER = real(248.84);
+export const INCH_OF_MERCURY = real(3386.39);
 export const HORSEPOWER = real(745.7);
 export const KILOWATT = real(1000);
 export const POUND_PER_CUBIC_FOOT = real(0.45359237).over(METRES.ft.cubed());

@@ -1,148 +1,208 @@
-/** The four stored keys, and every change that the app makes to them. */
+/** All that is stored, and every change that the app makes to it. */
 import debounce from 'lodash.debounce';
-import { StoreApi } from 'zustand/vanilla';
-import { Settings } from '../settings';
-import {
-  HISTORY_FORMAT,
-  MEMORY_FORMAT,
-  SAVED_FORMAT,
-  SETTINGS_FORMAT,
-} from './formats';
+import * as v from 'valibot';
+import { DEFAULT_SETTINGS, Settings } from '../settings';
+import { Format, validBy } from './format';
+import { HISTORY_ROOT, SAVED_ROOT } from './format1';
 import { KeyValueStorage } from './keyValueStorage';
-import { Change, createPersisted, Persisted, Trouble } from './persisted';
-import { HistoryEntry, SavedContent, SavedItem } from './schemas';
-import { StoredQuantity } from './storedQuantity';
+import {
+  HISTORY_ROW,
+  HistoryContent,
+  HistoryRecord,
+  Naming,
+  newestFirst,
+  placeIn,
+  rowId,
+  SAVED_ROW,
+  SavedContent,
+  SavedRecord,
+} from './rows';
+import { Change, createShelf, Shelf, Trouble } from './shelf';
+import { quantitySchema, StoredQuantity } from './storedQuantity';
+import { SETTINGS } from './storedSettings';
+import { WORK, Work } from './work';
 
-const MAX_HISTORY = 200;
+export const MAX_HISTORY = 200;
 const MAX_SAVED = 1000;
-const QUICK_WRITE_MS = 100;
-const FIRST_RETRY_MS = 500;
+/** Long enough for a key to paint first. */
+const WORK_WAIT_MS = 40;
 
-export type Naming = Pick<SavedItem, 'name' | 'note'>;
+/** The id on a shelf of one value. */
+export const ONLY = '';
+
+const MEMORY: Format<StoredQuantity | null> = {
+  version: 1,
+  readers: { 1: validBy(v.nullable(quantitySchema)) },
+};
 
 export interface Database {
-  readonly history: StoreApi<readonly HistoryEntry[]>;
-  readonly saved: StoreApi<readonly SavedItem[]>;
-  readonly settings: StoreApi<Settings>;
-  readonly memory: StoreApi<StoredQuantity | null>;
-  /** Reads every key, and goes on retrying any that rejects. */
+  readonly history: Shelf<HistoryRecord>;
+  readonly saved: Shelf<SavedRecord>;
+  readonly settings: Shelf<Settings>;
+  readonly memory: Shelf<StoredQuantity | null>;
+  readonly work: Shelf<Work>;
+  /** Reads what a start needs. History and Saved are only listed, until they are opened. */
   load(): Promise<void>;
   flush(): Promise<void>;
-  addHistory(entry: Omit<HistoryEntry, 'id' | 'createdAt'>): void;
-  restoreHistory(entry: HistoryEntry): void;
+  addHistory(content: HistoryContent): void;
   /** Takes rows by name, so that Clear All spares rows that the user has not seen. */
-  deleteHistory(entries: readonly HistoryEntry[]): void;
+  deleteHistory(ids: readonly string[]): void;
+  restoreHistory(rows: ReadonlyMap<string, HistoryRecord>): void;
   isSavedFull(): boolean;
-  /** False when Saved is full. */
-  addSaved(content: SavedContent, naming: Naming): boolean;
+  /** With the id of an item, takes its place. Null when Saved is full. */
+  save(
+    content: SavedContent,
+    naming: Naming,
+    id?: string,
+  ): { id: string; landed: Promise<void> } | null;
   editSaved(id: string, naming: Naming): void;
   deleteSaved(id: string): void;
   setSettings(changed: Partial<Settings>): void;
-  setMemory(value: StoredQuantity): void;
+  setMemory(value: StoredQuantity | null): void;
+  /** `pack` is called only when the work is written. */
+  keepWork(id: string, pack: () => Work): void;
 }
 
 const now = (): string => new Date().toISOString();
-const newId = (): string =>
-  Date.now().toString(36) + Math.random().toString(36).slice(2, 10);
 
-const except = <Row extends { id: string }>(
-  rows: readonly Row[],
+/** After every other row, even if the clock has been set back. */
+function newId(shelf: Pick<Shelf<unknown>, 'ids'>): string {
+  const last = shelf
+    .ids()
+    .reduce((latest, id) => (id > latest ? id : latest), '');
+  return rowId(
+    Math.max(Date.now(), placeIn(last) + 1),
+    Math.random().toString(36).slice(2, 10),
+  );
+}
+
+function write<Value>(
+  shelf: Shelf<Value>,
   id: string,
-): Row[] => rows.filter(row => row.id !== id);
+  change: Change<Value>,
+): Promise<void> {
+  const landed = shelf.change(id, change);
+  shelf.sync();
+  return landed;
+}
 
 export function createDatabase(
   storage: KeyValueStorage,
   report: (trouble: Trouble) => void,
 ): Database {
-  const history = createPersisted(storage, 'history', HISTORY_FORMAT, report);
-  const saved = createPersisted(storage, 'saved', SAVED_FORMAT, report);
-  const settings = createPersisted(
+  const history = createShelf(
     storage,
-    'settings',
-    SETTINGS_FORMAT,
+    {
+      prefix: 'history/',
+      format: HISTORY_ROW,
+      root: { key: 'history', format: HISTORY_ROOT },
+    },
     report,
   );
-  const memory = createPersisted(storage, 'memory', MEMORY_FORMAT, report);
-  const all = [settings, memory, history, saved];
-  type Part = (typeof all)[number];
+  const saved = createShelf(
+    storage,
+    {
+      prefix: 'saved/',
+      format: SAVED_ROW,
+      root: { key: 'saved', format: SAVED_ROOT },
+    },
+    report,
+  );
+  const settings = createShelf(
+    storage,
+    { prefix: 'settings', format: SETTINGS },
+    report,
+  );
+  const memory = createShelf(
+    storage,
+    { prefix: 'memory', format: MEMORY },
+    report,
+  );
+  const work = createShelf(
+    storage,
+    { prefix: 'memory/', format: WORK, replaces: true },
+    report,
+  );
 
-  const dirty = (): Part[] => all.filter(part => part.isDirty());
-  // Any change retries every write that failed.
-  const writeNow = (): void => dirty().forEach(part => part.sync());
-  // A lone change is written at once, and a burst of them once more at its end.
-  const debounced = (): (() => void) =>
-    debounce(writeNow, QUICK_WRITE_MS, {
-      leading: true,
-      maxWait: 5 * QUICK_WRITE_MS,
+  const unpacked = new Map<string, () => Work>();
+  function writeWork(): Promise<void> {
+    unpacked.forEach((pack, id) => {
+      const packed = pack();
+      work.change(id, () => packed);
     });
+    unpacked.clear();
+    return work.sync();
+  }
+  const writeWorkSoon = debounce(writeWork, WORK_WAIT_MS, {
+    maxWait: 5 * WORK_WAIT_MS,
+  });
 
-  const changer =
-    <Value>(part: Persisted<Value>, write: () => void) =>
-    (change: Change<Value>): void => {
-      part.change(change);
-      write();
-    };
-  const changeHistory = changer(history, debounced());
-  const changeMemory = changer(memory, debounced());
-  const changeSettings = changer(settings, writeNow);
-  const changeSaved = changer(saved, writeNow);
-
-  const isSavedFull = (): boolean => saved.store.getState().length >= MAX_SAVED;
-
-  async function load(parts: Part[], retryMs: number): Promise<void> {
-    await Promise.all(parts.map(part => part.sync()));
-    const unread = parts.filter(part => !part.hasBeenRead());
-    if (unread.length > 0) {
-      setTimeout(() => load(unread, retryMs * 2), retryMs);
-    }
+  function changeHistory(
+    changes: readonly (readonly [string, HistoryRecord | undefined])[],
+  ): void {
+    changes.forEach(([id, row]) => history.change(id, () => row));
+    newestFirst(history.ids())
+      .slice(MAX_HISTORY)
+      .forEach(id => history.change(id, () => undefined));
+    history.sync();
   }
 
+  const isSavedFull = (): boolean => saved.ids().length >= MAX_SAVED;
+
   return {
-    history: history.store,
-    saved: saved.store,
-    settings: settings.store,
-    memory: memory.store,
-    load: () => load(all, FIRST_RETRY_MS),
+    history,
+    saved,
+    settings,
+    memory,
+    work,
+    async load() {
+      await Promise.all([
+        ...[settings, memory, work].map(shelf => shelf.sync('open')),
+        ...[history, saved].map(shelf =>
+          shelf.sync(shelf.store.getState().isOpen ? 'open' : 'list'),
+        ),
+      ]);
+    },
     async flush() {
-      await Promise.all(dirty().map(part => part.flush()));
+      await Promise.all([
+        writeWork(),
+        ...[settings, memory, history, saved].map(shelf => shelf.sync()),
+      ]);
     },
-    addHistory(content) {
-      const entry = { id: newId(), ...content, createdAt: now() };
-      changeHistory(rows =>
-        [entry, ...except(rows, entry.id)].slice(0, MAX_HISTORY),
-      );
-    },
-    restoreHistory(entry) {
-      changeHistory(rows => {
-        const others = except(rows, entry.id);
-        const newer = others.filter(row => row.createdAt > entry.createdAt);
-        others.splice(newer.length, 0, entry);
-        return others.slice(0, MAX_HISTORY);
-      });
-    },
-    deleteHistory(entries) {
-      const ids = new Set(entries.map(entry => entry.id));
-      changeHistory(rows => rows.filter(row => !ids.has(row.id)));
-    },
+    addHistory: content =>
+      changeHistory([[newId(history), { ...content, createdAt: now() }]]),
+    deleteHistory: ids => changeHistory(ids.map(id => [id, undefined])),
+    restoreHistory: rows => changeHistory([...rows]),
     isSavedFull,
-    addSaved(content, naming) {
-      if (isSavedFull()) {
-        return false;
+    save(content, naming, id = newId(saved)) {
+      if (isSavedFull() && !saved.ids().includes(id)) {
+        return null;
       }
-      const times = { createdAt: now(), updatedAt: now() };
-      const item = { id: newId(), ...naming, ...content, ...times };
-      changeSaved(items => [item, ...except(items, item.id)]);
-      return true;
+      const updatedAt = now();
+      return {
+        id,
+        landed: write(saved, id, old => ({
+          ...content,
+          ...naming,
+          createdAt: old?.createdAt ?? updatedAt,
+          updatedAt,
+        })),
+      };
     },
     editSaved(id, naming) {
       const edit = { ...naming, updatedAt: now() };
-      changeSaved(items =>
-        items.map(item => (item.id === id ? { ...item, ...edit } : item)),
-      );
+      write(saved, id, item => item && { ...item, ...edit });
     },
-    deleteSaved: id => changeSaved(items => except(items, id)),
+    deleteSaved: id => write(saved, id, () => undefined),
     setSettings: changed =>
-      changeSettings(current => ({ ...current, ...changed })),
-    setMemory: value => changeMemory(() => value),
+      write(settings, ONLY, (current = DEFAULT_SETTINGS) => ({
+        ...current,
+        ...changed,
+      })),
+    setMemory: value => write(memory, ONLY, () => value),
+    keepWork(id, pack) {
+      unpacked.set(id, pack);
+      writeWorkSoon();
+    },
   };
 }

@@ -1,6 +1,9 @@
 /** All that the app asks of a place to keep text. Any call may reject. */
 export interface KeyValueStorage {
-  getItem(key: string): Promise<string | null>;
-  setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<string[]>;
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  setMany(entries: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
 }
+
+export const DATABASE_NAME = 'trade-math';

@@ -1,20 +1,24 @@
-import { DIMENSIONS, Kind } from '../math/dimension';
-import { kindOf, Quantity, Style } from '../math/quantity';
+import * as v from 'valibot';
+import { DIMENSIONS, KINDS } from '../math/dimension';
+import { kindOf, Quantity, STYLES } from '../math/quantity';
 import { Real } from '../math/real';
-import { AngleUnit, LengthUnit } from '../math/units';
+import { ANGLE_UNITS, LENGTH_UNITS } from '../math/units';
 
 /** An answer as JSON, with nothing of its accuracy lost. */
-export interface StoredQuantity {
+export const quantitySchema = v.object({
   /** A near double, for other programs. The app reads `exact`. */
-  readonly value: number;
-  /** `top/bottom`. */
-  readonly exact: string;
-  readonly error: number;
-  readonly unitKind: Kind;
-  readonly unit: LengthUnit | null;
-  readonly angle: AngleUnit | null;
-  readonly style: Style | null;
-}
+  value: v.number(),
+  exact: v.pipe(v.string(), v.regex(/^-?\d{1,1000}\/[1-9]\d{0,999}$/)),
+  error: v.pipe(v.number(), v.minValue(0)),
+  unitKind: v.picklist(KINDS),
+  unit: v.nullable(v.picklist(LENGTH_UNITS)),
+  angle: v.nullable(v.picklist(ANGLE_UNITS)),
+  style: v.nullable(v.picklist(STYLES)),
+  label: v.optional(v.string()),
+  perDegree: v.optional(v.boolean()),
+});
+
+export type StoredQuantity = v.InferOutput<typeof quantitySchema>;
 
 export function pack(q: Quantity): StoredQuantity {
   const { top, bottom, error } = q.value.compact();
@@ -26,6 +30,8 @@ export function pack(q: Quantity): StoredQuantity {
     unit: q.unit,
     angle: q.angle,
     style: q.style,
+    label: q.label,
+    perDegree: q.perDegree,
   };
 }
 
@@ -37,5 +43,7 @@ export function unpack(stored: StoredQuantity): Quantity {
     unit: stored.unit,
     angle: stored.angle,
     style: stored.style,
+    label: stored.label,
+    perDegree: stored.perDegree,
   };
 }

@@ -1,53 +1,142 @@
 import { create } from 'zustand';
-import { receive } from '../calculator/editing';
-import { expressionText } from '../calculator/expressionText';
+import { BLANK, Calculation, chainOf } from '../calculator/calculation';
+import { shownValue } from '../calculator/draft';
 import { Key } from '../calculator/keys';
-import { Calculator, NEW_CALCULATOR, press } from '../calculator/reducer';
-import { shownValue } from '../calculator/shownValue';
+import { workedText } from '../calculator/readout';
+import {
+  Calculator,
+  make,
+  NEW_CALCULATOR,
+  press,
+  pressAll,
+} from '../calculator/reducer';
+import { holdsSeveralValues } from '../calculator/tape';
 import { formatQuantity } from '../format/quantity';
 import { Quantity } from '../math/quantity';
+import { ONLY } from '../storage/database';
 import { pack, unpack } from '../storage/storedQuantity';
-import { currentSettings, database } from './data';
-import { notify } from './notices';
+import { packCalculation, unpackCalculation } from '../storage/work';
+import type { Notice } from '../strings/types';
+import { currentSettings, database, whenWorkIsRead } from './data';
+import { notify, withdrawUndo } from './notices';
+
+const WORK_ID = 'calculator';
 
 export const useCalculator = create<Calculator>(() => NEW_CALCULATOR);
 
-database.memory.subscribe(stored =>
-  useCalculator.setState({ memory: stored && unpack(stored) }),
-);
+database.memory.store.subscribe(({ values }) => {
+  const stored = values.get(ONLY);
+  useCalculator.setState({ memory: stored ? unpack(stored) : null });
+});
+
+whenWorkIsRead(work => {
+  const left = work.get(WORK_ID);
+  if (
+    left?.kind === 'calculation' &&
+    useCalculator.getState().calculation === BLANK
+  ) {
+    useCalculator.setState({ calculation: unpackCalculation(left) });
+  }
+});
+
+function show(next: Calculator): void {
+  const { calculation } = next;
+  if (calculation !== useCalculator.getState().calculation) {
+    withdrawUndo();
+    database.keepWork(WORK_ID, () => packCalculation(calculation));
+  }
+  useCalculator.setState(next, true);
+}
+
+export const showCalculation = (
+  calculation: Calculation,
+  earlier = useCalculator.getState().earlier,
+): void =>
+  show({
+    ...NEW_CALCULATOR,
+    memory: useCalculator.getState().memory,
+    calculation,
+    earlier,
+  });
+
+export function replaceWithUndo(
+  notice: Notice,
+  next: Calculation,
+  kept?: readonly Calculation[],
+): void {
+  const { calculation, earlier } = useCalculator.getState();
+  showCalculation(next, kept);
+  notify(notice, () => showCalculation(calculation, earlier));
+}
 
 export const displayValue = (): Quantity | null =>
-  shownValue(useCalculator.getState().draft);
+  shownValue(useCalculator.getState().calculation);
+
+const isTrig = (move: unknown): boolean =>
+  typeof move === 'string' && /^a?(sin|cos|tan)$/.test(move);
+
+/** Puts a finished value in History, if anything was worked. */
+export function record(calculation: Calculation): void {
+  const settings = currentSettings();
+  const value = calculation.phase === 'finished' && shownValue(calculation);
+  const expression = value && workedText(calculation, settings);
+  if (value && expression) {
+    const radians = chainOf(calculation).some(
+      stroke => isTrig(stroke.move) && stroke.settings.angleMode === 'rad',
+    );
+    database.addHistory({
+      kind: 'calculation',
+      expression,
+      radians,
+      text: formatQuantity(value, settings),
+      result: pack(value),
+    });
+  }
+}
 
 /** Gives the key that Help was asked about, if it was. */
 export function pressKey(key: Key): Key | null {
-  const settings = currentSettings();
-  const next = press(useCalculator.getState(), key, settings);
-  useCalculator.setState(next, true);
-  const { effect, draft, memory } = next;
-  const answer = effect?.type === 'worked' && shownValue(draft);
-  if (answer) {
-    database.addHistory({
-      expression: expressionText(draft.worked ?? [], settings),
-      displayText: formatQuantity(answer, settings),
-      result: pack(answer),
-      solve: null,
-    });
-  } else if (effect?.type === 'stored' && memory) {
-    database.setMemory(pack(memory));
-    notify('stored');
+  const state = useCalculator.getState();
+  const next = press(state, key, currentSettings());
+  const { effect, calculation, memory } = next;
+  if (
+    key === 'clear' &&
+    calculation === BLANK &&
+    holdsSeveralValues(state.calculation)
+  ) {
+    replaceWithUndo('cleared', BLANK, []);
+    return null;
+  }
+  show(next);
+  if (effect?.type === 'worked') {
+    record(calculation);
+  } else if (effect?.type === 'stored') {
+    database.setMemory(memory && pack(memory));
+    notify(memory ? 'stored' : 'memoryCleared');
   } else if (effect?.type === 'refused') {
     notify(effect.refusal);
   }
   return effect?.type === 'help' ? effect.key : null;
 }
 
-export const sendToCalculator = (value: Quantity): void =>
-  useCalculator.setState(({ draft }) => ({
-    draft: receive(draft, value),
-    shifted: false,
-    awaiting: null,
-  }));
+export function sendToCalculator(value: Quantity): void {
+  const next = make(
+    useCalculator.getState(),
+    { type: 'send', value },
+    currentSettings(),
+  );
+  show(next);
+  if (next.effect?.type === 'refused') {
+    notify(next.effect.refusal);
+  }
+}
 
-export const resetCalculator = (): void =>
-  useCalculator.setState(({ memory }) => ({ ...NEW_CALCULATOR, memory }));
+/** The memory stays as it is, whatever the example does with it. */
+export const loadKeys = (keys: readonly Key[]): void =>
+  replaceWithUndo(
+    'exampleLoaded',
+    pressAll(keys, currentSettings()).calculation,
+    [],
+  );
+
+export const resetCalculator = (): void => showCalculation(BLANK, []);

@@ -2,7 +2,15 @@ import { create } from 'zustand';
 import type { Notice } from '../strings/types';
 
 const SHOWN_MS = 2500;
-const SHOWN_LONGER_MS = 6000;
+const SHOWN_LONGER_MS = 7000;
+
+const NEED_READING: readonly Notice[] = [
+  'couldNotSave',
+  'couldNotRead',
+  'unreadable',
+  'newerData',
+  'savedForNow',
+];
 
 export interface ShownNotice {
   readonly id: Notice;
@@ -17,20 +25,26 @@ let timer: ReturnType<typeof setTimeout> | undefined;
 
 export const dismissNotice = (): void => useNotice.setState({ notice: null });
 
-/** An Undo makes sense only where it was offered. */
-export function withdrawUndo(): void {
-  if (useNotice.getState().notice?.undo) {
+/** An Undo makes sense only where it was offered, and until the next edit. */
+export function withdrawUndo(offered = useNotice.getState().notice): void {
+  if (offered?.undo && offered === useNotice.getState().notice) {
     dismissNotice();
   }
 }
 
-function show(notice: ShownNotice, duration: number): void {
+/** An Undo that replaces one of its own kind takes back both. */
+export function notify(id: Notice, undo?: () => void): void {
+  const { notice: earlier } = useNotice.getState();
+  const undoBoth = (): void => {
+    undo?.();
+    earlier?.undo?.();
+  };
   clearTimeout(timer);
-  timer = setTimeout(dismissNotice, duration);
-  useNotice.setState({ notice });
+  timer = setTimeout(
+    dismissNotice,
+    undo || NEED_READING.includes(id) ? SHOWN_LONGER_MS : SHOWN_MS,
+  );
+  useNotice.setState({
+    notice: { id, undo: undo && earlier?.id === id ? undoBoth : undo },
+  });
 }
-
-export const notify = (id: Notice, undo?: () => void): void =>
-  show({ id, undo }, undo ? SHOWN_LONGER_MS : SHOWN_MS);
-
-export const warn = (id: Notice): void => show({ id }, SHOWN_LONGER_MS);

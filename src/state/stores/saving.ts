@@ -1,53 +1,104 @@
-import { create } from 'zustand';
 import { mainLine } from '../calculator/readout';
+import { Form } from '../forms/define/form';
+import { isBlankJob, Job } from '../forms/job';
+import { FORMS } from '../panels';
 import { Quantity } from '../math/quantity';
-import { Form } from '../panels/form';
-import { isEmpty, ownPart, Sheet } from '../panels/sheet';
-import { Naming } from '../storage/database';
-import { SavedContent } from '../storage/schemas';
+import { askToKeepData } from '../storage/device';
+import { Naming, SavedContent } from '../storage/rows';
 import { pack } from '../storage/storedQuantity';
+import { PanelId } from '../strings/catalogue';
 import { displayValue, useCalculator } from './calculator';
 import { currentSettings, database } from './data';
+import { jobOf, setJob } from './jobs';
 import { notify } from './notices';
+import { packInputs } from './storedJob';
 
 /** What is waiting for its name. */
-export const usePendingSave = create<{ content: SavedContent | null }>(() => ({
-  content: null,
-}));
+export interface ToSave {
+  readonly content: SavedContent;
+  /** The item that it may update. */
+  readonly earlier: Job['saved'];
+  readonly form?: Form;
+}
+
+const TOLD_ID = 'homeScreen';
+
+const isKept = askToKeepData();
 
 /** Refuses before the name is typed, not after. */
-function startSave(content: SavedContent): void {
-  if (database.isSavedFull()) {
-    notify('savedFull');
-  } else {
-    usePendingSave.setState({ content });
+function offer(toSave: ToSave | null): ToSave | null {
+  const refusal = !toSave
+    ? 'nothingToSave'
+    : database.isSavedFull() && !toSave.earlier && 'savedFull';
+  if (refusal) {
+    notify(refusal);
   }
+  return refusal ? null : toSave;
 }
 
-export const saveResult = (value: Quantity, displayText: string): void =>
-  startSave({ kind: 'result', result: pack(value), displayText });
+export const resultToSave = (value: Quantity, text: string): ToSave | null =>
+  offer({
+    content: { kind: 'result', result: pack(value), text },
+    earlier: null,
+  });
 
-export function saveDisplay(): void {
+export function displayToSave(): ToSave | null {
   const value = displayValue();
-  const text = mainLine(useCalculator.getState().draft, currentSettings());
-  if (value && typeof text === 'string') {
-    saveResult(value, text);
-  } else {
-    notify('nothingToSave');
+  const text = mainLine(
+    useCalculator.getState().calculation,
+    currentSettings(),
+    false,
+  );
+  return value && typeof text === 'string'
+    ? resultToSave(value, text)
+    : offer(null);
+}
+
+export function inputsToSave(panel: PanelId, form: Form): ToSave | null {
+  const job = jobOf(form);
+  const earlier =
+    job.saved && database.saved.ids().includes(job.saved.id) ? job.saved : null;
+  return offer(
+    isBlankJob(job)
+      ? null
+      : {
+          content: { kind: 'inputs', ...packInputs(panel, form.id, job) },
+          earlier,
+          form,
+        },
+  );
+}
+
+/** Says "Saved" only once it is written. */
+export async function save(
+  { content, earlier, form }: ToSave,
+  naming: Naming,
+  updates: boolean,
+): Promise<void> {
+  const saving = database.save(
+    content,
+    naming,
+    updates ? earlier?.id : undefined,
+  );
+  if (!saving) {
+    notify('savedFull');
+    return;
+  }
+  if (form) {
+    setJob(form, { ...jobOf(form), saved: { id: saving.id, ...naming } });
+  }
+  await saving.landed;
+  notify('saved');
+  if (!(await isKept) && !database.work.store.getState().values.has(TOLD_ID)) {
+    notify('savedForNow');
+    database.keepWork(TOLD_ID, () => ({ kind: 'told' }));
   }
 }
 
-export function saveInputs(form: Form, sheet: Sheet): void {
-  const values = ownPart(form, sheet);
-  if (isEmpty(values)) {
-    notify('nothingToSave');
-  } else {
-    startSave({ kind: 'inputSet', functionKey: form.id, values });
-  }
+/** A job that is open goes by the new name too. */
+export function rename(id: string, naming: Naming): void {
+  database.editSaved(id, naming);
+  FORMS.filter(form => jobOf(form).saved?.id === id).forEach(form =>
+    setJob(form, { ...jobOf(form), saved: { id, ...naming } }),
+  );
 }
-
-export const finishSave = (content: SavedContent, naming: Naming): void =>
-  notify(database.addSaved(content, naming) ? 'saved' : 'savedFull');
-
-export const cancelSave = (): void =>
-  usePendingSave.setState({ content: null });

@@ -21,7 +21,7 @@ const kinds: Record<Kind | 'other', string> = {
   other: 'a mix of units',
 };
 
-/** `{given}` and `{wanted}` stand for kinds. */
+/** `{given}` and `{wanted}` stand for kinds, `{first}` and `{second}` for figures, and `{others}` for fields. */
 const reasons: Record<Reason, string> = {
   divideByZero: "Can't divide by zero",
   negativeRoot: 'A negative number has no square root',
@@ -34,29 +34,28 @@ const reasons: Record<Reason, string> = {
   missingUnit: 'The last number needs a unit',
   repeatedUnit: 'The same unit was keyed for two parts',
   sixtieths: 'Minutes and seconds must be under 60',
-  overTwelve: 'Type the inches alone: 7, for 7 in 12',
   notPositive: 'Must be above zero',
   negative: "Can't be negative",
-  notAcute: 'Must be under 90°',
-  pastRightAngle: "Can't be over 90°",
-  fullCircle: 'Must be under 360°',
-  altitudeRange: 'Must be from −1,500 to 20,000 ft (−457 to 6,096 m)',
-  temperatureRange: 'Must be from −60 to 1,000 °F (−51 to 537 °C)',
-  chordTooLong: "Can't be longer than the diameter",
-  riseTooHigh: 'Must be less than the diameter',
-  radiusTooShort: "Can't be shorter than x or y",
-  negativeThroat:
-    "The radius can't be under half the duct's width, or there is no throat",
-  offsetTooLarge: "Can't be more than the length",
-  doesNotFit: "Doesn't fit with the other values",
+  twoReadings: 'Two values with no operator between. Key one',
+  fractionInLength: 'The fraction is unclear. For 7-15/16, key 7 Inch 15 / 16',
+  fractionInNumber: 'The fraction is unclear. Type it with a point',
+  overTwelve: 'Type inches per foot: 7, or 7 / 12',
+  zero: "Can't be zero",
+  notWhole: 'Must be a whole number',
+  notBetween: 'Must be from {first} to {second}',
+  notUnder: 'Must be under {first}',
+  over: "Can't be over {first}",
+  doesNotFit: "Doesn't fit with {others}",
+  disagrees:
+    'Disagrees with {others}, by which it is {first}. Clear one of them',
+  noTriangle: 'Makes no triangle with {others}',
+  wrongUnit: 'The value recalled is in another unit',
+  subtractKinds: "Can't take {given} from {wanted}",
   addKinds: "Can't add {given} to {wanted}",
   mixedParts: 'The parts of one value must be of one kind',
   unknownKind: "These units don't make a length, area, volume or air quantity",
   rootKind: "Can't take this root of {given}",
   wrongKind: 'Needs {wanted}, not {given}',
-  sidesTooShort: 'Each side must be shorter than the other two together',
-  diagonalTooShort: 'Must be the longest side',
-  anglesTooWide: 'The angles must leave room for a third within 180°',
   blank: 'No value yet',
 };
 

@@ -1,7 +1,12 @@
 import { faults } from './faults';
-import { fields } from './fields';
-import { forms } from './forms';
+import { form } from './form';
 import { keys } from './keys';
 import { screens } from './screens';
 
-export const en = { ...screens, ...keys, ...faults, ...forms, fields };
+export const en = {
+  language: 'en' as const,
+  ...screens,
+  ...keys,
+  ...faults,
+  form,
+};

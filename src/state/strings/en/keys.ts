@@ -1,5 +1,3 @@
-import { each } from '../types';
-
 export const keys = {
   /** Keys that are printed as words. */
   keyFaces: {
@@ -11,7 +9,7 @@ export const keys = {
     ft: 'Feet',
     in: 'Inch',
     next: 'Next',
-    remove: 'Remove',
+    done: 'Done',
     solve: 'Solve',
   },
   /** What a screen reader says. A digit reads as itself. */
@@ -31,6 +29,8 @@ export const keys = {
     cm: 'Centimeters',
     mm: 'Millimeters',
     conv: 'Convert',
+    pct: 'Percent',
+    done: 'Done',
     sq: 'Square',
     cube: 'Cube',
     sqrt: 'Square root',
@@ -53,14 +53,14 @@ export const keys = {
     fn: 'Fn, second function',
     help: 'Help',
     next: 'Next field',
-    remove: 'Remove reading',
     solve: 'Solve',
   },
   speech: {
     and: 'and',
     minus: 'minus',
     exponent: 'times ten to the',
-    units: each<readonly [one: string, many: string]>()({
+    /** The singular and the plural. */
+    units: {
       FT: ['foot', 'feet'],
       IN: ['inch', 'inches'],
       M: ['meter', 'meters'],
@@ -86,6 +86,9 @@ export const keys = {
       FPM: ['foot per minute', 'feet per minute'],
       'M/S': ['meter per second', 'meters per second'],
       'IN WC': ['inch of water', 'inches of water'],
+      'IN HG': ['inch of mercury', 'inches of mercury'],
+      KPA: ['kilopascal', 'kilopascals'],
+      'MM/M': ['millimeter per meter', 'millimeters per meter'],
       PA: ['pascal', 'pascals'],
       BHP: ['brake horsepower', 'brake horsepower'],
       HP: ['horsepower', 'horsepower'],
@@ -97,6 +100,6 @@ export const keys = {
       '°C': ['degree Celsius', 'degrees Celsius'],
       'LB/CU FT': ['pound per cubic foot', 'pounds per cubic foot'],
       'KG/CU M': ['kilogram per cubic meter', 'kilograms per cubic meter'],
-    }),
+    },
   },
 };

@@ -1,9 +1,14 @@
 /** Model-translated from the English. */
 import type { Strings } from '../types';
 import { faults } from './faults';
-import { fields } from './fields';
-import { forms } from './forms';
+import { form } from './form';
 import { keys } from './keys';
 import { screens } from './screens';
 
-export const es: Strings = { ...screens, ...keys, ...faults, ...forms, fields };
+export const es: Strings = {
+  language: 'es',
+  ...screens,
+  ...keys,
+  ...faults,
+  form,
+};

@@ -1,0 +1,90 @@
+import { ReactElement, useState } from 'react';
+import { isVisible, lengthOf, MAX_NAME, MAX_NOTE } from '../../state/naming';
+import { Naming } from '../../state/storage/rows';
+import { useStrings } from '../../state/stores/data';
+import { TextButton } from '../Button';
+import { TextField } from '../TextField';
+import { Words } from '../Words';
+import { Dialog } from './Dialog';
+
+interface Props {
+  readonly title: string;
+  /** What is being named. */
+  readonly subject: string;
+  readonly naming?: Naming | null;
+  /** While it keeps its name, it takes the place of the item that it came from, unless saved as new. */
+  readonly mayUpdate?: boolean;
+  readonly onSave: (naming: Naming, updates: boolean) => void;
+  readonly onClose: () => void;
+}
+
+export function NameDialog(props: Props): ReactElement {
+  const { saved, common } = useStrings();
+  const [name, setName] = useState(props.naming?.name ?? '');
+  const [note, setNote] = useState(props.naming?.note ?? '');
+  const [tried, setTried] = useState(false);
+  const naming = { name: name.replace(/\s+/g, ' ').trim(), note: note.trim() };
+  const updates =
+    Boolean(props.mayUpdate) && naming.name === props.naming?.name;
+
+  const overLimit = (text: string, limit: number): string | null =>
+    lengthOf(text) > limit ? saved.tooLong(limit, lengthOf(text)) : null;
+  const nameProblem = isVisible(naming.name)
+    ? overLimit(naming.name, MAX_NAME)
+    : saved.nameMissing;
+  const noteProblem = overLimit(naming.note, MAX_NOTE);
+
+  function save(inPlace: boolean): void {
+    setTried(true);
+    if (!nameProblem && !noteProblem) {
+      props.onClose();
+      props.onSave(naming, inPlace);
+    }
+  }
+
+  return (
+    <Dialog
+      typing
+      title={props.title}
+      onCancel={props.onClose}
+      action={
+        <>
+          {updates && (
+            <TextButton
+              testID="save-new"
+              label={saved.saveAsNew}
+              onPress={() => save(false)}
+            />
+          )}
+          <TextButton
+            testID="save-confirm"
+            filled
+            label={updates ? saved.update : common.save}
+            onPress={() => save(updates)}
+          />
+        </>
+      }
+    >
+      <Words tone="muted">{props.subject}</Words>
+      <TextField
+        testID="save-name"
+        label={saved.name}
+        problem={tried || naming.name ? nameProblem : null}
+        value={name}
+        onChangeText={setName}
+        autoFocus={!props.mayUpdate}
+        returnKeyType="done"
+        onSubmitEditing={() => save(updates)}
+      />
+      <TextField
+        testID="save-note"
+        label={saved.note}
+        problem={noteProblem}
+        value={note}
+        onChangeText={setNote}
+        multiline
+        numberOfLines={3}
+      />
+    </Dialog>
+  );
+}

@@ -1,0 +1,91 @@
+import { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Result } from '../../state/forms/present/answers';
+import { nameOf, wordsOf } from '../../state/forms/present/names';
+import { useStrings } from '../../state/stores/data';
+import { spoken } from '../../state/strings/spoken';
+import { Tappable } from '../Button';
+import { Card, CARD_PADDING } from '../Card';
+import { Figure } from '../Fitted';
+import { GUTTER, themed, usePageWidth } from '../theme';
+import { PartProps } from './actions';
+import { FieldLabel } from './FieldLabel';
+
+interface Props extends PartProps {
+  readonly ids: readonly string[];
+  /** The first is the main answer. */
+  readonly leads?: boolean;
+  /** Those that also show in their own place in the form. */
+  readonly repeated?: readonly string[];
+}
+
+export function AnswerRows({
+  view: { form, answers, variant },
+  actions,
+  ids,
+  leads,
+  repeated,
+}: Props): ReactElement | null {
+  const styles = useStyles();
+  const strings = useStrings();
+  const width = usePageWidth() - 2 * (GUTTER + CARD_PADDING);
+  const results = ids.flatMap(id => answers?.results.get(id) ?? []);
+
+  function row(
+    { id, nameId, text, estimated }: Result,
+    index: number,
+  ): ReactElement {
+    const [name, hint] = wordsOf(form, nameId, strings);
+    const column = variant.fields.get(id)?.column;
+    const was = column === 'next' && answers?.textOf(id.replace(/2$/, '1'));
+    const side =
+      column &&
+      (was
+        ? `${strings.form[column]} · ${strings.form.was} ${was}`
+        : strings.form[column]);
+    const small = [side, hint, estimated && strings.form.estimated]
+      .filter(Boolean)
+      .join(' · ');
+    const isLead = leads && index === 0;
+    return (
+      <Tappable
+        key={id}
+        label={`${nameOf(form, nameId, strings)}: ${spoken(text, strings)}`}
+        printed={`${name} ${small} ${text}`}
+        onPress={() => actions.openResult(id)}
+        onLongPress={() => actions.saveResult(id)}
+        style={[styles.row, index > 0 && styles.ruled, isLead && styles.lead]}
+      >
+        <FieldLabel
+          words={[name, small || undefined]}
+          room={isLead ? 90 : 118}
+        />
+        <View testID={`${repeated?.includes(id) ? 'answer' : 'field'}-${id}`}>
+          <Figure
+            bold
+            size={isLead ? 34 : 19}
+            width={isLead ? width * 0.68 : width * 0.55}
+            tone="blue"
+          >
+            {text}
+          </Figure>
+        </View>
+      </Tappable>
+    );
+  }
+  return results.length > 0 ? <Card>{results.map(row)}</Card> : null;
+}
+
+const useStyles = themed(theme => ({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 6,
+    paddingVertical: 3,
+  },
+  ruled: { borderTopWidth: 1, borderColor: theme.line },
+  lead: { paddingVertical: 8 },
+}));

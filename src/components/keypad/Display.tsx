@@ -1,0 +1,167 @@
+import { ReactElement, useState } from 'react';
+import { Text, View } from 'react-native';
+import { DisplayLines, Piece } from '../../state/calculator/displayLines';
+import { useStrings } from '../../state/stores/data';
+import { IconButton, Tappable } from '../Button';
+import { Figure, Fitted, grown } from '../Fitted';
+import { RADIUS, themed, TOUCH, usePageWidth } from '../theme';
+import { Words } from '../Words';
+import { wrap } from './wrap';
+
+const MARGIN = 6;
+const PADDING = 10;
+const EXPRESSION_SIZE = 15;
+const PREVIOUS_SHARE = 0.8;
+/** Keeps an empty line at its full height. */
+const NO_TEXT = '\u00A0';
+
+interface Props {
+  readonly lines: DisplayLines;
+  /** For a screen with little room. */
+  readonly compact: boolean;
+  readonly onSave: () => void;
+  readonly onOpenTape: () => void;
+}
+
+export function Display({
+  lines,
+  compact,
+  onSave,
+  onOpenTape,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { saved, tape } = useStrings();
+  const [room, setRoom] = useState(0);
+  const width = usePageWidth() - 2 * (MARGIN + PADDING);
+  const { phase, detailIs } = lines;
+  const size = grown(EXPRESSION_SIZE);
+  const ems = (width - TOUCH + PADDING) / size;
+  const count = Math.max(1, Math.floor(room / Math.ceil(size * 1.25)));
+  const expression = wrap(lines.expression, ems, count);
+  const previous =
+    lines.previous && expression.length < count
+      ? wrap([{ text: lines.previous, marked: false }], ems / PREVIOUS_SHARE, 1)
+      : [];
+  const main = { testID: 'display', width, style: styles.right };
+
+  const draw = (
+    rows: readonly Piece[][],
+    tone: 'muted' | 'ink',
+    fontSize = size,
+  ): ReactElement[] =>
+    rows.map((row, at) => (
+      <Words
+        key={at}
+        size={fontSize}
+        allowFontScaling={false}
+        tone={tone}
+        style={styles.line}
+      >
+        {row.map(({ text, marked }, index) =>
+          marked ? (
+            <Text key={index} testID="marked-term" style={styles.marked}>
+              {text}
+            </Text>
+          ) : (
+            text
+          ),
+        )}
+      </Words>
+    ));
+
+  return (
+    <View style={styles.card}>
+      <View
+        style={styles.tape}
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+      >
+        {previous.length > 0 && (
+          <View testID="previous" style={styles.previous}>
+            {draw(previous, 'muted', PREVIOUS_SHARE * size)}
+          </View>
+        )}
+        <View testID="expression">
+          {draw(expression, phase === 'editing' ? 'ink' : 'muted')}
+        </View>
+      </View>
+      <View accessible role="img" aria-label={lines.spoken}>
+        {phase === 'error' ? (
+          <Fitted
+            {...main}
+            size={(compact ? 26 : 36) / grown(1)}
+            bold
+            tone="red"
+          >
+            {lines.main}
+          </Fitted>
+        ) : (
+          <Figure
+            {...main}
+            size={(compact ? 32 : 44) / grown(1)}
+            bold={phase === 'finished'}
+            tone={phase === 'finished' ? 'ink' : 'muted'}
+          >
+            {lines.main}
+          </Figure>
+        )}
+      </View>
+      <Fitted
+        testID="detail"
+        size={14}
+        width={width}
+        bold={detailIs === 'prompt'}
+        tone={DETAIL_TONES[detailIs]}
+        style={styles.right}
+      >
+        {lines.detail || NO_TEXT}
+      </Fitted>
+      {lines.expression.length > 0 && (
+        <Tappable
+          testID="open-tape"
+          label={tape.title}
+          accessibilityHint={tape.open}
+          onPress={onOpenTape}
+          onLongPress={onSave}
+          style={[styles.opener, { height: room }]}
+        >
+          <View />
+        </Tappable>
+      )}
+      {phase === 'finished' && (
+        <IconButton
+          testID="save-result"
+          icon="bookmark-plus-outline"
+          label={saved.saveResult}
+          onPress={onSave}
+          style={styles.save}
+        />
+      )}
+    </View>
+  );
+}
+
+const DETAIL_TONES = { note: 'muted', prompt: 'amber', cause: 'red' } as const;
+
+const useStyles = themed(theme => ({
+  card: {
+    flex: 1,
+    marginHorizontal: MARGIN,
+    paddingHorizontal: PADDING,
+    paddingVertical: 4,
+    borderRadius: RADIUS,
+    backgroundColor: theme.surface,
+  },
+  tape: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  previous: {
+    marginLeft: TOUCH - PADDING,
+    marginBottom: 1,
+    paddingBottom: 2,
+    borderBottomWidth: 1,
+    borderColor: theme.line,
+  },
+  line: { textAlign: 'right' },
+  marked: { color: theme.red, textDecorationLine: 'underline' },
+  right: { textAlign: 'right' },
+  opener: { position: 'absolute', top: 0, right: 0, left: TOUCH - 4 },
+  save: { position: 'absolute', top: -4, left: -4 },
+}));

@@ -1,0 +1,111 @@
+import { memo, ReactElement } from 'react';
+import { View } from 'react-native';
+import { useStrings } from '../../state/stores/data';
+import { spoken } from '../../state/strings/spoken';
+import { IconButton, Tappable } from '../Button';
+import { Fitted } from '../Fitted';
+import { useReveal } from '../form/RevealingScroll';
+import { RADIUS, themed } from '../theme';
+import { Words } from '../Words';
+
+const TOTAL_WIDTH = 116;
+
+interface Props {
+  readonly index: number;
+  readonly text: string;
+  readonly total: string;
+  /** Why the line will be an error. */
+  readonly cause: string;
+  readonly state: 'resting' | 'selected' | 'typing';
+  readonly onChoose: (index: number) => void;
+  readonly onRemove: (index: number) => void;
+}
+
+export const TapeLine = memo(
+  ({
+    index,
+    text,
+    total,
+    cause,
+    state,
+    onChoose,
+    onRemove,
+  }: Props): ReactElement => {
+    const styles = useStyles();
+    const strings = useStrings();
+    const isChosen = state === 'selected' || state === 'typing';
+    const view = useReveal(state !== 'resting' && text);
+    const printed = [text, cause, total].filter(Boolean).join(' ');
+    return (
+      <View
+        ref={view}
+        collapsable={false}
+        style={[styles.row, isChosen && styles.chosen]}
+      >
+        <Tappable
+          testID={`tape-line-${index}`}
+          label={spoken(printed, strings)}
+          printed={printed}
+          aria-expanded={isChosen}
+          onPress={() => onChoose(index)}
+          style={styles.main}
+        >
+          <View style={styles.term}>
+            <Words
+              size={16}
+              tone={cause ? 'red' : 'ink'}
+              style={state === 'selected' && styles.selected}
+            >
+              {text}
+            </Words>
+            {cause !== '' && (
+              <Words size={12} tone="red">
+                {cause}
+              </Words>
+            )}
+          </View>
+          {!isChosen && (
+            <Fitted
+              size={13}
+              width={TOTAL_WIDTH}
+              tone="muted"
+              style={styles.total}
+            >
+              {total}
+            </Fitted>
+          )}
+        </Tappable>
+        {isChosen && (
+          <IconButton
+            testID="tape-remove"
+            icon="trash-can-outline"
+            tone="red"
+            label={strings.tape.remove}
+            onPress={() => onRemove(index)}
+          />
+        )}
+      </View>
+    );
+  },
+);
+
+const useStyles = themed(theme => ({
+  row: {
+    flexDirection: 'row',
+    borderWidth: 2,
+    borderColor: theme.surface,
+    borderRadius: RADIUS,
+    backgroundColor: theme.surface,
+  },
+  chosen: { borderColor: theme.blue },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 8,
+  },
+  term: { flex: 1, alignItems: 'flex-start' },
+  selected: { backgroundColor: theme.blueWash },
+  total: { maxWidth: TOTAL_WIDTH, textAlign: 'right' },
+}));

@@ -1,0 +1,28 @@
+/** The option chosen, by choice. */
+export type Choices = Readonly<Record<string, string>>;
+
+export type Condition = (choices: Choices) => boolean;
+
+export interface Choice<
+  Id extends string = string,
+  Option extends string = string,
+> {
+  readonly id: Id;
+  /** The first is the default. */
+  readonly options: readonly [Option, ...Option[]];
+  readonly when?: Condition;
+}
+
+export const choice = <Id extends string, const Option extends string>(
+  id: Id,
+  options: readonly [Option, ...Option[]],
+  when?: Condition,
+): Choice<Id, Option> => ({ id, options, when });
+
+export const is =
+  <Option extends string>(
+    { id }: Choice<string, Option>,
+    ...options: NoInfer<Option>[]
+  ): Condition =>
+  choices =>
+    options.some(option => option === choices[id]);

@@ -1,0 +1,216 @@
+/** Fits a sketch to its frame, with its dimension lines and labels. */
+import { Dimension, Point, Shape } from '../define/shapes';
+import { boxAround, cornersOf, Drawing, Label, Path } from './drawing';
+import { labelAt, spread } from './labels';
+
+const MARGIN = 6;
+/** How far one step out puts a dimension line. */
+const STEP = 11;
+/** A label on a line this short takes two rows. */
+const SHORT = 110;
+const TICK = 3.5;
+const CORNER_RADIUS = 20;
+/** A shape thinner than this is stretched to it. */
+const THINNEST = 1 / 7;
+
+export interface Options {
+  readonly width: number;
+  readonly height: number;
+  /** The name and value of each dimension that is to be drawn. */
+  readonly wordsFor: (
+    id: string,
+    isMinor: boolean,
+  ) => readonly string[] | undefined;
+  readonly strong: string | undefined;
+  readonly outOfScale: string;
+  /** Takes no more of its height than it needs. */
+  readonly trims?: boolean;
+}
+
+interface Parts {
+  readonly paths: Path[];
+  readonly labels: Label[];
+}
+
+const along = ([x, y]: Point, [dx, dy]: Point, distance: number): Point => [
+  x + dx * distance,
+  y + dy * distance,
+];
+
+function dimensionParts(
+  from: Point,
+  to: Point,
+  { away }: Dimension,
+  words: readonly string[],
+  strong: boolean,
+  room: number,
+): Parts {
+  const length = Math.hypot(to[0] - from[0], to[1] - from[1]);
+  const [dx, dy] =
+    length > 0
+      ? [(to[0] - from[0]) / length, (to[1] - from[1]) / length]
+      : [1, 0];
+  const turn = away < 0 ? -1 : 1;
+  const side: Point = [dy * turn, -dx * turn];
+  const [start, end] = [
+    along(from, side, Math.abs(away) * STEP),
+    along(to, side, Math.abs(away) * STEP),
+  ];
+  const tick = (at: Point): Path => ({
+    points: [along(at, side, -TICK), along(at, side, TICK)],
+    style: 'measure',
+    strong,
+  });
+  const lines =
+    Math.abs(dx) > 0.9 && length > SHORT ? [words.join(' ')] : words;
+  return {
+    paths: [
+      { points: [from, start], style: 'guide', strong: false },
+      { points: [to, end], style: 'guide', strong: false },
+      { points: [start, end], style: 'measure', strong },
+      tick(start),
+      tick(end),
+    ],
+    labels: [
+      labelAt(along(start, [dx, dy], length / 2), side, lines, strong, room),
+    ],
+  };
+}
+
+function cornerParts(
+  at: Point,
+  from: Point,
+  to: Point,
+  words: readonly string[],
+  strong: boolean,
+  room: number,
+): Parts {
+  const bearing = ([x, y]: Point): number => Math.atan2(at[1] - y, x - at[0]);
+  const start = bearing(from);
+  const sweep = (bearing(to) - start + 2 * Math.PI) % (2 * Math.PI);
+  const heading = (share: number): Point => [
+    Math.cos(start + sweep * share),
+    -Math.sin(start + sweep * share),
+  ];
+  const points = Array.from({ length: 17 }, (_, index) =>
+    along(at, heading(index / 16), CORNER_RADIUS),
+  );
+  // The angle's mark says what it is, so its value alone will do.
+  const lines = words.slice(-1);
+  return {
+    paths: [{ points, style: 'measure', strong }],
+    labels: [
+      labelAt(
+        along(at, heading(0.5), CORNER_RADIUS),
+        heading(0.5),
+        lines,
+        strong,
+        room,
+      ),
+    ],
+  };
+}
+
+function partsOf(
+  shape: Shape,
+  place: (point: Point) => Point,
+  { wordsFor, strong, width }: Options,
+): Parts {
+  const room = width - 2 * MARGIN;
+  if (shape.type === 'stroke') {
+    const isStrong = shape.ids.some(id => id === strong);
+    return {
+      paths: [
+        {
+          points: shape.points.map(place),
+          style: shape.style,
+          strong: isStrong,
+        },
+      ],
+      labels: [],
+    };
+  }
+  const words = wordsFor(shape.id, Boolean(shape.minor));
+  if (!words) {
+    return { paths: [], labels: [] };
+  }
+  const [from, to] = [place(shape.from), place(shape.to)];
+  return shape.type === 'corner'
+    ? cornerParts(place(shape.at), from, to, words, shape.id === strong, room)
+    : dimensionParts(from, to, shape, words, shape.id === strong, room);
+}
+
+/** Null for sizes that a double can't hold. */
+export function draw(
+  shapes: readonly Shape[],
+  options: Options,
+): Drawing | null {
+  const { width, height: mostHeight } = options;
+  const model = boxAround(
+    shapes.flatMap(shape => (shape.type === 'stroke' ? shape.points : [])),
+  );
+  const longest = Math.max(model.width, model.height);
+  const [wide, tall] = [model.width, model.height].map(size =>
+    Math.max(size / longest, THINNEST),
+  ) as [number, number];
+  const toScale = Math.min(model.width, model.height) / longest >= THINNEST;
+
+  function layOut(size: number, [left, top]: Point): Parts {
+    const place = ([x, y]: Point): Point => [
+      left + ((x - model.left) / model.width) * wide * size,
+      top - ((y - model.top) / model.height) * tall * size,
+    ];
+    const all = shapes.map(shape => partsOf(shape, place, options));
+    return {
+      paths: all.flatMap(({ paths }) => paths),
+      labels: all.flatMap(({ labels }) => labels),
+    };
+  }
+  const extentOf = ({ paths, labels }: Parts): ReturnType<typeof boxAround> =>
+    boxAround([
+      ...paths.flatMap(({ points }) => points),
+      ...labels.flatMap(cornersOf),
+    ]);
+
+  // The labels keep their size, so the shape gives up what they take, down to a third of the frame.
+  const [roomX, roomY] = [
+    width - 2 * MARGIN,
+    mostHeight - 2 * MARGIN - (toScale ? 0 : STEP),
+  ];
+  const largest = Math.min(roomX / wide, roomY / tall);
+  let size = largest;
+  let extent = extentOf(layOut(size, [0, 0]));
+  for (
+    let pass = 0;
+    pass < 3 && (extent.width > roomX || extent.height > roomY);
+    pass++
+  ) {
+    size = Math.max(
+      largest / 3,
+      size -
+        Math.max((extent.width - roomX) / wide, (extent.height - roomY) / tall),
+    );
+    extent = extentOf(layOut(size, [0, 0]));
+  }
+  if (!Number.isFinite(extent.width + extent.height)) {
+    return null;
+  }
+  const spare = options.trims
+    ? Math.max(0, roomY - extent.height - 2 * MARGIN)
+    : 0;
+  const height = mostHeight - spare;
+  const { paths, labels } = layOut(size, [
+    MARGIN + (roomX - extent.width) / 2 - extent.left,
+    MARGIN + (roomY - spare - extent.height) / 2 - extent.top,
+  ]);
+  const caption = toScale
+    ? []
+    : [labelAt([0, height], [0.7, -0.7], [options.outOfScale], false, roomX)];
+  return {
+    width,
+    height,
+    paths,
+    toScale,
+    labels: spread([...labels, ...caption], width, height),
+  };
+}

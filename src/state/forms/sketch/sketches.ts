@@ -1,0 +1,103 @@
+/** The sketch of a solved form, and the one that shows which dimension a field is. */
+import { DEFAULT_SETTINGS } from '../../settings';
+import { spoken } from '../../strings/spoken';
+import type { Strings } from '../../strings/types';
+import { Choices } from '../define/choice';
+import { Form } from '../define/form';
+import { Shape } from '../define/shapes';
+import { fill } from '../edit/script';
+import { Answers } from '../present/answers';
+import { nameOf, wordsOf } from '../present/names';
+import { EMPTY_SHEET } from '../sheet';
+import { Solution, solutionOf } from '../solve/solve';
+import { draw } from './draw';
+import { Drawing } from './drawing';
+
+export interface Sketch extends Drawing {
+  /** Its text alternative. */
+  readonly description: string;
+}
+
+export function shapesOf({ form, values, solved }: Solution): Shape[] {
+  const numbers = Object.fromEntries(
+    [...values].map(([id, value]) => [id, value.toNumber()]),
+  );
+  return (form.sketch?.(numbers, solved) ?? []).flatMap(shape => shape || []);
+}
+
+export function solvedSketch(
+  answers: Answers,
+  width: number,
+  height: number,
+  strings: Strings,
+): Sketch | null {
+  const { form } = answers.solution;
+  const shapes = shapesOf(answers.solution);
+  const strong = answers.solution.wanted ? undefined : answers.lead?.id;
+  const shows = (id: string, isMinor: boolean): boolean =>
+    !isMinor && answers.textOf(id) !== undefined;
+  const drawing =
+    shapes.length > 0 &&
+    draw(shapes, {
+      width,
+      height,
+      strong,
+      trims: true,
+      outOfScale: strings.form.outOfScale,
+      wordsFor: (id, isMinor) =>
+        shows(id, isMinor)
+          ? [wordsOf(form, id, strings)[0], answers.textOf(id) ?? '']
+          : undefined,
+    });
+  const figures = shapes.flatMap(shape =>
+    shape.type !== 'stroke' && shows(shape.id, Boolean(shape.minor))
+      ? `${nameOf(form, shape.id, strings)} ${answers.textOf(shape.id)}`
+      : [],
+  );
+  const parts = [
+    strings.form.sketch,
+    ...figures,
+    ...(drawing && !drawing.toScale ? [strings.form.outOfScale] : []),
+  ];
+  return drawing
+    ? { ...drawing, description: spoken(parts.join('. '), strings) }
+    : null;
+}
+
+/** Drawn from the form's examples, since what is being typed is not yet a shape. */
+export function fieldSketch(
+  form: Form,
+  choices: Choices,
+  id: string,
+  width: number,
+  height: number,
+  strings: Strings,
+): Sketch | null {
+  const standsFor = (shape: Shape): boolean =>
+    shape.type === 'stroke' ? shape.ids.includes(id) : shape.id === id;
+  const examples = [form.example.inputs, ...(form.otherExamples ?? [])].map(
+    inputs => {
+      const solution = solutionOf(
+        form,
+        fill(form, inputs, DEFAULT_SETTINGS, { ...EMPTY_SHEET, choices }),
+        DEFAULT_SETTINGS,
+      );
+      return solution ? shapesOf(solution) : [];
+    },
+  );
+  const shapes =
+    examples.find(example => example.some(standsFor)) ?? examples[0] ?? [];
+  const [name] = wordsOf(form, id, strings);
+  const drawing =
+    shapes.length > 0 &&
+    draw(shapes, {
+      width,
+      height,
+      strong: id,
+      outOfScale: '',
+      wordsFor: other => (other === id ? [] : undefined),
+    });
+  return drawing
+    ? { ...drawing, labels: [], description: `${strings.form.sketch}: ${name}` }
+    : null;
+}

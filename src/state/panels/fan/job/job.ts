@@ -1,0 +1,167 @@
+/** One fan is one job: its Traverse and its Fan laws. These are the steps between them. */
+import { idsIn, variantOf } from '../../../forms/define/layout';
+import { Field } from '../../../forms/define/field';
+import { BLANK_EDITOR, goTo } from '../../../forms/edit/editor';
+import { recalledInput } from '../../../forms/edit/typing';
+import { Input, inputText } from '../../../forms/input';
+import { BLANK_JOB, editorIn, Job, withEditor } from '../../../forms/job';
+import { answersOf } from '../../../forms/present/answers';
+import { Figure, typedFigures } from '../../../forms/present/names';
+import {
+  inputAt,
+  isFilled,
+  Sheet,
+  typedIn,
+  withInput,
+  without,
+} from '../../../forms/sheet';
+import { solutionOf } from '../../../forms/solve/solve';
+import { Settings } from '../../../settings';
+import { changesFan, onVfd } from '../fanLaws/fields';
+import { fanLaws } from '../fanLaws/form';
+import { AIRFLOW } from '../measures';
+import { traverse } from '../traverse/form';
+
+const CARRIED = {
+  cfm2: 'designCfm',
+  designCfm: 'designCfm',
+  altitude1: 'altitude',
+  temp1: 'temp',
+};
+
+const MEASURED = ['cfm1', 'rpm1', 'sp1', 'bhp1', 'amps1', 'volts'];
+const PREDICTED = [
+  'cfm2',
+  'rpm2',
+  'sp2',
+  'bhp2',
+  'amps2',
+  'sheave2',
+  'fanSheave2',
+  'hz2',
+];
+
+const withoutCarried = (sheet: Sheet): Sheet => ({
+  ...sheet,
+  typed: sheet.typed.filter(({ age }) => age !== 'carried'),
+});
+
+/** What the user typed in Fan laws, which may belong to another fan. */
+export const ownValues = (job: Job, settings: Settings): Figure[] =>
+  typedFigures(fanLaws, withoutCarried(editorIn(job, fanLaws).sheet), settings);
+
+/** Takes the traverse to the fan laws. For another fan, nothing else of the job is kept. */
+export function carry(job: Job, isSameFan: boolean, settings: Settings): Job {
+  const measuring = editorIn(job, traverse);
+  const solution = solutionOf(traverse, measuring.sheet, settings);
+  const airflow = solution && answersOf(solution).results.get('cfm');
+  if (!airflow) {
+    return job;
+  }
+  const start = isSameFan ? job : withEditor(BLANK_JOB, traverse, measuring);
+  const editor = editorIn(start, fanLaws);
+  const typed = typedIn(solution.variant, solution.sheet);
+  const carried: [string, Input | undefined][] = [
+    ['cfm1', recalledInput(airflow.quantity, AIRFLOW, settings)],
+    ...Object.entries(CARRIED).map(
+      ([to, from]): [string, Input | undefined] => [
+        to,
+        typed.find(({ id }) => id === from)?.input,
+      ],
+    ),
+  ];
+  const sheet = carried.reduce(
+    (next, [id, input]) =>
+      input ? withInput(next, { id }, input, 'carried') : next,
+    withoutCarried(editor.sheet),
+  );
+  return withEditor(
+    start,
+    fanLaws,
+    goTo(fanLaws, { ...editor, sheet }, { id: 'rpm1' }),
+  );
+}
+
+export interface Setting {
+  /** The Now field of the sheave or frequency that is changed. */
+  readonly id: string;
+  /** What it was to be set to, and what it was. */
+  readonly options: readonly {
+    readonly is: 'planned' | 'unchanged';
+    readonly input: Input;
+    readonly text: string;
+  }[];
+}
+
+export function settingOf(job: Job, settings: Settings): Setting {
+  const { sheet } = editorIn(job, fanLaws);
+  const { choices, fields } = variantOf(fanLaws, sheet.choices);
+  const row = onVfd(choices)
+    ? 'hz'
+    : changesFan(choices)
+      ? 'fanSheave'
+      : 'sheave';
+  const { measure } = fields.get(`${row}1`) as Field;
+  const solution = solutionOf(fanLaws, sheet, settings);
+  const worked = solution && answersOf(solution).results.get(`${row}2`);
+  const inputs = [
+    [
+      'planned',
+      worked
+        ? recalledInput(worked.quantity, measure, settings)
+        : inputAt(sheet, { id: `${row}2` }),
+    ],
+    ['unchanged', inputAt(sheet, { id: `${row}1` })],
+  ] as const;
+  return {
+    id: `${row}1`,
+    options: inputs.flatMap(([is, input]) =>
+      input && isFilled({ input, age: 'old' })
+        ? { is, input, text: inputText(input, measure, settings) }
+        : [],
+    ),
+  };
+}
+
+export const hasMeasurements = (job: Job): boolean =>
+  editorIn(job, traverse).sheet.items.some(isFilled) ||
+  editorIn(job, fanLaws).sheet.typed.some(
+    held => MEASURED.includes(held.id) && isFilled(held),
+  );
+
+/** Keeps the first measurements as Before. On `ask`, the keypad waits for the setting. */
+export function measureAgain(
+  job: Job,
+  settingId: string,
+  set: Input | null | 'ask',
+): Job {
+  const [measured, laws] = [
+    editorIn(job, traverse).sheet,
+    editorIn(job, fanLaws).sheet,
+  ];
+  const sheet = withInput(
+    without(laws, [...MEASURED, ...PREDICTED]),
+    { id: settingId },
+    set === 'ask' ? null : set,
+    'old',
+  );
+  const openFolds = fanLaws.layout.flatMap(block =>
+    block.type === 'fold' && idsIn(block.blocks).includes('amps1')
+      ? block.id
+      : [],
+  );
+  const editor = { ...BLANK_EDITOR, sheet, openFolds };
+  return {
+    ...job,
+    before: job.before ?? { [traverse.id]: measured, [fanLaws.id]: laws },
+    editors: {
+      [traverse.id]: goTo(
+        traverse,
+        { ...BLANK_EDITOR, sheet: { ...measured, items: [] } },
+        { id: 'readings' },
+      ),
+      [fanLaws.id]:
+        set === 'ask' ? goTo(fanLaws, editor, { id: settingId }) : editor,
+    },
+  };
+}

@@ -1,0 +1,303 @@
+import { choice, Choices, Condition, is } from '../../../forms/define/choice';
+import {
+  always,
+  ANY,
+  constant,
+  FieldSpec,
+  input,
+  items,
+  NOT_NEGATIVE,
+  result,
+  step,
+} from '../../../forms/define/field';
+import {
+  defineForm,
+  fields,
+  fold,
+  pills,
+  Solved,
+} from '../../../forms/define/form';
+import { computes, gives, must, totals } from '../../../forms/define/rule';
+import { Point, stroke } from '../../../forms/define/shapes';
+import { Real, real, ZERO } from '../../../math/real';
+import {
+  AIRFLOW,
+  DUCT_SIZE,
+  RATIO,
+  SHARE,
+  VELOCITY,
+  VELOCITY_PRESSURE,
+} from '../measures';
+import { words } from './words';
+import {
+  AIR_CONSTANTS,
+  AIR_FIELDS,
+  AIR_FOLD,
+  densityRules,
+  hasOwnAir,
+  PITOT_RANGE,
+  pitotRules,
+} from '../air';
+import {
+  DUCT_BLOCKS,
+  DUCT_FIELDS,
+  ductRules,
+  ductShapes,
+  shape,
+} from '../duct';
+import { Method, placesOf, pointsAcross, pointsAlong } from './points';
+import {
+  asPressures,
+  meanPressure,
+  meanVelocity,
+  whichAreGood,
+  whichAreOdd,
+} from './readings';
+
+const MOST_READINGS = 200;
+const EVEN_ABOVE = 0.75;
+
+const reading = choice('reading', ['vp', 'velocity']);
+const method = choice(
+  'method',
+  ['logT', 'equalArea', 'list'],
+  is(shape, 'rectangle', 'round'),
+);
+
+const areVelocities = is(reading, 'velocity');
+const isRound = is(shape, 'round');
+const isLaidOut: Condition = choices =>
+  is(method, 'logT', 'equalArea')(choices) && !is(shape, 'oval')(choices);
+const hasHoles: Condition = choices => isLaidOut(choices) && !isRound(choices);
+const methodOf = (choices: Choices): Method =>
+  is(method, 'logT')(choices) ? 'logT' : 'equalArea';
+
+const count = (when: Condition): FieldSpec =>
+  input(RATIO, {
+    when,
+    aside: true,
+    varies: choices => {
+      const [from, upTo] =
+        methodOf(choices) === 'equalArea'
+          ? [1, 20]
+          : isRound(choices)
+            ? [6, 10]
+            : [5, 7];
+      return { range: { from, upTo, whole: true } };
+    },
+  });
+
+function marks(
+  size: Real | undefined,
+  points: Real | undefined,
+  wall: Real | undefined,
+  choices: Choices,
+): Real[] | undefined {
+  return (
+    size &&
+    points &&
+    placesOf(size, points, methodOf(choices), isRound(choices)).map(place =>
+      place.plus(wall ?? 0),
+    )
+  );
+}
+
+/** A round duct has two holes, at 90°. */
+const holesIn = ({ values, choices }: Solved<'holeCount'>): Real | undefined =>
+  isRound(choices) ? real(2) : values.holeCount;
+
+export const traverse = defineForm({
+  id: 'traverse',
+  words,
+  fields: {
+    readings: items(VELOCITY_PRESSURE, {
+      typedRange: PITOT_RANGE,
+      varies: choices =>
+        areVelocities(choices)
+          ? { measure: VELOCITY, typedRange: ANY, remark: 'velocityHint' }
+          : {},
+    }),
+    cfm: result(AIRFLOW),
+    percentOfDesign: result(SHARE),
+    velocity: result(VELOCITY),
+    scfm: result(AIRFLOW),
+    goodReadings: result(SHARE),
+    ...DUCT_FIELDS,
+    designCfm: input(AIRFLOW, { aside: true }),
+    tolerance: input(SHARE, {
+      range: NOT_NEGATIVE,
+      aside: true,
+      fallback: always(0.1),
+    }),
+    holeCount: count(hasHoles),
+    depthCount: count(isLaidOut),
+    wall: input(DUCT_SIZE, {
+      range: NOT_NEGATIVE,
+      aside: true,
+      when: isLaidOut,
+    }),
+    holes: result(DUCT_SIZE, { when: hasHoles }),
+    depths: result(DUCT_SIZE, { when: isLaidOut }),
+    ...AIR_FIELDS,
+    pitot: { ...AIR_FIELDS.pitot, when: is(reading, 'vp') },
+    vp: step(VELOCITY_PRESSURE),
+    good: step(RATIO),
+    points: step(RATIO),
+  },
+  constants: {
+    ...AIR_CONSTANTS,
+    MOST_READINGS: constant(RATIO, MOST_READINGS),
+  },
+  layout: [
+    ...DUCT_BLOCKS,
+    fields('designCfm'),
+    pills(reading),
+    fields('readings'),
+    fold('layout', pills(method), fields('holeCount', 'depthCount', 'wall')),
+    AIR_FOLD,
+    fold('tolerance', fields('tolerance')),
+  ],
+  rules: ({ choices, typed }) => [
+    must('{points} ≤ {MOST_READINGS}', 'depthCount', 'tooManyPoints'),
+    isRound(choices) && {
+      needs: ['depthCount'],
+      passes: lookup => lookup('depthCount').over(2).isWhole(),
+      blames: 'depthCount',
+      problem: 'oddCount',
+    },
+    ...densityRules(typed),
+    ...ductRules(choices),
+    !typed('holeCount') &&
+      computes('holeCount', ['width'], side =>
+        pointsAlong(side, methodOf(choices)),
+      ),
+    !typed('depthCount') &&
+      computes('depthCount', ['height'], side =>
+        pointsAlong(side, methodOf(choices)),
+      ),
+    !typed('depthCount') && computes('depthCount', ['diameter'], pointsAcross),
+    gives(
+      'points',
+      isRound(choices) ? '2 × {depthCount}' : '{holeCount} × {depthCount}',
+    ),
+    areVelocities(choices)
+      ? totals('velocity', 'readings', meanVelocity, 'ΣV ÷ {readings}')
+      : totals('vp', 'readings', meanPressure, '(Σ√VP ÷ {readings})²'),
+    pitotRules(typed).velocity,
+    gives('cfm', '{velocity} × {area}'),
+    gives(
+      'scfm',
+      hasOwnAir(typed) ? '{cfm} × {density} ÷ {STANDARD_DENSITY}' : '{cfm}',
+    ),
+    gives('percentOfDesign', '{cfm} ÷ {designCfm}'),
+    totals('good', 'readings', readings =>
+      real(
+        whichAreGood(asPressures(readings, areVelocities(choices))).filter(
+          Boolean,
+        ).length,
+      ),
+    ),
+    gives('goodReadings', '{good} ÷ {readings}'),
+  ],
+  lists: {
+    holes: ({ values: { width, holeCount, wall }, choices }) =>
+      marks(width, holeCount, wall, choices),
+    depths: ({ values: { height, diameter, depthCount, wall }, choices }) =>
+      marks(diameter ?? height, depthCount, wall, choices),
+  },
+  listing: {
+    most: MOST_READINGS,
+    grid: solved =>
+      solved.values.points && {
+        rows: Number(holesIn(solved)?.round()),
+        rowMarks: 'holes',
+        columnMarks: 'depths',
+      },
+    marks(readings, choices) {
+      const pressures = asPressures(readings, areVelocities(choices));
+      const good = whichAreGood(pressures);
+      return whichAreOdd(pressures).map((isOdd, index) =>
+        isOdd ? 'odd' : good[index] ? null : 'weak',
+      );
+    },
+  },
+  notes: ({
+    values: { percentOfDesign, tolerance = ZERO, goodReadings, points },
+    items: readings,
+    choices,
+    typed,
+  }) => {
+    const off = percentOfDesign?.minus(1);
+    return [
+      readings.some(value => value.sign() < 0) && {
+        id: 'reverseFlow',
+        tone: 'red',
+      },
+      whichAreOdd(asPressures(readings, areVelocities(choices))).includes(
+        true,
+      ) && { id: 'oddReading', tone: 'red' },
+      goodReadings?.exceeds(EVEN_ABOVE) === false && {
+        id: 'unevenTraverse',
+        tone: 'red',
+      },
+      off?.abs().exceeds(tolerance) && {
+        id: 'offDesign',
+        tone: 'red',
+        passes: ['percentOfDesign', tolerance.times(off.sign()).plus(1)],
+      },
+      readings.length > 0 &&
+        points &&
+        points.compare(readings.length) !== 0 && {
+          id: 'incompleteTraverse',
+          tone: 'amber',
+        },
+      readings.length > 0 &&
+        areVelocities(choices) &&
+        hasOwnAir(typed) && { id: 'notCorrected', tone: 'amber' },
+    ];
+  },
+  goal: ['cfm'],
+  lead: ['cfm', 'velocity'],
+  beside: ['percentOfDesign', 'velocity'],
+  sketch: (
+    sizes,
+    { values: { width, height, diameter, holeCount, depthCount }, choices },
+  ) => {
+    const inside = (size?: Real, points?: Real): number[] =>
+      marks(size, points, ZERO, choices)?.map(place => place.toNumber()) ?? [];
+    const depths = inside(diameter ?? height, depthCount);
+    const [across, middle] = [
+      sizes.diameter ?? sizes.height ?? 0,
+      (sizes.diameter ?? 0) / 2,
+    ];
+    const holes = diameter ? [middle] : inside(width, holeCount);
+    const probes: Point[][] = [
+      ...holes.map(x => [-across / 8, ...depths].map((y): Point => [x, y])),
+      ...(diameter
+        ? [[-across / 8, ...depths].map((x): Point => [x, middle])]
+        : []),
+    ];
+    const laidOut = depths.length > 0 ? probes : [];
+    return [
+      ...ductShapes(sizes, choices),
+      ...laidOut.flatMap(probe => [
+        stroke('centre', probe, 'holeCount'),
+        stroke('dots', probe.slice(1), 'depthCount'),
+      ]),
+    ];
+  },
+  example: {
+    inputs: {
+      method: 'list',
+      width: '24',
+      height: '12',
+      designCfm: '4200',
+      readings: ['0.16', '0.25', '0.36'],
+    },
+    results: {
+      cfm: '4005 CFM',
+      velocity: '2002.5 FPM',
+      percentOfDesign: '95.4%',
+    },
+  },
+});

@@ -1,0 +1,171 @@
+import { defineWords } from '../../../forms/define/words';
+import { DUCT_AND_AIR } from '../words';
+
+export const words = defineWords(
+  {
+    name: 'Traverse',
+    needs: "Type the duct's size, then the readings with Next between them.",
+    help: {
+      title: 'Duct traverse',
+      text: "The duct's size gives the holes to drill and the depths to probe, from the inside wall. Type each reading and press Next; tap one to correct it. Each pressure becomes a velocity before averaging, and a reading at or below zero counts as zero. Use in Fan laws carries the airflow, the design and the air over.",
+      formula: [
+        'V = 4005 × (Σ√VP ÷ n) × √(0.075 ÷ ρ)',
+        'CFM = V × area in sq ft',
+        'even: over 75% of VPs above a tenth of the highest',
+      ],
+    },
+    fields: {
+      ...DUCT_AND_AIR.en.fields,
+      readings: ['Readings'],
+      percentOfDesign: ['Percent of design'],
+      velocity: ['Mean velocity'],
+      goodReadings: ['Good readings', 'VP above a tenth of the highest'],
+      designCfm: ['Design airflow', 'optional'],
+      tolerance: ['Tolerance', 'either side of design'],
+      holeCount: ['Holes', 'how many'],
+      depthCount: ['Depths', 'in each hole'],
+      wall: ['Wall', 'metal and lining, added to the marks'],
+      holes: ['Hole marks', 'along the width'],
+      depths: ['Probe marks', 'into the duct'],
+      vp: ['Pressure of the mean velocity'],
+      good: ['Readings that are good'],
+      points: ['Points'],
+    },
+    labels: {
+      ...DUCT_AND_AIR.en.labels,
+      reading: 'Readings in',
+      vp: 'Pressures',
+      velocity: 'Velocities',
+      layout: 'Layout',
+      method: 'Method',
+      logT: 'Log-Tchebycheff',
+      equalArea: 'Equal area',
+      list: 'Plain list',
+      tolerance: 'Tolerance',
+      item: 'Reading {n}',
+      row: 'Hole {n}',
+      point: 'Hole {n}, {mark} deep',
+      odd: '{place} is far above the rest. Check it.',
+      invalid: "{place} can't be used. Check it.",
+      gridHint: 'Holes down, depths across ({unit}).',
+      velocityHint: "Taken as read, with no correction for the air's density.",
+    },
+    problems: {
+      ...DUCT_AND_AIR.en.problems,
+      tooManyPoints: 'Would make more than 200 points',
+      oddCount: 'Must be even in a round duct',
+    },
+    notes: {
+      reverseFlow: [
+        'Reverse flow',
+        'A negative reading counts as zero. Check the probe, or move to straighter duct.',
+      ],
+      oddReading: [
+        'A reading is far above the rest',
+        'It is marked below, and it counts. Check it for a dropped point.',
+      ],
+      unevenTraverse: [
+        'Uneven traverse',
+        '{goodReadings} of the readings are good, and more than 75% must be.',
+        'Move to straighter duct.',
+      ],
+      offDesign: [
+        'Airflow is {percentOfDesign} of design',
+        'That is outside ±{tolerance} of {designCfm}.',
+      ],
+      incompleteTraverse: [
+        "The readings don't match the points",
+        'There are {readings} for {points} points. Every one counts.',
+      ],
+      notCorrected: [
+        'Velocities are taken as read',
+        'The air changes only the standard airflow.',
+      ],
+    },
+  },
+  {
+    name: 'Recorrido',
+    needs:
+      'Escriba el tamaño del ducto y luego las lecturas, con Sig. entre ellas.',
+    help: {
+      title: 'Recorrido de ducto',
+      text: 'Con el tamaño del ducto salen los barrenos y las profundidades, desde la pared interior. Escriba cada lectura y pulse Sig.; toque una para corregirla. Cada presión se pasa a velocidad antes de promediar, y una lectura de cero o menos cuenta como cero. Usar en Leyes lleva allá el caudal, el diseño y el aire.',
+      formula: [
+        'V = 4005 × (Σ√VP ÷ n) × √(0.075 ÷ ρ)',
+        'CFM = V × área en ft²',
+        'parejo: más del 75% de las VP sobre un décimo de la máxima',
+      ],
+    },
+    fields: {
+      ...DUCT_AND_AIR.es.fields,
+      readings: ['Lecturas'],
+      percentOfDesign: ['Porcentaje del diseño'],
+      velocity: ['Velocidad media'],
+      goodReadings: [
+        'Lecturas válidas',
+        'presión mayor que un décimo de la máxima',
+      ],
+      designCfm: ['Caudal de diseño', 'opcional'],
+      tolerance: ['Tolerancia', 'a cada lado del diseño'],
+      holeCount: ['Barrenos', 'cuántos'],
+      depthCount: ['Profundidades', 'por barreno'],
+      wall: ['Pared', 'lámina y forro, se suma a las marcas'],
+      holes: ['Marcas de barrenos', 'a lo ancho'],
+      depths: ['Marcas de la sonda', 'hacia adentro'],
+      vp: ['Presión de la velocidad media'],
+      good: ['Lecturas que son válidas'],
+      points: ['Puntos'],
+    },
+    labels: {
+      ...DUCT_AND_AIR.es.labels,
+      reading: 'Lecturas de',
+      vp: 'Presiones',
+      velocity: 'Velocidades',
+      layout: 'Trazado',
+      method: 'Método',
+      logT: 'Log-Tchebycheff',
+      equalArea: 'Áreas iguales',
+      list: 'Lista simple',
+      tolerance: 'Tolerancia',
+      item: 'Lectura {n}',
+      row: 'Barreno {n}',
+      point: 'Barreno {n}, a {mark}',
+      odd: '{place} es muy superior al resto. Revísela.',
+      invalid: '{place} no se puede usar. Revísela.',
+      gridHint: 'Un barreno por fila, con sus profundidades ({unit}).',
+      velocityHint: 'Se toman tal cual, sin corregir por la densidad del aire.',
+    },
+    problems: {
+      ...DUCT_AND_AIR.es.problems,
+      tooManyPoints: 'Daría más de 200 puntos',
+      oddCount: 'Debe ser par en un ducto redondo',
+    },
+    notes: {
+      reverseFlow: [
+        'Flujo inverso',
+        'Una lectura negativa cuenta como cero. Revise la sonda o busque un tramo más recto.',
+      ],
+      oddReading: [
+        'Una lectura es muy superior al resto',
+        'Está marcada abajo y sí cuenta. Revise si le falta el punto.',
+      ],
+      unevenTraverse: [
+        'Flujo no uniforme',
+        'El {goodReadings} de las lecturas son válidas, y debe serlo más del 75%.',
+        'Busque un tramo más recto.',
+      ],
+      offDesign: [
+        'Caudal al {percentOfDesign} del diseño',
+        'Queda fuera de ±{tolerance} de {designCfm}.',
+      ],
+      incompleteTraverse: [
+        'Las lecturas no coinciden con los puntos',
+        'Hay {readings} para {points} puntos. Todas cuentan.',
+      ],
+      notCorrected: [
+        'Las velocidades se toman tal cual',
+        'El aire solo cambia el caudal estándar.',
+      ],
+    },
+  },
+);

@@ -1,0 +1,51 @@
+/** The only registry of forms. Each panel lists its tabs in order. */
+import { Form } from '../forms/define/form';
+import { PANEL_IDS, PanelId } from '../strings/catalogue';
+import { box } from './areaVolume/box/form';
+import { circle } from './areaVolume/circle/form';
+import { column } from './areaVolume/column/form';
+import { cone } from './areaVolume/cone/form';
+import { fanLaws } from './fan/fanLaws/form';
+import { traverse } from './fan/traverse/form';
+import { velocity } from './fan/velocity/form';
+import { offset } from './offset/offset/form';
+import { ogee } from './offset/ogee/form';
+import { rafter } from './rafterStair/rafter/form';
+import { stair } from './rafterStair/stair/form';
+import { polar } from './sheetMetal/polar/form';
+import { segment } from './sheetMetal/segment/form';
+import { spacing } from './sheetMetal/spacing/form';
+import { slope } from './slopeDrain/slope/form';
+import { squareUp } from './slopeDrain/squareUp/form';
+import { ratios } from './trig/ratios/form';
+import { rightTriangle } from './trig/rightTriangle/form';
+import { triangle } from './trig/triangle/form';
+
+export const PANELS: Record<PanelId, readonly [Form, ...Form[]]> = {
+  fan: [fanLaws, velocity, traverse],
+  offset: [offset, ogee],
+  sheetMetal: [segment, polar, spacing],
+  trig: [rightTriangle, triangle, ratios],
+  areaVolume: [box, circle, segment, column, cone],
+  rafterStair: [rafter, stair],
+  slopeDrain: [slope, squareUp],
+};
+
+/** Forms that are saved, reopened and cleared together. Any other is a job of its own. */
+const JOBS: Record<string, readonly Form[]> = { fan: [traverse, fanLaws] };
+
+export const jobIdOf = (form: Form): string =>
+  Object.keys(JOBS).find(id => JOBS[id]?.includes(form)) ?? form.id;
+
+export const FORMS: readonly Form[] = [
+  ...new Set(Object.values(PANELS).flat()),
+];
+
+export const formById = (id: string | undefined): Form | undefined =>
+  FORMS.find(form => form.id === id);
+
+/** `preferred`, if the form is on it. */
+export const panelOf = (form: Form, preferred?: string | null): PanelId =>
+  PANEL_IDS.filter(id => PANELS[id].includes(form)).reduce((first, id) =>
+    id === preferred ? id : first,
+  );

@@ -1,0 +1,83 @@
+/** What the user does to the fan job as a whole. */
+import { Input } from '../forms/input';
+import { BLANK_JOB, editorIn, Job } from '../forms/job';
+import { isFilled } from '../forms/sheet';
+import { formById, jobIdOf } from '../panels';
+import { fanLaws } from '../panels/fan/fanLaws/form';
+import { NamedReport } from '../panels/fan/job/export';
+import { carry, measureAgain } from '../panels/fan/job/job';
+import { reportOf } from '../panels/fan/job/report';
+import { traverse } from '../panels/fan/traverse/form';
+import { Settings } from '../settings';
+import { SavedRecord } from '../storage/rows';
+import type { Strings } from '../strings/types';
+import { currentSettings } from './data';
+import { jobOf, replaceJob, setJob, showTab } from './jobs';
+import { unpackAll } from './storedJob';
+
+export const fanJob = (): Job => jobOf(fanLaws);
+
+/** `asked` is the answer to whether it is the same fan, if there was anything to ask about. */
+export function carryToFanLaws(asked?: 'same' | 'other'): void {
+  const next = carry(fanJob(), asked !== 'other', currentSettings());
+  showTab('fan', fanLaws.id);
+  if (asked) {
+    replaceJob(fanLaws, 'formReplaced', next);
+  } else {
+    setJob(fanLaws, next);
+  }
+}
+
+export function startMeasuringAgain(
+  settingId: string,
+  set: Input | null | 'ask',
+): void {
+  const hadReadings = editorIn(fanJob(), traverse).sheet.items.some(isFilled);
+  showTab('fan', set !== 'ask' && hadReadings ? traverse.id : fanLaws.id);
+  replaceJob(fanLaws, 'measuringAgain', measureAgain(fanJob(), settingId, set));
+}
+
+export function startNewFan(): void {
+  showTab('fan', traverse.id);
+  replaceJob(fanLaws, 'newFan', BLANK_JOB);
+}
+
+export function reportFor(
+  { editors, before, saved }: Job,
+  settings: Settings,
+  strings: Strings,
+): NamedReport {
+  const sheets = Object.fromEntries(
+    Object.entries(editors).map(([id, { sheet }]) => [id, sheet]),
+  );
+  return {
+    name: saved?.name ?? '',
+    note: saved?.note ?? '',
+    time: new Date().toISOString(),
+    report: reportOf(sheets, before, settings, strings),
+  };
+}
+
+export function isFanJob(
+  record: SavedRecord,
+): record is Extract<SavedRecord, { kind: 'inputs' }> {
+  const form = record.kind === 'inputs' && formById(record.form);
+  return Boolean(form && jobIdOf(form) === jobIdOf(fanLaws));
+}
+
+export const savedReports = (
+  records: readonly SavedRecord[],
+  settings: Settings,
+  strings: Strings,
+): NamedReport[] =>
+  records.filter(isFanJob).map(({ name, note, updatedAt, sheets, before }) => ({
+    name,
+    note,
+    time: updatedAt,
+    report: reportOf(
+      unpackAll(sheets) ?? {},
+      unpackAll(before),
+      settings,
+      strings,
+    ),
+  }));

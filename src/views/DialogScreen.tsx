@@ -1,0 +1,41 @@
+/** A dialog is a screen of the stack, so that every kind of Back closes it and nothing else. */
+import { ReactElement, useEffect } from 'react';
+import { create } from 'zustand';
+import { ScreenProps, stack } from './routes';
+
+const useDialog = create<{ element: ReactElement | null }>(() => ({
+  element: null,
+}));
+
+export function showDialog(element: ReactElement): void {
+  if (stack.getCurrentRoute()?.name !== 'Dialog') {
+    useDialog.setState({ element });
+    stack.navigate('Dialog');
+  }
+}
+
+export function closeDialog(): void {
+  if (stack.getCurrentRoute()?.name === 'Dialog') {
+    stack.goBack();
+  }
+}
+
+export function DialogScreen({
+  navigation,
+}: ScreenProps<'Dialog'>): ReactElement | null {
+  const { element } = useDialog();
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () =>
+        useDialog.setState({ element: null }),
+      ),
+    [navigation],
+  );
+  // A browser's Forward comes back to a dialog that is over.
+  useEffect(() => {
+    if (element === null) {
+      closeDialog();
+    }
+  }, [element]);
+  return element;
+}
