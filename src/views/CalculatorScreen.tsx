@@ -105,7 +105,9 @@ export function CalculatorScreen({
   );
   useKeyboard(onKey);
   const status = `${angleMode.toUpperCase()} · 1/${fractionDenominator}${hasMemory ? ' · MEM' : ''}`;
-  const panels = <PanelButtons onOpen={openPanel} onShowAll={showAll} />;
+  const panels = (
+    <PanelButtons iconsOnly={compact} onOpen={openPanel} onShowAll={showAll} />
+  );
   return (
     <Page
       exit="none"
@@ -126,7 +128,9 @@ export function CalculatorScreen({
         <LongPress onHold={saveDisplay}>
           <LiveDisplay compact={compact} />
         </LongPress>
-        <Notices style={styles.notice} />
+        <Notices
+          style={[styles.notice, compact ? styles.aboveAnswer : styles.atTop]}
+        />
       </View>
       {!compact && panels}
       <LiveKeypad />
@@ -138,5 +142,7 @@ const styles = StyleSheet.create({
   display: { flex: 1 },
   compact: { marginBottom: 2 },
   // Over the oldest lines of the expression, and clear of the answer.
-  notice: { position: 'absolute', top: 0, left: 6, right: 6, margin: 0 },
+  notice: { position: 'absolute', left: 6, right: 6, margin: 0 },
+  atTop: { top: 0 },
+  aboveAnswer: { bottom: 62 },
 });

@@ -20,15 +20,16 @@ const dashed = (id: string): string =>
   id.replace(/[A-Z]/g, capital => `-${capital.toLowerCase()}`);
 
 interface Props {
+  readonly iconsOnly: boolean;
   readonly onOpen: (panel: PanelId) => void;
   readonly onShowAll: () => void;
 }
 
 export const PanelButtons = memo(
-  ({ onOpen, onShowAll }: Props): ReactElement => {
+  ({ iconsOnly, onOpen, onShowAll }: Props): ReactElement => {
     const strings = useStrings();
     return (
-      <View style={styles.bar}>
+      <View style={[styles.bar, !iconsOnly && styles.apart]}>
         <ScrollView
           horizontal
           role="navigation"
@@ -36,16 +37,19 @@ export const PanelButtons = memo(
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.buttons}
         >
-          {PANEL_IDS.map(id => (
-            <Pill
-              key={id}
-              testID={`open-${dashed(id)}`}
-              label={strings.panels[id]}
-              icon={PANEL_ICONS[id]}
-              filled={id === 'fan'}
-              onPress={() => onOpen(id)}
-            />
-          ))}
+          {PANEL_IDS.map(id => {
+            const button = {
+              testID: `open-${dashed(id)}`,
+              label: strings.panels[id],
+              icon: PANEL_ICONS[id],
+              onPress: () => onOpen(id),
+            };
+            return iconsOnly ? (
+              <IconButton key={id} {...button} />
+            ) : (
+              <Pill key={id} {...button} filled={id === 'fan'} />
+            );
+          })}
         </ScrollView>
         <IconButton
           testID="all-panels"
@@ -59,6 +63,7 @@ export const PanelButtons = memo(
 );
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', marginTop: 2 },
+  bar: { flexDirection: 'row' },
+  apart: { marginTop: 2 },
   buttons: { paddingLeft: 4 },
 });

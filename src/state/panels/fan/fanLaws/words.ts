@@ -144,8 +144,8 @@ export const words = defineWords(
     },
   },
   {
-    name: 'Leyes vent.',
-    needs: 'Escriba Antes y Después en una misma fila.',
+    name: 'Leyes',
+    needs: 'Escriba Actual y Nuevo en una misma fila.',
     help: {
       title: 'Leyes de los ventiladores',
       text: 'Escriba lo medido en Actual y un solo valor en Nuevo. Esa fila fija la relación de velocidad r, y de ahí sale lo demás. En Motor, añada la placa y los amperios para revisar la carga. En Banda o variador, añada poleas y centros para saber qué banda pedir; escriba una polea comercial en Nuevo para probarla. El límite del motor no es el del rodete: revise la velocidad máxima del ventilador. Las leyes valen para el mismo ventilador en un sistema sin cambios.',

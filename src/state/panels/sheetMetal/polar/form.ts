@@ -35,7 +35,7 @@ export const polar = defineForm({
   goal: ['x', 'y'],
   lead: ['radius', 'x', 'y'],
   beside: ['x', 'y', 'angle'],
-  sketch: ({ x = 0, y = 0, radius = 0 }) => {
+  sketch: ({ x = 0, y = 0, radius = 0, angle = 0 }) => {
     const side = x * y < 0 ? -1 : 1;
     const reach = radius * 0.3;
     return [
@@ -56,7 +56,7 @@ export const polar = defineForm({
       dimension('x', ORIGIN, [x, 0], -side),
       dimension('y', [x, 0], [x, y], -side),
       dimension('radius', ORIGIN, [x, y], side),
-      y < 0
+      angle < 0
         ? corner('angle', ORIGIN, [x, y], [radius, 0])
         : corner('angle', ORIGIN, [radius, 0], [x, y]),
     ];

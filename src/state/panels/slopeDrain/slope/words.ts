@@ -14,7 +14,7 @@ export const words = defineWords(
       drop: ['Drop'],
       percent: ['Grade', 'percent'],
       angle: ['Angle', 'from level'],
-      slope: ['Slope', 'per foot, per meter, or a ratio'],
+      slope: ['Slope', 'inches per foot, or mm per m'],
     },
   },
   {
@@ -34,7 +34,7 @@ export const words = defineWords(
       drop: ['Caída'],
       percent: ['Porcentaje', 'de pendiente'],
       angle: ['Ángulo', 'desde la horizontal'],
-      slope: ['Pendiente', 'por pie, por metro o razón'],
+      slope: ['Pendiente', 'pulgadas por pie, o mm por m'],
     },
   },
 );

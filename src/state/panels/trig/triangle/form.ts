@@ -1,5 +1,5 @@
 import { choice, is } from '../../../forms/define/choice';
-import { input, result } from '../../../forms/define/field';
+import { input, result, step } from '../../../forms/define/field';
 import { defineForm, fields, pills } from '../../../forms/define/form';
 import { ANGLE, AREA, LENGTH } from '../../../forms/define/measure';
 import { gives, must, onlyIf } from '../../../forms/define/rule';
@@ -40,6 +40,7 @@ export const triangle = defineForm({
     angleB: input(ANGLE, { range }),
     angleC: input(ANGLE, { range }),
     area: result(AREA),
+    otherSide: step(LENGTH),
   },
   layout: [fields('a', 'b', 'c', 'angleA', 'angleB', 'angleC'), pills(which)],
   impossible: 'noTriangle',
@@ -75,20 +76,26 @@ export const triangle = defineForm({
         is(which, 'smaller')(choices) &&
           onlyIf(`{${x}} < {${y}}`, gives(z, `${foot} − ${swing}`)),
         gives(z, `${foot} + ${swing}`),
+        typed(x) &&
+          typed(y) &&
+          typed(FACES[x]) &&
+          gives('otherSide', `({${y}}² − {${x}}²) ÷ {${z}}`),
       ];
     }),
     gives('area', '{a} × {b} × sin {angleC} ÷ 2'),
   ],
-  notes: ({ typed, values }) => [
-    ORDERS.some(
-      ([x, y]) =>
-        typed(x) &&
-        typed(y) &&
-        typed(FACES[x]) &&
-        values[y]?.exceeds(values[x] ?? 0) &&
-        values[FACES[y]]?.compare(90) !== 0,
-    ) && { id: 'twoTriangles', tone: 'amber' },
-  ],
+  notes: ({ typed, values }) => {
+    const third =
+      values[ORDERS.map(([side]) => side).find(side => !typed(side)) ?? 'c'];
+    const { otherSide } = values;
+    return [
+      otherSide?.exceeds(0) &&
+        third?.compare(otherSide) !== 0 && {
+          id: 'twoTriangles',
+          tone: 'amber',
+        },
+    ];
+  },
   goal: ['a', 'b', 'c'],
   lead: ['c', 'b', 'a', 'angleA'],
   sketch: ({ b = 0, c = 0, angleA = 0 }) => {

@@ -21,9 +21,10 @@ export const words = defineWords(
       angleB: ['Angle B', 'faces side b'],
       angleC: ['Angle C', 'faces side c'],
       area: ['Area'],
+      otherSide: ['Third side of the other triangle'],
     },
     labels: {
-      which: 'If two triangles fit',
+      which: 'Of two triangles',
       larger: 'Larger',
       smaller: 'Smaller',
     },
@@ -35,7 +36,8 @@ export const words = defineWords(
     notes: {
       twoTriangles: [
         'Two triangles fit',
-        'Choose Larger or Smaller, under the inputs, to see the other.',
+        'In the other, the third side is {otherSide}.',
+        'Choose it under the inputs.',
       ],
     },
   },
@@ -59,9 +61,10 @@ export const words = defineWords(
       angleB: ['Ángulo B', 'opuesto al lado b'],
       angleC: ['Ángulo C', 'opuesto al lado c'],
       area: ['Área'],
+      otherSide: ['Tercer lado del otro triángulo'],
     },
     labels: {
-      which: 'Si hay dos triángulos',
+      which: 'De dos triángulos',
       larger: 'Mayor',
       smaller: 'Menor',
     },
@@ -73,7 +76,8 @@ export const words = defineWords(
     notes: {
       twoTriangles: [
         'Hay dos triángulos posibles',
-        'Elija Mayor o Menor, bajo los datos, para ver el otro.',
+        'En el otro, el tercer lado mide {otherSide}.',
+        'Elíjalo bajo los datos.',
       ],
     },
   },
