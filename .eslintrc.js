@@ -1,17 +1,41 @@
-const forbid = (files, group, message) => ({
-  files,
-  excludedFiles: ['*.test.*'],
-  rules: {
-    'no-restricted-imports': ['error', { patterns: [{ group, message }] }],
-  },
+/** Each may import only those after it. */
+const LAYERS = [
+  'views',
+  'components',
+  ...['stores', 'panels', 'forms', 'calculator', 'entry', 'format', 'math'].map(
+    name => `state/${name}`,
+  ),
+];
+
+const zone = (target, above) => ({
+  target: `./src/${target}`,
+  from: above.map(layer => `./src/${layer}`),
+  message: `Imports go one way: ${LAYERS.join(', ')}.`,
 });
 
-const ONE_WAY = 'Imports go one way: views, components, state, math.';
+const ZONES = [
+  ...LAYERS.slice(1).map((layer, index) =>
+    zone(layer, LAYERS.slice(0, index + 1)),
+  ),
+  zone('state', LAYERS.slice(0, 2)),
+  ...['storage', 'strings', 'help'].map(name =>
+    zone(`state/${name}`, LAYERS.slice(2, 4)),
+  ),
+];
+
+const EXTENSIONS = ['.ts', '.tsx', '.js'];
 
 module.exports = {
   root: true,
   extends: '@react-native',
   env: { es2021: true },
+  plugins: ['import'],
+  settings: {
+    'import/extensions': EXTENSIONS,
+    'import/ignore': ['node_modules'],
+    'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
+    'import/resolver': { node: { extensions: EXTENSIONS } },
+  },
   ignorePatterns: ['build', 'dist', 'android', 'ios'],
   overrides: [
     {
@@ -22,6 +46,8 @@ module.exports = {
           'error',
           { allowExpressions: true },
         ],
+        'import/no-cycle': ['error', { ignoreExternal: true }],
+        'import/no-restricted-paths': ['error', { zones: ZONES }],
         '@typescript-eslint/no-explicit-any': 'error',
         'no-restricted-syntax': [
           'error',
@@ -41,8 +67,6 @@ module.exports = {
       parserOptions: { sourceType: 'module' },
     },
     { files: ['src/state/math/**'], rules: { 'no-bitwise': 'off' } },
-    forbid(['src/components/**'], ['**/views/**'], ONE_WAY),
-    forbid(['src/state/**'], ['**/views/**', '**/components/**'], ONE_WAY),
     {
       files: ['src/state/math/**'],
       excludedFiles: ['*.test.*'],

@@ -1,10 +1,14 @@
 import assert from 'node:assert/strict';
 import { auditor } from './audit.mjs';
-import { browserSuite } from './suite.mjs';
+import { browserSuite, eventually } from './suite.mjs';
 import { tour } from './tour.mjs';
 
 const check = browserSuite();
 const SMALL = { width: 320, height: 568 };
+const BETWEEN_BARS = {
+  viewport: { width: 320, height: 569 },
+  insets: { top: 24, bottom: 48 },
+};
 
 for (const [name, options] of Object.entries({
   'light at 360 × 640': {},
@@ -13,11 +17,15 @@ for (const [name, options] of Object.entries({
     locale: 'es-MX',
     viewport: SMALL,
   },
+  'between system bars at 320 × 569': BETWEEN_BARS,
 })) {
   check(
     `every screen passes axe, with room for gloves and nothing clipped: ${name}`,
     async user => {
-      const { stop, verdict } = await auditor(user.page, { withAxe: true });
+      const { stop, verdict } = await auditor(user.page, {
+        withAxe: !options.insets,
+        ...options,
+      });
       await tour(user, stop);
       verdict();
     },
@@ -56,4 +64,60 @@ check(
     assert.ok(Math.abs(left.x + right.x + right.width - 1280) <= 2);
   },
   { viewport: { width: 1280, height: 800 }, isMobile: false },
+);
+
+for (const options of [
+  BETWEEN_BARS,
+  { viewport: { width: 360, height: 520 } },
+]) {
+  check(
+    `nothing covers an answer or an error's cause at ${options.viewport.width} × ${options.viewport.height}`,
+    async ({ keys, find, inView }) => {
+      assert.ok(
+        (await find('open-history').boundingBox()).y >=
+          (options.insets?.top ?? 0),
+      );
+      for (const pressed of ['5 ft + 3 in 1 / 3 =', 'store', '5 ft + 2 =']) {
+        await keys(pressed);
+        const [line, key] = [
+          await find('detail').boundingBox(),
+          await find('key-help').boundingBox(),
+        ];
+        assert.ok(line.y + line.height <= key.y);
+        await inView('display');
+        await inView('detail');
+      }
+    },
+    options,
+  );
+}
+
+check(
+  'an overload is announced, and so is an answer that repeats',
+  async ({ page, keys, tap, fill }) => {
+    await page.evaluate(() => {
+      window.said = [];
+      new MutationObserver(changes =>
+        changes.forEach(({ target, addedNodes }) => {
+          if (target.closest?.('[role=status], [role=alert], [aria-live]')) {
+            addedNodes.forEach(node => window.said.push(node.textContent));
+          }
+        }),
+      ).observe(document.body, { childList: true, subtree: true });
+    });
+    const times = pattern =>
+      page.evaluate(
+        source =>
+          window.said.filter(text => new RegExp(source).test(text)).length,
+        pattern.source,
+      );
+    await keys('2 + 2 =');
+    await eventually(() => times(/^4/), 1);
+    await keys('1 + 3 =');
+    await eventually(() => times(/^4/), 2);
+    await tap('open-fan');
+    await fill({ rpm1: '1000', bhp1: '1', rpm2: '1200' });
+    await tap('fold-motor', 'pad-1', 'solve');
+    await eventually(() => times(/Motor overloaded\. 172\.8/), 1);
+  },
 );

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import axe from 'axe-core';
 
 /** Runs in the page, and lists controls that are too small and text that is cut off. */
-function layoutFaults() {
+function layoutFaults(floor) {
   const faults = [];
   const nameOf = node => node.dataset.testid ?? node.textContent.slice(0, 40);
   const shown = selector =>
@@ -19,7 +19,10 @@ function layoutFaults() {
     if (width < 47.9 || height < 47.9) {
       faults.push(`${nameOf(node)} is ${width} × ${height}`);
     }
-    if (/^(key-|pad-|solve)/.test(nameOf(node)) && bottom > innerHeight) {
+    if (
+      /^(key-|pad-|solve)/.test(nameOf(node)) &&
+      bottom > innerHeight - floor
+    ) {
       faults.push(`${nameOf(node)} is off the screen`);
     }
   }
@@ -56,12 +59,12 @@ function layoutFaults() {
 }
 
 /** Gives a `stop` for the tour that gathers faults, and a `verdict` that fails on any. */
-export async function auditor(page, { withAxe }) {
+export async function auditor(page, { withAxe, insets }) {
   await page.evaluate(axe.source);
   const faults = [];
   return {
     async stop(screen) {
-      const found = await page.evaluate(layoutFaults);
+      const found = await page.evaluate(layoutFaults, insets?.bottom ?? 0);
       if (withAxe) {
         const { violations } = await page.evaluate(() => window.axe.run());
         found.push(

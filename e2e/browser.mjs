@@ -38,8 +38,8 @@ const splitKeys = text => text.match(/[\d.]|[^\s\d.]+/g) ?? [];
 const SHIFTED = /^(cube|cbrt|pi|arck|a?(sin|cos|tan)|ee|dms|pct)$/;
 const DOUBLE_TAP_MS = 370;
 
-/** A user's hands and eyes. */
-export function userOf(page) {
+/** A user's hands and eyes. One who `bounces` taps every control twice, except a key that types. */
+export function userOf(page, bounces = false) {
   const taps = [];
   const find = id => page.getByTestId(id).filter({ visible: true });
   let last = { time: 0 };
@@ -52,16 +52,34 @@ export function userOf(page) {
       if (wait > 0 && !(typing && last.typing)) {
         await page.waitForTimeout(wait);
       }
-      await control.tap();
+      await (bounces && !typing ? tapTwice(control) : control.tap());
       last = { time: Date.now(), typing };
       taps.push(id);
     }
   };
+  // The touches carry their own times, so that a busy machine can't stretch the gap.
+  const tapTwice = async control => {
+    await control.tap({ trial: true });
+    const { x, y, width, height } = await control.boundingBox();
+    const point = { x: x + width / 2, y: y + height / 2 };
+    const gap = 120 + ((taps.length * 37) % 131);
+    const start = Date.now();
+    await touch([
+      ['touchStart', [point], 0, start],
+      ['touchEnd', [], gap, start + 20],
+      ['touchStart', [point], 0, start + gap],
+      ['touchEnd', [], 0, start + gap + 20],
+    ]);
+  };
   const pad = text => tap(...splitKeys(text).map(key => `pad-${key}`));
   const touch = async steps => {
     const session = await page.context().newCDPSession(page);
-    for (const [type, touchPoints, pause = 0] of steps) {
-      await session.send('Input.dispatchTouchEvent', { type, touchPoints });
+    for (const [type, touchPoints, pause = 0, time] of steps) {
+      await session.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints,
+        timestamp: time && time / 1000,
+      });
       await page.waitForTimeout(pause);
     }
     await session.detach();
@@ -97,8 +115,8 @@ export function userOf(page) {
         ['touchEnd', []],
       ]);
     },
-    async swipe(id, distance) {
-      const { x, y } = await centre(id);
+    async swipe(id, distance, from) {
+      const { x, y } = { ...(await centre(id)), ...from };
       const moves = [1, 2, 3, 4, 5, 6].map(step => [
         'touchMove',
         [{ x: x + (distance * step) / 6, y }],
@@ -138,13 +156,21 @@ export function userOf(page) {
   };
 }
 
-export async function openApp(browser, url, options = {}) {
+export async function openApp(
+  browser,
+  url,
+  { bounces, insets, ...options } = {},
+) {
   const context = await browser.newContext({ ...PHONE, ...options });
   const page = await context.newPage();
   page.setDefaultTimeout(15_000);
   const problems = [];
   page.on('pageerror', error => problems.push(String(error)));
+  if (insets) {
+    const session = await context.newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  }
   await page.goto(url);
   await page.getByTestId('display').waitFor();
-  return { ...userOf(page), context, problems };
+  return { ...userOf(page, bounces), context, problems };
 }

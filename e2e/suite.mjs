@@ -12,10 +12,11 @@ export function browserSuite(launchArgs) {
   after(() => Promise.all([browser.close(), server.close()]));
 
   return (name, body, options) =>
-    test(name, async () => {
-      const user = await openApp(browser, server.url, options);
+    test(name, async context => {
+      const another = more => openApp(browser, server.url, more);
+      const user = await another(options);
       try {
-        await body({ ...user, ...checks(user) });
+        await body({ ...user, ...checks(user), another }, context);
         assert.deepEqual(user.problems, []);
       } finally {
         await user.context.close();
@@ -34,7 +35,7 @@ export async function eventually(read, wanted) {
   assert.equal(actual, wanted);
 }
 
-function checks({ page, read, find }) {
+export function checks({ page, read, find }) {
   return {
     /** Takes test IDs and their exact texts. */
     async shows(texts) {
@@ -44,6 +45,23 @@ function checks({ page, read, find }) {
     },
     sees: text =>
       page.getByText(text).filter({ visible: true }).first().waitFor(),
+    /** Wholly on the screen, with nothing over its top or bottom. */
+    inView: id =>
+      eventually(
+        () =>
+          find(id)
+            .first()
+            .evaluate(node => {
+              const { left, right, top, bottom } = node.getBoundingClientRect();
+              const middle = (left + right) / 2;
+              const isClear = [top + 2, bottom - 2].every(y => {
+                const over = document.elementFromPoint(middle, y);
+                return over && (node.contains(over) || over.contains(node));
+              });
+              return isClear || `${node.dataset.testid} is out of view`;
+            }),
+        true,
+      ),
     counts: (id, wanted) => eventually(() => find(id).count(), wanted),
     async reload() {
       await page.reload();

@@ -12,6 +12,7 @@ const ON_BOTH = [
   'react-native-localize',
   'react-native-safe-area-context',
   'react-native-screens',
+  'react-native-share',
   'react-native-svg',
 ];
 
@@ -43,6 +44,7 @@ for (const platform of ['android', 'ios']) {
       'AsyncStorage',
       'gesturehandler',
       'rnscreens',
+      'RNShare',
       'rnsvg',
     ]) {
       assert.match(written, new RegExp(library, 'i'));
@@ -82,6 +84,25 @@ test('iOS asks for no permission, and declares no data collected', () => {
     assert.doesNotMatch(manifest, /NSPrivacyCollectedDataType</);
     assert.doesNotMatch(manifest, /NSPrivacyTracking<\/key>\s*<true/);
   }
+});
+
+test('iOS starts React Native from a scene, as the iOS 27 SDK requires', () => {
+  assert.match(
+    read('ios/TradeMath/Info.plist'),
+    /UIApplicationSceneManifest[^]*UISceneDelegateClassName<\/key>\s*<string>\$\(PRODUCT_MODULE_NAME\)\.SceneDelegate</,
+  );
+  assert.match(
+    read('ios/TradeMath/SceneDelegate.swift'),
+    /class SceneDelegate: .*UIWindowSceneDelegate[^]*UIWindow\(windowScene:[^]*startReactNative/,
+  );
+  assert.doesNotMatch(
+    read('ios/TradeMath/AppDelegate.swift'),
+    /UIWindow\(|startReactNative/,
+  );
+  assert.match(
+    read('ios/TradeMath.xcodeproj/project.pbxproj'),
+    /SceneDelegate.swift in Sources \*\/,/,
+  );
 });
 
 test('iOS bundles and registers every font, and has its icon', () => {

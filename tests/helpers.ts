@@ -1,15 +1,25 @@
 import fc from 'fast-check';
 import { replayCase } from '../scripts/replayCase';
-import { FORMS } from '../src/state/panels/catalogue';
-import { fill } from '../src/state/panels/script';
-import { Failure, solve } from '../src/state/panels/solve';
+import { fill } from '../src/state/forms/edit/script';
+import { Failure } from '../src/state/forms/solve/failure';
+import { solve } from '../src/state/forms/solve/solve';
+import { formById } from '../src/state/panels';
 import { DEFAULT_SETTINGS } from '../src/state/settings';
 
 export const display = (keys, settings) =>
   replayCase({ keys, settings }).display;
 
-export const solved = (panel, inputs, settings) =>
-  replayCase({ panel, inputs, settings });
+export const solved = (panel, inputs, settings, earlier) =>
+  replayCase({ panel, inputs, settings, earlier });
+
+export const sheetFor = (id, inputs, settings) =>
+  fill(formById(id), inputs, { ...DEFAULT_SETTINGS, ...settings });
+
+export const outcomeFor = (id, inputs, settings) =>
+  solve(formById(id), sheetFor(id, inputs, settings), {
+    ...DEFAULT_SETTINGS,
+    ...settings,
+  });
 
 /** The figure in a displayed text: inches, for a fraction. */
 export function figure(text) {
@@ -22,13 +32,9 @@ export function figure(text) {
   return (minus ? -1 : 1) * (feet * 12 + Number(inches) + top / bottom);
 }
 
-/** A form's values as doubles in SI units, with its notes, or its failure. */
+/** A form's values as doubles in SI units. */
 export function valuesOf(id, inputs, settings = {}) {
-  const form = FORMS[id];
-  const outcome = solve(
-    form,
-    fill(form, inputs, { ...DEFAULT_SETTINGS, ...settings }),
-  );
+  const outcome = outcomeFor(id, inputs, settings);
   if (outcome instanceof Failure) {
     throw new Error(`${outcome.place.id}: ${outcome.fault.reason}`);
   }

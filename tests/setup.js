@@ -5,11 +5,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('react-native-localize', () => ({
-  findBestLanguageTag: () => undefined,
-}));
+jest.mock('react-native-localize', () => ({ findBestLanguageTag: jest.fn() }));
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
-jest.mock('@react-native-async-storage/async-storage', () => ({
-  createAsyncStorage: () =>
-    require('../src/state/storage/memoryStorage').createMemoryStorage(),
-}));
+jest.mock('react-native-share', () => ({ open: jest.fn() }));

@@ -49,9 +49,13 @@ export function apply(draft: Draft, prefix: Prefix): Draft {
     return editing(append(sum, prefix));
   }
   const isPower = prefix.name === 'sq' || prefix.name === 'cube';
+  const showsMinus = !(to.value instanceof Fault) && to.value.value.sign() < 0;
   return replaced(
     sum,
-    isPower && to.source?.type === 'signed' && draft.phase === 'editing'
+    isPower &&
+      showsMinus &&
+      to.source?.type === 'signed' &&
+      draft.phase === 'editing'
       ? opposite(applied(prefix, to.source.to))
       : applied(prefix, to),
   );

@@ -1,17 +1,23 @@
 import fc from 'fast-check';
 import { display } from '../../../tests/helpers';
-import { parseKeys, pressAll } from '../panels/script';
 import { DEFAULT_SETTINGS, SETTING_OPTIONS } from '../settings';
+import { packCalculation, unpackCalculation } from '../storage/work';
 import { en } from '../strings/en';
 import { displayLines } from './displayLines';
-import { receive } from './editing';
-import { KEYS } from './keys';
-import { NEW_CALCULATOR, press } from './reducer';
-import { shownValue } from './shownValue';
+import { shownValue } from './draft';
+import { KEYS, parseKeys } from './keys';
+import { make, NEW_CALCULATOR, press, pressAll } from './reducer';
 
 const after = (keys, settings = {}, from = NEW_CALCULATOR) =>
   pressAll(parseKeys(keys), { ...DEFAULT_SETTINGS, ...settings }, from);
-const lines = keys => displayLines(after(keys), DEFAULT_SETTINGS, en);
+function linesOf(state, settings = DEFAULT_SETTINGS) {
+  const all = displayLines(state, settings, en);
+  return {
+    ...all,
+    expression: all.expression.map(({ text }) => text).join(' '),
+  };
+}
+const lines = keys => linesOf(after(keys));
 
 test.each([
   // Typing
@@ -25,7 +31,19 @@ test.each([
   ['1 m 50 cm =', '1.5 M'],
   ['2 m m m =', '2 CU M'],
   ['3 / 2 =', '1-1/2 IN'],
+  ['10 ft 6 / 2 =', 'Error'],
+  ['5 ft 6 in 3 / 2 =', 'Error'],
+  ['25 + 13 ) back =', '38'],
+  ['25 + 13 ) back back =', '26'],
+  ['1.5 . back 5 =', '1.55'],
+  ['- 3 neg sq =', '9'],
   ['5 ft 3.5 / 2 =', '2 FT 7-3/4 IN'],
+  ['1 1 / 2 ft =', '1 FT 6 IN'],
+  ['10 1 / 2 in =', '10-1/2 IN'],
+  ['35 / 2 in =', 'Error'],
+  ['3 in 11 / 2 =', 'Error'],
+  ['22 / 7 =', 'Error'],
+  ['100 / 12 =', '8.3333'],
   ['1 m 50 =', 'Error'],
   ['3 in 5 =', 'Error'],
   ['5 ft 3 ft =', 'Error'],
@@ -55,18 +73,30 @@ test.each([
   ['( 2 + ) * 3 =', '6'],
   ['2 pi =', '6.2832'],
   ['sin - 30 =', '-0.5'],
-  ['2 + 3 = asin 0.5 =', '30°'],
-  ['2 + 3 = sqrt ( 9 + 16 ) =', '5'],
-  ['2 + 3 = sin neg 30 =', '-0.5'],
-  ['2 + 3 = sq pi =', '78.5398'],
-  ['1 div 0 = sqrt 16 =', '4'],
+  ['2 + 3 = sq * pi =', '78.5398'],
+  ['2 + 9 sqrt 55 =', 'Error'],
+  ['2 + 9 sin neg 30 =', 'Error'],
+  ['2 * 9 sqrt pi =', '18.8496'],
+  ['- 3 sq sq', '81'],
+  ['2 * - 3 sq', '-9'],
+  ['- ( 1 + 2 ) sq =', '-9'],
+  ['- 4 sqrt', 'Error'],
+  ['2 * ( 3 + 4 +', '7'],
+  ['200 - 10 pct =', '180'],
+  ['200 + 2 * 10 pct =', '200.2'],
+  ['10 ft + 5 ft pct', 'Unit mismatch'],
+  ['5 ft + 3 = * 1 ft =', 'Unit mismatch'],
   ['30 fn 7', '0.5'],
   ['30 fn fn 7', '307'],
   // Errors and Backspace
   ['4 neg sqrt sq', 'Error'],
-  ['4 neg sqrt neg conv m store', 'Error'],
+  ['4 neg sqrt conv m store', 'Error'],
   ['5 ft + 3 = back in =', '5 FT 3 IN'],
-  ['2 + 3 = 7 back', '0'],
+  ['2 + 3 = 7 back', '5'],
+  ['2 + 3 = 7 sq 8 back back back', '5'],
+  ['10 ft + * back 2 ft =', '12 FT'],
+  ['144 sqrt back', '144'],
+  ['12 conv fn back ft', '12 FT'],
   ['2 + 3 = * back', '5'],
   // Conv and memory
   ['5.25 ft conv ft', '5 FT 3 IN'],
@@ -77,6 +107,8 @@ test.each([
   ['1 m m m conv mm', '1000000000 CU MM'],
   ['0.5 asin conv m', 'Unit mismatch'],
   ['5 store 3 + recall =', '8'],
+  ['5 ft + 3 in + store clear recall', '5 FT 3 IN'],
+  ['5 ft + 3 in + conv m 2 m =', '3.6002 M'],
   // Angles
   ['0.5 neg conv dms', '-0°30\'0"'],
   ['30 dms 15 + 1 =', '31°15\'0"'],
@@ -92,6 +124,8 @@ test.each([
   [`1 ${'cos '.repeat(100)}`, '0.7391'],
   ['( pi div 2 ) tan', 'Error'],
   ['30 dms sin', '0.5'],
+  ['10 in * 1 atan * arck =', '7-7/8 IN'],
+  ['arck * 1 atan * 10 in =', '7-7/8 IN'],
   ['1 atan + 45 dms =', '90°0\'0"'],
 ])('in radians, %s reads %s', (keys, wanted) => {
   expect(display(keys, { angleMode: 'rad' })).toBe(wanted);
@@ -107,6 +141,11 @@ test('the small lines give the expression, the rounding and the cause', () => {
   expect(lines('2 ft ft + 5 ft =').detail).toBe(
     "Can't add a length to an area",
   );
+  expect(lines('5 ft - 3 =').detail).toBe(
+    "Can't take a plain number from a length",
+  );
+  expect(lines('2 + 3 = 4 +').previous).toBe('2 + 3 = 5');
+  expect(lines('help fn').detail).toMatch('corner function');
   expect(lines('3 1 / 2 =').detail).toMatch('3 Inch 1 / 2');
 });
 
@@ -124,21 +163,19 @@ test('a key past a limit is refused, and nothing is lost', () => {
 
 test('a setting changed in mid-expression leaves what was typed alone', () => {
   const changed = { fractionDenominator: 4, angleMode: 'rad' };
-  const { draft } = after('=', changed, after('3 / div sin 30'));
-  expect(shownValue(draft).value.toNumber()).toBe(0.009525);
+  const { calculation } = after('=', changed, after('3 / div sin 30'));
+  expect(shownValue(calculation).value.toNumber()).toBe(0.009525);
 });
 
 test('a value sent from elsewhere replaces the one shown, or fills the place that waits', () => {
-  const sent = shownValue(after('20 in').draft);
+  const value = shownValue(after('20 in').calculation);
   const then = keys =>
-    displayLines(
+    linesOf(
       after(
         '=',
         {},
-        { ...NEW_CALCULATOR, draft: receive(after(keys).draft, sent) },
+        make(after(keys), { type: 'send', value }, DEFAULT_SETTINGS),
       ),
-      DEFAULT_SETTINGS,
-      en,
     ).main;
   expect([then('24'), then('3 *'), then('3 * 7')]).toEqual([
     '20 IN',
@@ -147,7 +184,7 @@ test('a value sent from elsewhere replaces the one shown, or fills the place tha
   ]);
 });
 
-test('no run of keys throws, or shows what must never be shown', () => {
+test('no run of keys throws, shows what must never be shown, or reads differently after a restart', () => {
   const anySettings = fc.record(
     Object.fromEntries(
       Object.entries(SETTING_OPTIONS).map(([name, options]) => [
@@ -165,21 +202,120 @@ test('no run of keys throws, or shows what must never be shown', () => {
       let state = NEW_CALCULATOR;
       const bad = keys.flatMap(key => {
         state = press(state, key, settings);
-        const { phase, main, expression, detail } = displayLines(
-          state,
-          settings,
-          en,
-        );
+        const { phase, main, expression, detail } = linesOf(state, settings);
         const broken = /NaN|Infinity|undefined|null|^$/.test(
           `${main}${expression}${detail}`,
         );
         const misread =
-          phase === 'answer' &&
+          phase === 'finished' &&
           /^-0(?: |°?$)|\b(\d+)\/\1\b|FT 12 IN|\b60['"]/.test(main);
         return broken || misread ? main : [];
       });
       expect(bad).toEqual([]);
+      const stored = JSON.parse(
+        JSON.stringify(packCalculation(state.calculation)),
+      );
+      const again = { ...state, calculation: unpackCalculation(stored) };
+      expect(linesOf(again, settings)).toEqual(linesOf(state, settings));
     }),
     { numRuns: 2500 },
+  );
+});
+
+test('a term that will be an error is marked as soon as it is complete', () => {
+  const marked = keys =>
+    displayLines(after(keys), DEFAULT_SETTINGS, en)
+      .expression.filter(piece => piece.marked)
+      .map(({ text }) => text);
+  expect(marked('5 ft + 3')).toEqual([]);
+  expect(marked('5 ft + 3 + 2 ft')).toEqual(['+ 3']);
+});
+
+test('storing zero empties the memory', () => {
+  expect(after('7 store').memory).not.toBeNull();
+  expect([
+    after('7 store 0 store').memory,
+    after('7 store clear store').memory,
+  ]).toEqual([null, null]);
+});
+
+const number = fc.integer({ min: 1, max: 99 }).map(String);
+const value = fc.oneof(
+  number,
+  number.map(n => `${n} ft 3 in 1 / 2`),
+  number.map(n => `.${n}`),
+  number.map(n => `( ${n} + 1 )`),
+  fc.constantFrom('pi', 'arck', 'recall', '5 / 12', '30 dms'),
+);
+const calculation = fc
+  .tuple(
+    value,
+    fc.array(
+      fc.tuple(
+        fc.constantFrom('+', '-', '*', 'div', 'sq +', 'sqrt *', 'neg -'),
+        value,
+      ),
+      { maxLength: 4 },
+    ),
+  )
+  .map(([first, rest]) => [first, ...rest.flat()].join(' '));
+const ending = fc.constantFrom(
+  ...[
+    '',
+    'sq',
+    'sqrt',
+    'sin',
+    'atan',
+    'neg',
+    'conv m',
+    'in',
+    'pct',
+    'sq sq neg',
+  ].map(keys => `= ${keys}`),
+);
+
+test('a calculation keyed after a finished one gets what it gets after Clear', () => {
+  fc.assert(
+    fc.property(
+      calculation,
+      ending,
+      calculation,
+      ending,
+      (first, firstEnd, second, end) => {
+        // After an error, ± starts a new number.
+        fc.pre(display(`7 store ${first} ${firstEnd}`) !== '-');
+        const [straight, cleared] = ['', 'clear'].map(between =>
+          display(`7 store ${first} ${firstEnd} ${between} ${second} ${end}`),
+        );
+        expect(straight).toBe(cleared);
+      },
+    ),
+    { numRuns: 1500 },
+  );
+});
+
+test('a stray key and a Backspace change nothing', () => {
+  const stray = fc.constantFrom(
+    '7',
+    '(',
+    'pi',
+    '+',
+    '-',
+    '*',
+    'sq',
+    'sqrt',
+    'neg',
+    'fn',
+    'conv',
+  );
+  fc.assert(
+    fc.property(calculation, stray, fc.boolean(), (keys, key, isAnswered) => {
+      const start = `7 store ${keys} ${isAnswered ? '=' : ''}`;
+      fc.pre(lines(start).phase !== 'error');
+      expect(display(`${start} ${key} back * 3 =`)).toBe(
+        display(`${start} * 3 =`),
+      );
+    }),
+    { numRuns: 500 },
   );
 });

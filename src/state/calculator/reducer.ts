@@ -19,7 +19,7 @@ const MOST_EARLIER = 10;
 
 /** What the last key asks of the app around the calculator. */
 export type Effect =
-  | { readonly type: 'worked' | 'stored' }
+  | { readonly type: 'worked' | 'stored' | 'ignored' }
   | { readonly type: 'refused'; readonly refusal: Refusal }
   | { readonly type: 'help'; readonly key: Key };
 
@@ -93,7 +93,7 @@ export function make(
     return unchanged(state, { type: 'refused', refusal: next });
   }
   if (next === start) {
-    return unchanged(state);
+    return unchanged(state, isOver ? null : { type: 'ignored' });
   }
   if (isTooLong(next)) {
     return unchanged(state, { type: 'refused', refusal: 'tooManyKeys' });
@@ -115,9 +115,10 @@ export function make(
 }
 
 function back(state: Calculator): Calculator {
-  const { calculation, earlier } = state;
+  const { calculation, earlier, effect } = state;
   const { before } = calculation;
-  if (before === null || isAnswer(calculation)) {
+  // A stray key that did nothing is taken back like any other, so that no good key goes in its place.
+  if (before === null || isAnswer(calculation) || effect?.type === 'ignored') {
     return unchanged(state);
   }
   const [previous, ...rest] = earlier;

@@ -124,11 +124,13 @@ export function withoutLine(
 
 /** The same keys under the other sign. */
 function flipped({ start, line }: Retyping, settings: Settings): Calculation {
-  const sign = outermost(line.sum).sign === '-' ? '+' : '-';
   const above = typeOf(start.move) === 'term' ? (start.before ?? BLANK) : start;
   const keys = chainOf(line).slice(above.count);
+  // The first line has no sign of its own, and may start with a minus instead.
+  const sign = (outermost(line.sum).sign ?? keys[0]?.move) === '-' ? '+' : '-';
   const first = keys.findIndex(
-    ({ sum, entry }) => entry || sum.outer || sum.tokens.length > 0,
+    ({ sum, entry, move }) =>
+      move !== '-' && (entry || sum.outer || sum.tokens.length > 0),
   );
   return replay(
     [

@@ -114,6 +114,9 @@ function digitTypist(key: string): Typist {
     if (digits === null) {
       return 'tooManyDigits';
     }
+    if (digits === (entry.denominator ?? entry.digits) && key === '.') {
+      return entry;
+    }
     return entry.denominator === null
       ? { ...entry, digits }
       : { ...entry, denominator: digits };

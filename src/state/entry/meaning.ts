@@ -42,7 +42,8 @@ export function mixedNumber(
   keypad: Keypad,
 ): Mixed | 'unclear' | null {
   const { digits, earlier } = term;
-  if (digits.length < 2) {
+  // 3/2 can only be a half more than one, but 10 FT 6/2 may be half of 10 FT 6.
+  if (digits.length < 2 && !(earlier && term.denominator)) {
     return null;
   }
   const denominator = denominatorOf(term);

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { all, create } from 'mathjs';
-import { airDensity } from './air';
+import { pressureRatio } from './air';
 import { decimal, PI, real, Real } from './real';
 import { acos, asin, atan, cos, sin, tan } from './trig';
-import { fahrenheit, METRES, POUND_PER_CUBIC_FOOT } from './units';
+import { METRES } from './units';
 
 const big = create(all, { number: 'BigNumber', precision: 80 });
 
@@ -36,9 +36,8 @@ test.each([
     99,
   ],
   [
-    '0.075 * (1 - 6.8754e-6 * x) ^ 5.2559',
-    x =>
-      airDensity(x.times(METRES.ft), fahrenheit(70)).over(POUND_PER_CUBIC_FOOT),
+    '(1 - 6.8754e-6 * x) ^ 5.2559',
+    x => pressureRatio(x.times(METRES.ft)),
     -1500,
     20000,
   ],

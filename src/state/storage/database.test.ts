@@ -1,43 +1,61 @@
-import fixture from '../../../tests/fixtures/storage-v1.json';
+import released from '../../../tests/fixtures/storage-v1.json';
+import current from '../../../tests/fixtures/storage-v2.json';
+import { mockStorage, textsOf } from '../../../tests/mockStorage';
+import { shownValue } from '../calculator/draft';
+import { parseKeys } from '../calculator/keys';
 import { mainLine } from '../calculator/readout';
-import { NEW_CALCULATOR } from '../calculator/reducer';
-import { shownValue } from '../calculator/shownValue';
-import { FORMS } from '../panels/catalogue';
-import { present } from '../panels/present';
-import { parseKeys, pressAll } from '../panels/script';
-import { solve } from '../panels/solve';
+import { NEW_CALCULATOR, pressAll } from '../calculator/reducer';
+import { answersOf } from '../forms/present/answers';
+import { solutionOf } from '../forms/solve/solve';
+import { formById } from '../panels';
 import { DEFAULT_SETTINGS } from '../settings';
-import { createDatabase } from './database';
-import { createMemoryStorage } from './memoryStorage';
+import { createDatabase, ONLY } from './database';
+import { newestFirst } from './rows';
 import { pack, unpack } from './storedQuantity';
+import { unpackSheet } from './storedSheet';
+import { unpackCalculation } from './work';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
 
-const settle = () => jest.advanceTimersByTimeAsync(5000);
+const settle = () => jest.advanceTimersByTimeAsync(9000);
 const answer = keys =>
-  shownValue(pressAll(parseKeys(keys), DEFAULT_SETTINGS).draft);
+  shownValue(pressAll(parseKeys(keys), DEFAULT_SETTINGS).calculation);
 const result = pack(answer('1 ='));
-const content = { kind: 'result', result, displayText: '1' };
+const content = { kind: 'result', result, text: '1' };
 const row = expression => ({
+  kind: 'calculation',
   expression,
-  displayText: '1',
+  radians: false,
+  text: '1',
   result,
-  solve: null,
 });
-const texts = Object.fromEntries(
-  Object.entries(fixture).map(([key, value]) => [key, JSON.stringify(value)]),
-);
+const named = name => ({ name, note: '' });
+const texts = textsOf(released);
 
 async function start(
   stored = {},
-  storage = createMemoryStorage(new Map(Object.entries(stored))),
+  storage = mockStorage(new Map(Object.entries(stored))),
 ) {
   const troubles = [];
   const database = createDatabase(storage, trouble => troubles.push(trouble));
   await database.load();
-  const names = () => database.saved.getState().map(item => item.name);
-  return { database, storage, troubles, names };
+  await Promise.all([
+    database.saved.sync('open'),
+    database.history.sync('open'),
+  ]);
+  const valuesOn = shelf => database[shelf].store.getState().values;
+  const rows = shelf =>
+    newestFirst(valuesOn(shelf).keys()).map(id => valuesOn(shelf).get(id));
+  return {
+    database,
+    storage,
+    troubles,
+    rows,
+    valuesOn,
+    only: shelf => valuesOn(shelf).get(ONLY),
+    names: () => rows('saved').map(({ name }) => name),
+  };
 }
 
 const recalled = (stored, keys) =>
@@ -45,31 +63,162 @@ const recalled = (stored, keys) =>
     pressAll(parseKeys(`recall ${keys}`), DEFAULT_SETTINGS, {
       ...NEW_CALCULATOR,
       memory: unpack(stored),
-    }).draft,
+    }).calculation,
     DEFAULT_SETTINGS,
   );
 
-test('format 1 opens whole, and its values still work', async () => {
-  const { database, troubles, names, storage } = await start(texts);
-  expect(troubles).toEqual([]);
-  expect(Object.fromEntries(storage.items)).toEqual(texts);
-  expect(database.history.getState()).toEqual(fixture.history.data);
-  expect(names()).toEqual(['AHU-2 supply', 'Ducto 空调 "A"', 'Plenum A']);
-  expect(database.settings.getState()).toMatchObject({
-    fractionDenominator: 32,
-    keyClick: false,
-    language: 'es',
-  });
-  expect(recalled(database.memory.getState(), '* 7 - 10 ft = conv mm')).toBe(
-    '0 MM',
+const solve = sheet =>
+  answersOf(
+    solutionOf(formById(sheet.form), unpackSheet(sheet), DEFAULT_SETTINGS),
   );
-  const { functionKey, values } = database.saved.getState()[1];
-  const form = FORMS[functionKey];
+
+function expectFormat1Whole({ rows, only, troubles }) {
+  expect(troubles).toEqual([]);
   expect(
-    present(form, solve(form, values), DEFAULT_SETTINGS).textOf(
-      'percentOfDesign',
+    rows('saved').map(({ name, note, createdAt }) => [name, note, createdAt]),
+  ).toEqual(
+    released.saved.data.map(({ name, note, createdAt }) => [
+      name,
+      note,
+      createdAt,
+    ]),
+  );
+  const joined = figures =>
+    figures.map(({ field, text }) => `${field}=${text}`).join('; ');
+  expect(
+    rows('history').map(made =>
+      made.kind === 'solve'
+        ? [joined(made.typed), joined(made.results)]
+        : [made.expression, made.text],
     ),
-  ).toBe('82%');
+  ).toEqual(
+    released.history.data.map(({ expression, displayText }) => [
+      expression,
+      displayText,
+    ]),
+  );
+  expect(only('settings')).toEqual(released.settings.data);
+  expect(recalled(only('memory'), '* 7 - 10 ft = conv mm')).toBe('0 MM');
+}
+
+test('format 1 opens whole, twice running, and its inputs give the answers that they gave', async () => {
+  const first = await start(texts);
+  expectFormat1Whole(first);
+  const second = await start({}, first.storage);
+  expectFormat1Whole(second);
+  const [fan, traverse] = second
+    .rows('saved')
+    .slice(0, 2)
+    .map(({ sheets }) => solve(sheets[0]));
+  expect([
+    fan.textOf('motorLoad'),
+    traverse.textOf('cfm'),
+    traverse.textOf('readings'),
+  ]).toEqual(['108.7%', '3281 CFM', '16']);
+  expect(traverse.solution.notes.map(({ id }) => id)).toEqual(['offDesign']);
+});
+
+test('a migration that is cut off at any write loses nothing', async () => {
+  const writes = released.history.data.length + released.saved.data.length + 2;
+  for (let allowed = 0; allowed <= writes; allowed++) {
+    const storage = mockStorage(new Map(Object.entries(texts)));
+    let left = allowed;
+    const dying = {
+      ...storage,
+      async setMany(entries) {
+        for (const [key, text] of Object.entries(entries)) {
+          if (left-- <= 0) {
+            throw new Error('Killed');
+          }
+          storage.items.set(key, text);
+        }
+      },
+    };
+    expect((await start({}, dying)).names()).toHaveLength(3);
+    jest.clearAllTimers();
+    expectFormat1Whole(await start({}, storage));
+  }
+});
+
+const withData = (key, data) => JSON.stringify({ ...released[key], data });
+const [one, two, three] = released.saved.data;
+
+test('what format 1 misread opens as typed, and what only its text told is kept', async () => {
+  const typed = {
+    pitch: { keys: '4.5 / 12', per: 16, si: false },
+    run: { keys: '12 ft', per: 16, si: false },
+  };
+  const { rows } = await start({
+    saved: withData('saved', [
+      {
+        ...one,
+        functionKey: 'rafter',
+        values: { typed, choices: {}, readings: [] },
+      },
+      {
+        ...three,
+        id: 'a',
+        result: pack(answer('1200 =')),
+        displayText: '1200 RPM',
+      },
+      {
+        ...three,
+        id: 'b',
+        result: pack(answer('108 in div 14 =')),
+        displayText: '7-23/32 IN',
+      },
+    ]),
+  });
+  const [rafter, ...results] = rows('saved');
+  expect(solve(rafter.sheets[0]).textOf('rise')).toBe('4 FT 6 IN');
+  expect(results.map(item => recalled(item.result, ''))).toEqual([
+    '1200 RPM',
+    '7-23/32 IN',
+  ]);
+});
+
+const sortedKeys = (_, value) =>
+  value && typeof value === 'object' && !Array.isArray(value)
+    ? Object.fromEntries(
+        Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)),
+      )
+    : value;
+
+test.each([
+  ['as written', undefined],
+  ['with the keys of its JSON sorted', sortedKeys],
+])('format 2 opens whole, %s', async (_, replacer) => {
+  const stored = Object.fromEntries(
+    Object.entries(current).map(([key, value]) => [
+      key,
+      JSON.stringify(value, replacer),
+    ]),
+  );
+  const { rows, valuesOn, troubles, storage } = await start(stored);
+  expect([troubles, Object.fromEntries(storage.items)]).toEqual([[], stored]);
+  const under = prefix =>
+    Object.keys(current)
+      .filter(key => key.startsWith(prefix))
+      .sort()
+      .reverse()
+      .map(key => current[key].data);
+  expect([rows('saved'), rows('history'), rows('work')]).toEqual([
+    under('saved/'),
+    under('history/'),
+    under('memory/'),
+  ]);
+  const [fan] = rows('saved');
+  expect(
+    [...fan.before, ...fan.sheets]
+      .filter(({ form }) => form === 'traverse')
+      .map(sheet => solve(sheet).textOf('cfm')),
+  ).toEqual(['4272 CFM', '4593.6 CFM']);
+  expect(
+    mainLine(
+      unpackCalculation(valuesOn('work').get('calculator')),
+      DEFAULT_SETTINGS,
+    ),
+  ).toBe('3 FT');
 });
 
 test.each([
@@ -77,17 +226,16 @@ test.each([
   ['2 sqrt =', 'sq - 2 =', '0'],
   ['3 / 32 * 2 sqrt =', 'div 2 sqrt =', '1/8 IN'],
   ['30 dms 15 =', '+ 1 =', '31°15\'0"'],
+  ['arck =', '* 30 dms =', '0.5236'],
   ['1 ee 300 neg * pi =', 'div pi * 1 ee 300 =', '1'],
 ])('%s is as accurate after a restart', async (before, then, wanted) => {
   const first = await start();
   first.database.setMemory(pack(answer(before)));
   await settle();
-  const { database } = await start({}, first.storage);
-  expect(recalled(database.memory.getState(), then)).toBe(wanted);
+  expect(recalled((await start({}, first.storage)).only('memory'), then)).toBe(
+    wanted,
+  );
 });
-
-const withData = (key, data) => JSON.stringify({ ...fixture[key], data });
-const [one, two, three] = fixture.saved.data;
 
 test.each([
   ['truncated JSON', texts.saved.slice(0, -40), [one, two]],
@@ -117,16 +265,14 @@ test.each([
   ],
   ['a wrong shape', withData('saved', { name: 'x' }), []],
   ['no envelope', JSON.stringify([one]), [one]],
-  ['a later version', JSON.stringify({ version: 2, data: [one] }), [one]],
   ['no JSON at all', 'not json', []],
   ['an empty text', '', []],
 ])(
   '%s costs only what is damaged, and a copy is kept',
   async (_, text, readable) => {
     const { database, storage, troubles } = await start({ saved: text });
-    expect(database.saved.getState()).toEqual(readable);
     expect(troubles).toEqual(['unreadable']);
-    database.addSaved(content, { name: 'New', note: '' });
+    database.save(content, named('New'));
     await settle();
     expect(storage.items.get('saved.unreadable')).toBe(text);
     expect((await start({}, storage)).names()).toEqual([
@@ -136,105 +282,179 @@ test.each([
   },
 );
 
-test('text cut at any point gives whole rows, and never part of one', async () => {
-  for (let length = 0; length < texts.saved.length; length += 7) {
-    const rows = (
-      await start({ saved: texts.saved.slice(0, length) })
-    ).database.saved.getState();
-    expect(rows).toEqual(fixture.saved.data.slice(0, rows.length));
-  }
+test('a damaged row of format 2 costs that row alone', async () => {
+  const stored = textsOf(current);
+  const key = Object.keys(stored).find(name => name.startsWith('saved/'));
+  const { names, storage } = await start({
+    ...stored,
+    [key]: stored[key].slice(0, -9),
+  });
+  expect(names()).toHaveLength(1);
+  expect(storage.items.get(`${key}.unreadable`)).toBe(stored[key].slice(0, -9));
 });
 
-test('an unknown setting costs that setting alone', async () => {
+test('an unknown setting costs that setting alone, and a second damaged text gets a second copy', async () => {
   const text = withData('settings', {
     decimals: 2,
     angleMode: 'grad',
     colour: 'red',
   });
-  const { database, storage } = await start({ settings: text });
-  expect(database.settings.getState()).toEqual({
-    ...DEFAULT_SETTINGS,
-    decimals: 2,
+  const { only, storage } = await start({
+    settings: text,
+    'settings.unreadable': 'first',
   });
-  expect(storage.items.get('settings.unreadable')).toBe(text);
+  expect(only('settings')).toEqual({ ...DEFAULT_SETTINGS, decimals: 2 });
+  expect(
+    ['', '.2'].map(end => storage.items.get(`settings.unreadable${end}`)),
+  ).toEqual(['first', text]);
 });
 
-test('a second damaged text does not replace the first copy', async () => {
-  const { storage } = await start({
-    memory: 'second',
-    'memory.unreadable': 'first',
-  });
-  expect(storage.items.get('memory.unreadable')).toBe('first');
-  expect(storage.items.get('memory.unreadable.2')).toBe('second');
-});
-
-test('a failed write keeps the state, says so, and is retried on the next change', async () => {
-  const { database, storage, troubles, names } = await start();
-  storage.rejects.writes = true;
-  database.addSaved(content, { name: 'Kept', note: '' });
-  await settle();
-  expect([troubles, names()]).toEqual([['couldNotSave'], ['Kept']]);
-  storage.rejects.writes = false;
+test('what a newer release wrote is left as it is, and is not called damaged', async () => {
+  const newer = Object.fromEntries(
+    [
+      'history',
+      'saved',
+      'settings',
+      'memory',
+      'memory/calculator',
+      'history/000000001-a',
+    ].map(key => [key, '{"version":99,"data":[1]}']),
+  );
+  const { database, storage, troubles, only } = await start(newer);
   database.setSettings({ decimals: 2 });
+  database.setMemory(result);
+  database.keepWork('calculator', () => ({ kind: 'told' }));
+  for (let count = 0; count < 201; count++) {
+    database.addHistory(row('x'));
+  }
   await settle();
+  expect(Object.fromEntries(storage.items)).toMatchObject(newer);
+  expect([new Set(troubles), only('settings').decimals]).toEqual([
+    new Set(['newerData']),
+    2,
+  ]);
+});
+
+test('a save is unsaved until it lands, and is retried with no other change', async () => {
+  const { database, storage, troubles } = await start();
+  const landed = jest.fn();
+  storage.rejects.writes = true;
+  const { id, landed: landing } = database.save(content, named('Kept'));
+  landing.then(landed);
+  await settle();
+  expect([
+    troubles,
+    [...database.saved.store.getState().unsaved],
+    landed.mock.calls,
+  ]).toEqual([['couldNotSave'], [id], []]);
+  storage.rejects.writes = false;
+  await settle();
+  expect(landed).toHaveBeenCalled();
   expect((await start({}, storage)).names()).toEqual(['Kept']);
 });
 
-test('a rejected read is retried, and what was done meanwhile is merged in', async () => {
-  const storage = createMemoryStorage(new Map(Object.entries(texts)));
+test('a rejected read is not an empty store, and what was done meanwhile is merged in', async () => {
+  const storage = mockStorage(new Map(Object.entries(texts)));
   storage.rejects.reads = true;
   const { database } = await start({}, storage);
-  database.addHistory(row('unseen'));
-  database.deleteHistory(database.history.getState());
   database.addHistory(row('meanwhile'));
   database.setSettings({ decimals: 2 });
   await settle();
   expect(Object.fromEntries(storage.items)).toEqual(texts);
+  expect(database.history.store.getState()).toMatchObject({
+    isOpen: false,
+    isFailing: true,
+  });
   storage.rejects.reads = false;
   await settle();
-  const later = (await start({}, storage)).database;
-  expect(later.history.getState().slice(1)).toEqual(fixture.history.data);
-  expect(later.settings.getState()).toMatchObject({
-    decimals: 2,
-    language: 'es',
-  });
+  const later = await start({}, storage);
+  expect(later.rows('history')).toHaveLength(released.history.data.length + 1);
+  expect(later.only('settings')).toMatchObject({ decimals: 2, language: 'es' });
 });
 
-test('two browser tabs keep what each other saved', async () => {
+test("a tab that leaves after a failed save takes nothing from another tab's", async () => {
   const first = await start();
-  const second = await start({}, first.storage);
-  first.database.addSaved(content, { name: 'First', note: '' });
+  const second = await start({}, mockStorage(first.storage.items));
+  first.storage.rejects.writes = true;
+  first.database.save(content, named('Late'));
+  first.database.setSettings({ decimals: 2 });
   await settle();
-  second.database.addSaved(content, { name: 'Second', note: '' });
+  ['A', 'B', 'C'].forEach(name => second.database.save(content, named(name)));
+  second.database.setSettings({ language: 'es' });
   await settle();
-  expect((await start({}, first.storage)).names()).toEqual(['Second', 'First']);
+  first.storage.rejects.writes = false;
+  await first.database.flush();
+  const later = await start({}, first.storage);
+  expect(later.names()).toEqual(['C', 'B', 'A', 'Late']);
+  expect(later.only('settings')).toMatchObject({ decimals: 2, language: 'es' });
 });
 
-test('quick changes share a write, and leaving the foreground flushes them', async () => {
-  const { database, storage } = await start();
-  const writes = jest.spyOn(storage, 'setItem');
-  for (let count = 1; count <= 205; count++) {
-    database.addHistory(row(String(count)));
-    await jest.advanceTimersByTimeAsync(1);
-  }
-  await database.flush();
-  expect(writes).toHaveBeenCalledTimes(2);
-  const rows = (await start({}, storage)).database.history.getState();
-  expect([rows.length, rows[0].expression, rows[199].expression]).toEqual([
-    200,
-    '205',
-    '6',
-  ]);
-});
-
-test('the 1,001st saved item is refused', async () => {
-  const full = Array.from({ length: 1000 }, (_, id) => ({
-    ...three,
-    id: String(id),
-  }));
-  const { database, names } = await start({ saved: withData('saved', full) });
-  expect(database.addSaved(content, { name: 'One more', note: '' })).toBe(
-    false,
+test('an item is renamed or updated in place, and deleted History rows come back in theirs', async () => {
+  const { database, storage, valuesOn } = await start(texts);
+  const [newest, , oldest] = newestFirst(valuesOn('saved').keys());
+  database.editSaved(oldest, { name: 'Plenum B', note: 'Roof' });
+  database.save(content, named('Updated'), newest);
+  const deleted = new Map([...valuesOn('history')].slice(2, 4));
+  database.deleteHistory([...deleted.keys()]);
+  await settle();
+  expect((await start({}, storage)).rows('history')).toHaveLength(8);
+  database.restoreHistory(deleted);
+  await settle();
+  const later = await start({}, storage);
+  expect(later.names()).toEqual(['Updated', two.name, 'Plenum B']);
+  expect(later.rows('history').map(({ createdAt }) => createdAt)).toEqual(
+    released.history.data.map(({ createdAt }) => createdAt),
   );
-  expect(names()).toHaveLength(1000);
 });
+
+test('History keeps the newest 200, even if the clock is set back', async () => {
+  const { database, storage } = await start();
+  for (let count = 1; count <= 205; count++) {
+    jest.setSystemTime(Date.now() - 60_000);
+    database.addHistory(row(String(count)));
+  }
+  await settle();
+  const rows = (await start({}, storage)).rows('history');
+  expect([
+    storage.items.size,
+    rows[0].expression,
+    rows[199].expression,
+  ]).toEqual([200, '205', '6']);
+});
+
+test('1,000 traverses of 200 readings fit, a save writes only itself, and one more is refused', async () => {
+  const { database, storage } = await start();
+  const sheet = {
+    form: 'traverse',
+    typed: [],
+    choices: {},
+    items: Array(200).fill({ keys: '0.125', per: 32, si: true }),
+    newItems: [],
+  };
+  const job = {
+    kind: 'inputs',
+    panel: 'fan',
+    form: 'traverse',
+    sheets: [sheet],
+    before: [sheet],
+  };
+  for (let count = 1; count < 1000; count++) {
+    database.save(job, named(`AHU-${count}`));
+  }
+  await settle();
+  const later = createDatabase(storage, () => {});
+  await later.load();
+  const [reads, writes] = ['getMany', 'setMany'].map(name =>
+    jest.spyOn(storage, name),
+  );
+  await later.save(job, named('Last')).landed;
+  expect([
+    reads.mock.calls.flat(2).length,
+    writes.mock.calls.flat().flatMap(Object.keys).length,
+  ]).toEqual([1, 1]);
+  expect(later.save(job, named('One more'))).toBeNull();
+  expect(storage.items.size).toBe(1000);
+  expect(
+    Math.max(...[...storage.items.values()].map(text => text.length)),
+  ).toBeLessThan(1e6);
+}, 60_000);

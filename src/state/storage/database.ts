@@ -61,6 +61,8 @@ export interface Database {
   setMemory(value: StoredQuantity | null): void;
   /** `pack` is called only when the work is written. */
   keepWork(id: string, pack: () => Work): void;
+  /** Calls back before a write takes the place of work that was never shown here: another tab's, or one read late. */
+  whenWorkIsDisplaced(keep: (work: Work) => void): void;
 }
 
 const now = (): string => new Date().toISOString();
@@ -125,10 +127,24 @@ export function createDatabase(
   );
 
   const unpacked = new Map<string, () => Work>();
+  const shown = new WeakSet<Work>();
+  const keepers: ((work: Work) => void)[] = [];
+  work.store.subscribe(({ isOpen, values }, before) => {
+    if (isOpen && !before.isOpen) {
+      values.forEach((left, id) => unpacked.has(id) || shown.add(left));
+    }
+  });
   function writeWork(): Promise<void> {
     unpacked.forEach((pack, id) => {
       const packed = pack();
-      work.change(id, () => packed);
+      shown.add(packed);
+      work.change(id, old => {
+        if (old && !shown.has(old)) {
+          shown.add(old);
+          keepers.forEach(keep => keep(old));
+        }
+        return packed;
+      });
     });
     unpacked.clear();
     return work.sync();
@@ -204,5 +220,6 @@ export function createDatabase(
       unpacked.set(id, pack);
       writeWorkSoon();
     },
+    whenWorkIsDisplaced: keep => keepers.push(keep),
   };
 }

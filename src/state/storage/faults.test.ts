@@ -1,40 +1,43 @@
-/** Random use of the database over storage that rejects, stalls, reorders and restarts. */
+/** Two tabs in random use, over storage that rejects, stalls, reorders and is killed part way through a write. */
 import fc from 'fast-check';
-import { ONE } from '../math/real';
+import released from '../../../tests/fixtures/storage-v1.json';
+import { mockStorage, textsOf } from '../../../tests/mockStorage';
 import { quantity } from '../math/quantity';
+import { ONE } from '../math/real';
 import { createDatabase } from './database';
 import { pack } from './storedQuantity';
 
 jest.useFakeTimers();
 
 const result = pack(quantity(ONE));
-const KEYS = ['history', 'saved', 'settings', 'memory'];
+const drainPromises = async () => {
+  for (let turn = 0; turn < 25; turn++) {
+    await null;
+  }
+};
 
 /** Every call waits until the test answers it, in any order. */
-function stalledStorage(disk) {
+function openTab(disk, number) {
   const calls = [];
-  const wait = (kind, key, land) =>
+  const waiting = name => given =>
     new Promise((resolve, reject) =>
-      calls.push({ kind, key, land, resolve, reject }),
+      calls.push({ name, given, resolve, reject }),
     );
+  const storage = Object.fromEntries(
+    ['getAllKeys', 'getMany', 'setMany', 'removeMany'].map(name => [
+      name,
+      waiting(name),
+    ]),
+  );
+  const database = createDatabase(storage, () => {});
+  database.load();
+  database.saved.sync('open');
   return {
     calls,
-    getItem: key => wait('read', key, () => disk.get(key) ?? null),
-    setItem: (key, text) => wait('write', key, () => disk.set(key, text)),
-  };
-}
-
-/** What a text on disk holds, as the facts that the user put there. */
-function factsOn(disk) {
-  const [history, saved, settings, memory] = KEYS.map(
-    key => JSON.parse(disk.get(key) ?? '{}').data,
-  );
-  return {
-    history: (history ?? []).map(row => row.expression),
-    saved: (saved ?? []).map(item => item.name),
-    decimals: settings?.decimals ?? 4,
-    angleMode: settings?.angleMode ?? 'deg',
-    memory: memory?.exact ?? null,
+    database,
+    disk: mockStorage(disk),
+    number,
+    promised: new Map(),
   };
 }
 
@@ -45,129 +48,153 @@ const step = fc.tuple(
       'save',
       'save',
       'delete',
-      'decimals',
-      'angleMode',
-      'store',
+      'setting',
+      'type',
+      'type',
       'wait',
       'leave',
-      'restart',
+      'kill',
+      'killInWrite',
     ],
-    ...[
-      'answer',
-      'answer',
-      'answer',
-      'answer',
-      'answer',
-      'answer',
-      'reject',
-      'reject',
-      'landAndReject',
-    ],
+    ...Array(14).fill('answer'),
+    ...['reject', 'reject', 'landAndReject'],
   ),
-  fc.nat(1000),
+  fc.nat(1),
+  fc.nat(5000),
 );
 
-async function run(steps) {
-  const disk = new Map();
-  let storage;
-  let database;
-  let wanted;
+async function run(fromFormat1, steps) {
+  jest.clearAllTimers();
+  const disk = new Map(fromFormat1 ? Object.entries(textsOf(released)) : []);
+  const tabs = [openTab(disk, 0), openTab(disk, 1)];
+  const reportedSaved = new Set(
+    fromFormat1 ? released.saved.data.map(({ name }) => name) : [],
+  );
   const deleted = new Set();
+  const stored = key => JSON.parse(disk.get(key) ?? '{}').data;
+  const under = prefix =>
+    [...disk.keys()].filter(key => key.startsWith(prefix)).map(stored);
+  const savedNames = () =>
+    [...(stored('saved') ?? []), ...under('saved/')].map(({ name }) => name);
 
-  function restart() {
-    jest.clearAllTimers();
-    storage = stalledStorage(disk);
-    database = createDatabase(storage, () => {});
-    database.load();
-    // Only what had not reached the disk may go with a killed app.
-    wanted = factsOn(disk);
-  }
-
-  function finish(pick, { lands, rejects }) {
-    const [call] = storage.calls.splice(pick % (storage.calls.length || 1), 1);
-    const before = factsOn(disk);
-    const value = lands && call?.land();
-    const after = factsOn(disk);
-    const kept = [...after.history, ...after.saved, ...deleted];
-    expect(
-      [...before.history, ...before.saved].filter(fact => !kept.includes(fact)),
-    ).toEqual([]);
+  async function finish(tab, pick, { lands, rejects }) {
+    const [call] = tab.calls.splice(pick % (tab.calls.length || 1), 1);
+    const value = lands && call && (await tab.disk[call.name](call.given));
     call?.[rejects ? 'reject' : 'resolve'](value);
   }
+  const kill = tab => (tabs[tab.number] = openTab(disk, tab.number));
 
+  // Each change leaves a promise that must hold in the end, unless its tab is killed first.
   const actions = {
-    calculate(name) {
-      database.addHistory({
+    calculate(tab, name) {
+      tab.database.addHistory({
+        kind: 'calculation',
         expression: name,
-        displayText: '1',
+        radians: false,
+        text: '1',
         result,
-        solve: null,
       });
-      wanted.history.unshift(name);
-    },
-    save(name) {
-      database.addSaved(
-        { kind: 'result', result, displayText: '1' },
-        { name, note: '' },
+      tab.promised.set(name, () =>
+        under('history/').some(({ expression }) => expression === name),
       );
-      wanted.saved.unshift(name);
     },
-    delete(_, pick) {
-      const items = database.saved.getState();
-      const item = items[pick % items.length];
+    save(tab, name) {
+      tab.database
+        .save({ kind: 'result', result, text: '1' }, { name, note: '' })
+        .landed.then(() => reportedSaved.add(name));
+      tab.promised.set(
+        name,
+        () => deleted.has(name) || savedNames().includes(name),
+      );
+    },
+    delete(tab, _, pick) {
+      const items = [...tab.database.saved.store.getState().values];
+      const [id, item] = items[pick % items.length] ?? [];
       if (item) {
-        database.deleteSaved(item.id);
+        tab.database.deleteSaved(id);
         deleted.add(item.name);
-        wanted.saved = wanted.saved.filter(name => name !== item.name);
       }
     },
-    decimals: (_, pick) =>
-      database.setSettings({ decimals: (wanted.decimals = pick % 7) }),
-    angleMode: (_, pick) =>
-      database.setSettings({
-        angleMode: (wanted.angleMode = pick % 2 ? 'rad' : 'deg'),
-      }),
-    store: (_, pick) =>
-      database.setMemory({ ...result, exact: (wanted.memory = `${pick}/1`) }),
-    wait: (_, pick) => jest.advanceTimersByTime(pick),
-    leave: () => database.flush(),
-    restart,
-    answer: (_, pick) => finish(pick, { lands: true }),
-    reject: (_, pick) => finish(pick, { rejects: true }),
-    landAndReject: (_, pick) => finish(pick, { lands: true, rejects: true }),
+    setting(tab, _, pick) {
+      if (tab.number === 0) {
+        tab.database.setSettings({ decimals: pick % 7 });
+        tab.promised.set(
+          'decimals',
+          () => stored('settings').decimals === pick % 7,
+        );
+      }
+    },
+    type(tab, name) {
+      tab.database.keepWork(`form${tab.number}`, () => ({
+        kind: 'tabs',
+        tabs: { name },
+      }));
+      tab.promised.set(
+        'work',
+        () => stored(`memory/form${tab.number}`).tabs.name === name,
+      );
+    },
+    wait: (_, __, pick) => jest.advanceTimersByTime(pick),
+    leave(tab) {
+      tab.database.flush();
+    },
+    kill,
+    killInWrite(tab, _, pick) {
+      const entries = Object.entries(
+        tab.calls.find(({ name }) => name === 'setMany')?.given ?? {},
+      );
+      entries
+        .slice(0, pick % (entries.length + 1))
+        .forEach(([key, text]) => disk.set(key, text));
+      kill(tab);
+    },
+    answer: (tab, _, pick) => finish(tab, pick, { lands: true }),
+    reject: (tab, _, pick) => finish(tab, pick, { rejects: true }),
+    landAndReject: (tab, _, pick) =>
+      finish(tab, pick, { lands: true, rejects: true }),
   };
-  const drainPromises = async () => {
-    for (let turn = 0; turn < 20; turn++) {
-      await null;
+
+  for (const [index, [action, number, pick]] of steps.entries()) {
+    await drainPromises();
+    await actions[action](tabs[number], `n${index}`, pick);
+    const names = savedNames();
+    expect(
+      [...reportedSaved].filter(
+        name => !names.includes(name) && !deleted.has(name),
+      ),
+    ).toEqual([]);
+  }
+
+  // Storage recovers. Nobody touches the app.
+  for (let round = 0; round < 3; round++) {
+    await drainPromises();
+    jest.advanceTimersByTime(5000);
+    await drainPromises();
+    for (const tab of tabs) {
+      while (tab.calls.length > 0) {
+        await finish(tab, 0, { lands: true });
+        await drainPromises();
+      }
     }
-  };
-
-  restart();
-  for (const [index, [action, pick]] of steps.entries()) {
-    await drainPromises();
-    actions[action](`n${index}`, pick);
-    const writing = storage.calls
-      .filter(call => call.kind === 'write')
-      .map(call => call.key);
-    expect(new Set(writing).size).toBe(writing.length);
   }
-
-  // Storage recovers, and the app comes back to the foreground.
-  database.load();
-  await drainPromises();
-  while (storage.calls.length > 0) {
-    finish(0, { lands: true });
-    await drainPromises();
-  }
-  expect(factsOn(disk)).toEqual(wanted);
-  expect(database.saved.getState().map(item => item.name)).toEqual(
-    wanted.saved,
+  expect(
+    tabs.flatMap(({ promised }) =>
+      [...promised].filter(([, holds]) => !holds()).map(([name]) => name),
+    ),
+  ).toEqual([]);
+  expect(new Set(savedNames()).size).toBe(savedNames().length);
+  expect(stored('settings')?.language).toBe(
+    fromFormat1 ? 'es' : stored('settings') && 'system',
   );
 }
 
-test('nothing that was written is lost, and a failed read never leads to an overwrite', async () => {
+test('nothing reported as saved is lost, and every other change lands once storage recovers', async () => {
   await fc.assert(
-    fc.asyncProperty(fc.array(step, { maxLength: 80, size: 'max' }), run),
-    { numRuns: 1000 },
+    fc.asyncProperty(
+      fc.boolean(),
+      fc.array(step, { maxLength: 150, size: 'max' }),
+      run,
+    ),
+    { numRuns: 400 },
   );
-}, 60_000);
+}, 120_000);

@@ -41,7 +41,7 @@ export interface Plan<Value> {
     readonly key: string;
     readonly format: Format<ReadonlyMap<string, Value>>;
   };
-  /** Each change replaces the whole value, so a key that has been read once need not be read again. */
+  /** Each change replaces the whole value, so only the last one for an id need be kept. */
   readonly replaces?: boolean;
 }
 
@@ -226,9 +226,7 @@ export function createShelf<Value>(
       await list();
     }
     const changes = [...pending];
-    const changed = changes
-      .map(({ id }) => id)
-      .filter(id => !replaces || !stored.has(id));
+    const changed = changes.map(({ id }) => id);
     const ids = [
       ...new Set(
         opens ? [...changed, ...(listed ?? []), ...stored.keys()] : changed,
@@ -282,6 +280,9 @@ export function createShelf<Value>(
           { id, change, landed },
         ];
         publish([id]);
+        if (stored.get(id)?.isNewer && !replaces) {
+          report('newerData');
+        }
       }),
   };
 }

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
-import { BLANK, Calculation, chainOf } from '../calculator/calculation';
-import { shownValue } from '../calculator/draft';
+import { BLANK, Calculation, chainOf, replay } from '../calculator/calculation';
+import { committed, shownValue } from '../calculator/draft';
+import { last } from '../calculator/expression';
 import { Key } from '../calculator/keys';
 import { workedText } from '../calculator/readout';
 import {
@@ -36,6 +37,14 @@ whenWorkIsRead(work => {
     useCalculator.getState().calculation === BLANK
   ) {
     useCalculator.setState({ calculation: unpackCalculation(left) });
+  }
+});
+
+database.whenWorkIsDisplaced(work => {
+  const left = work.kind === 'calculation' && unpackCalculation(work);
+  if (left && holdsSeveralValues(left)) {
+    record(replay([{ move: '=', settings: left.settings }], left));
+    notify('keptInHistory');
   }
 });
 
@@ -111,8 +120,8 @@ export function pressKey(key: Key): Key | null {
   if (effect?.type === 'worked') {
     record(calculation);
   } else if (effect?.type === 'stored') {
-    database.setMemory(memory && pack(memory));
     notify(memory ? 'stored' : 'memoryCleared');
+    database.setMemory(memory && pack(memory));
   } else if (effect?.type === 'refused') {
     notify(effect.refusal);
   }
@@ -120,14 +129,19 @@ export function pressKey(key: Key): Key | null {
 }
 
 export function sendToCalculator(value: Quantity): void {
-  const next = make(
-    useCalculator.getState(),
-    { type: 'send', value },
-    currentSettings(),
-  );
-  show(next);
+  const state = useCalculator.getState();
+  const next = make(state, { type: 'send', value }, currentSettings());
+  const { calculation } = state;
+  const takesPlaceOfTerm =
+    holdsSeveralValues(calculation) &&
+    calculation.phase === 'editing' &&
+    last(committed(calculation).tokens)?.type === 'operand';
   if (next.effect?.type === 'refused') {
     notify(next.effect.refusal);
+  } else if (takesPlaceOfTerm) {
+    replaceWithUndo('valueReplaced', next.calculation);
+  } else {
+    show(next);
   }
 }
 

@@ -1,18 +1,19 @@
 /** What the user does to the fan job as a whole. */
+import { submit } from '../forms/edit/editor';
 import { Input } from '../forms/input';
 import { BLANK_JOB, editorIn, Job } from '../forms/job';
 import { isFilled } from '../forms/sheet';
 import { formById, jobIdOf } from '../panels';
 import { fanLaws } from '../panels/fan/fanLaws/form';
 import { NamedReport } from '../panels/fan/job/export';
-import { carry, measureAgain } from '../panels/fan/job/job';
+import { carry, formInError, measureAgain } from '../panels/fan/job/job';
 import { reportOf } from '../panels/fan/job/report';
 import { traverse } from '../panels/fan/traverse/form';
 import { Settings } from '../settings';
 import { SavedRecord } from '../storage/rows';
 import type { Strings } from '../strings/types';
 import { currentSettings } from './data';
-import { jobOf, replaceJob, setJob, showTab } from './jobs';
+import { edit, jobOf, replaceJob, setJob, showTab } from './jobs';
 import { unpackAll } from './storedJob';
 
 export const fanJob = (): Job => jobOf(fanLaws);
@@ -26,6 +27,16 @@ export function carryToFanLaws(asked?: 'same' | 'other'): void {
   } else {
     setJob(fanLaws, next);
   }
+}
+
+/** Goes to the form that has an error, and says whether there was one. */
+export function showAnyError(): boolean {
+  const form = formInError(fanJob(), currentSettings());
+  if (form) {
+    showTab('fan', form.id);
+    edit(form, editor => submit(form, editor, currentSettings()));
+  }
+  return form !== undefined;
 }
 
 export function startMeasuringAgain(

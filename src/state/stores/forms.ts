@@ -11,19 +11,16 @@ import {
 import { PadKey, pressPad } from '../forms/edit/pad';
 import { fill } from '../forms/edit/script';
 import { BLANK_JOB, isBlankJob, withEditor } from '../forms/job';
-import { answersOf } from '../forms/present/answers';
-import { Figure, typedFigures } from '../forms/present/names';
 import { isFilled, signatureOf } from '../forms/sheet';
 import { Failure } from '../forms/solve/failure';
-import { Solution } from '../forms/solve/solve';
 import { panelOf } from '../panels';
 import { DEFAULT_SETTINGS } from '../settings';
 import { PanelId } from '../strings/catalogue';
 import { displayValue } from './calculator';
-import { currentSettings, database } from './data';
+import { currentSettings } from './data';
+import { keepUnsolved, recordSolve } from './jobHistory';
 import { edit, editorOf, jobOf, replaceJob, showTab } from './jobs';
 import { notify } from './notices';
-import { packInputs } from './storedJob';
 
 export function pressPadKey(form: Form, key: PadKey): void {
   const editor = editorOf(form);
@@ -56,26 +53,6 @@ export function chooseOption(form: Form, id: string, option: string): void {
   }
 }
 
-function record(panel: PanelId, solution: Solution): void {
-  const { form, sheet, context, notes } = solution;
-  const stored = (
-    figures: readonly Figure[],
-  ): { field: string; text: string }[] =>
-    figures.map(({ id, text }) => ({ field: id, text }));
-  const results = [...answersOf(solution).results.values()].map(
-    ({ nameId, text }) => ({ id: nameId, text }),
-  );
-  database.addHistory({
-    kind: 'solve',
-    ...packInputs(panel, form.id, jobOf(form)),
-    typed: stored(typedFigures(form, sheet, context.settings)),
-    results: stored(results),
-    notes: notes.flatMap(({ id, tone }) =>
-      tone !== 'good' && form.words.en.notes?.[id] ? { note: id, tone } : [],
-    ),
-  });
-}
-
 /** A Solve that asks what the last one asked adds nothing to History. */
 export function solveForm(panel: PanelId, form: Form): void {
   const settings = currentSettings();
@@ -88,14 +65,19 @@ export function solveForm(panel: PanelId, form: Form): void {
       signatureOf(variantOf(form, last.choices), last) ===
         signatureOf(outcome.variant, outcome.sheet);
     if (!isRepeat) {
-      record(panel, outcome);
+      recordSolve(panel, jobOf(form), outcome);
     }
   }
 }
 
 export function clearForm(form: Form): void {
   const next = withEditor(jobOf(form), form, BLANK_EDITOR);
-  replaceJob(form, 'formCleared', isBlankJob(next) ? BLANK_JOB : next);
+  // What is typed next may be another job, so it must not pass for the saved one.
+  replaceJob(
+    form,
+    'formCleared',
+    isBlankJob(next) ? BLANK_JOB : { ...next, saved: null },
+  );
 }
 
 /** Gives the panel to show. */
@@ -103,6 +85,7 @@ export function loadExample(form: Form, from?: PanelId): PanelId {
   const panel = panelOf(form, from);
   const sheet = fill(form, form.example.inputs, DEFAULT_SETTINGS);
   showTab(panel, form.id);
+  keepUnsolved(jobOf(form));
   replaceJob(
     form,
     'exampleLoaded',

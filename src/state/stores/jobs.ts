@@ -8,6 +8,7 @@ import { StoredInputs } from '../storage/rows';
 import { PanelId } from '../strings/catalogue';
 import type { Notice } from '../strings/types';
 import { currentSettings, database, whenWorkIsRead } from './data';
+import { keepUnsolved } from './jobHistory';
 import { notify, withdrawUndo } from './notices';
 import { packWork, unpackInputs, unpackWork } from './storedJob';
 
@@ -29,6 +30,12 @@ whenWorkIsRead(work => {
     jobs: { ...Object.fromEntries(jobs), ...state.jobs },
     tabs: { ...(left?.kind === 'tabs' && left.tabs), ...state.tabs },
   }));
+});
+
+database.whenWorkIsDisplaced(work => {
+  if (work.kind === 'job' && keepUnsolved(unpackWork(work), 1)) {
+    notify('keptInHistory');
+  }
 });
 
 const jobIn = ({ jobs }: Jobs, form: Form): Job =>
@@ -92,6 +99,7 @@ export function openInputs(
   }
   const panel = panelOf(form, inputs.panel);
   showTab(panel, form.id);
+  keepUnsolved(jobOf(form));
   replaceJob(form, 'formReplaced', {
     ...unpackInputs(inputs, currentSettings()),
     saved,

@@ -10,6 +10,7 @@ const NEED_READING: readonly Notice[] = [
   'unreadable',
   'newerData',
   'savedForNow',
+  'keptInHistory',
 ];
 
 export interface ShownNotice {

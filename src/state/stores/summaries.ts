@@ -18,6 +18,9 @@ export interface Summary {
   readonly warnings: readonly Message[];
 }
 
+/** In a Saved row, so that a whole fan job still fits a small screen. */
+const MOST_TYPED = 6;
+
 function summarise(
   form: Form,
   panel: string | null,
@@ -91,14 +94,21 @@ export const inputsSummary = (
     const solution = solutionOf(form, sheet, settings);
     const lead = solution && answersOf(solution).lead;
     const results = lead ? [{ id: lead.nameId, text: lead.text }] : [];
-    return summarise(
+    const typed = typedFigures(form, solution?.sheet ?? sheet, settings);
+    const summary = summarise(
       form,
       panel,
-      {
-        typed: typedFigures(form, solution?.sheet ?? sheet, settings),
-        results,
-        notes: [],
-      },
+      { typed, results, notes: [] },
       strings,
     );
+    const lines = summary.typed;
+    return lines.length > MOST_TYPED + 1
+      ? {
+          ...summary,
+          typed: [
+            ...lines.slice(0, MOST_TYPED),
+            ['…', `+${lines.length - MOST_TYPED}`],
+          ],
+        }
+      : summary;
   });

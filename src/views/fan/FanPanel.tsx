@@ -10,10 +10,12 @@ import { database, useSettings, useStrings } from '../../state/stores/data';
 import { startNewFan } from '../../state/stores/fan';
 import { FormPane } from '../panel/FormPane';
 import { Panel } from '../panel/Panel';
+import { CarryWarning } from './CarryWarning';
 import { askAndCarry, askAndMeasureAgain } from './questions';
 import { ReportPane } from './ReportPane';
 
 const REPORT = 'report';
+const CARRY_WARNING = <CarryWarning />;
 
 /** A panel like any other, with the IP/SI switch, the report, and the steps from one form of the job to the next. */
 export function FanPanel({
@@ -66,6 +68,7 @@ export function FanPanel({
           key={form.id}
           panel="fan"
           form={form}
+          warning={form === fanLaws && CARRY_WARNING}
           next={next}
           restart={next && newFan}
         />

@@ -15,6 +15,7 @@ import {
 import {
   carryToFanLaws,
   fanJob,
+  showAnyError,
   startMeasuringAgain,
 } from '../../state/stores/fan';
 import { closeDialog, showDialog } from '../DialogScreen';
@@ -95,4 +96,8 @@ function SettingDialog(): ReactElement {
   );
 }
 
-export const askAndMeasureAgain = (): void => showDialog(<SettingDialog />);
+export function askAndMeasureAgain(): void {
+  if (!showAnyError()) {
+    showDialog(<SettingDialog />);
+  }
+}

@@ -1,4 +1,4 @@
-import { memo, ReactElement, useEffect, useMemo } from 'react';
+import { memo, ReactElement, ReactNode, useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextButton } from '../../components/Button';
 import { Action, ButtonRow } from '../../components/ButtonRow';
@@ -61,6 +61,8 @@ const FieldSketch = memo(
 interface Props {
   readonly panel: PanelId;
   readonly form: Form;
+  /** About the job as a whole, above the form. */
+  readonly warning?: ReactNode;
   /** What follows once it is solved, in place of Change inputs. */
   readonly next?: Action;
   /** Beside Clear form. */
@@ -68,7 +70,13 @@ interface Props {
 }
 
 /** One tab of a panel: the form above its keypad, or its answers above what to do next. */
-export function FormPane({ panel, form, next, restart }: Props): ReactElement {
+export function FormPane({
+  panel,
+  form,
+  warning,
+  next,
+  restart,
+}: Props): ReactElement {
   const strings = useStrings();
   const settings = useSettings();
   const editor = useEditor(form);
@@ -118,6 +126,7 @@ export function FormPane({ panel, form, next, restart }: Props): ReactElement {
         />
       )}
       <RevealingScroll toTop={answered && editor.solve}>
+        {warning}
         <FormBody
           view={view}
           actions={actions}

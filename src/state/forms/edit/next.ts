@@ -6,6 +6,11 @@ import { gridOf } from '../solve/grid';
 import { frameOf, isSurplus } from '../solve/reach';
 import { Editor, Focus, focusOn, placeOf, reachable } from './editor';
 
+function pointsIn(form: Form, { sheet }: Editor, settings: Settings): number {
+  const grid = gridOf(form, sheet, settings);
+  return grid ? grid.rows * grid.columns : 0;
+}
+
 /** The next point, typed or not. Past the list's end, a blank place is not left behind. */
 function nextItem(
   form: Form,
@@ -14,8 +19,7 @@ function nextItem(
   settings: Settings,
 ): Editor {
   const { items } = editor.sheet;
-  const grid = gridOf(form, editor.sheet, settings);
-  const places = Math.max(items.length, grid ? grid.rows * grid.columns : 0);
+  const places = Math.max(items.length, pointsIn(form, editor, settings));
   const goesOn = isFilled(items[index]) || index + 1 < places;
   return focusOn(editor, { id, index: goesOn ? index + 1 : index });
 }
@@ -54,5 +58,12 @@ export function next(
     !typed.some(held => held.id === id);
   const following =
     ahead.find(isWorthTyping) ?? fields.filter(isWanted).find(isWorthTyping);
-  return focusOn(editor, following ? placeOf(following, sheet) : 'end');
+  const to = following && placeOf(following, sheet);
+  const points = to?.index ? pointsIn(form, editor, settings) : 0;
+  // A full grid is typed over if it is left from the last Solve, and is never added to.
+  if (points > 0 && (to?.index ?? 0) >= points) {
+    const isLeft = sheet.items[0]?.age === 'old';
+    return focusOn(editor, to && isLeft ? { ...to, index: 0 } : 'end');
+  }
+  return focusOn(editor, to ?? 'end');
 }

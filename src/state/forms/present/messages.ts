@@ -178,7 +178,11 @@ export function inSpeech(
     ...(form?.beside ?? []).map(id => answers?.results.get(id)),
   ];
   const sentences = [
-    ...messages.flatMap(({ headline, advice }) => [headline, advice]),
+    ...messages.flatMap(({ headline, meter, advice }) => [
+      headline,
+      meter && answers?.textOf(meter),
+      advice,
+    ]),
     ...[...new Set(main)].map(
       result =>
         result &&

@@ -4,7 +4,7 @@ import { Real } from '../../math/real';
 import { Typed } from '../sheet';
 import { Derivation } from './derive';
 import { Failure, orFailure } from './failure';
-import { determined, Frame, isSurplus } from './reach';
+import { determined, Frame, isSurplus, reach } from './reach';
 
 export interface Trial {
   /** Derives all that follows from these fields. Throws a `Failure`. */
@@ -46,6 +46,26 @@ function withoutRepeats(
   );
 }
 
+/** How many of the form's goals a basis reaches, and how many of the newer values it needs. The share of all that it needs breaks a tie. */
+function worth(
+  frame: Frame,
+  basis: readonly string[],
+  newer: readonly string[],
+): number {
+  const reached = reach(frame, basis);
+  const isNeeded = (id: string): boolean =>
+    reach(
+      frame,
+      basis.filter(other => other !== id),
+    ).size <
+    reached.size - 1;
+  return (
+    frame.form.goal.filter(id => reached.has(id)).length +
+    newer.filter(isNeeded).length +
+    basis.filter(isNeeded).length / basis.length
+  );
+}
+
 /** The fields to solve from. `typed` is oldest first. Throws a `Failure`. */
 export function basisOf(
   frame: Frame,
@@ -77,6 +97,19 @@ export function basisOf(
     [...newestFirst(true, false), ...measurements],
     trial,
   );
-  const basis = newestFirst(false, false).reduce(admit, fixed);
+  const leftovers = newestFirst(false, false);
+  // The oldest gives way, unless the newer values are of no use without it.
+  const basis = leftovers
+    .map(yielding =>
+      [...leftovers.filter(id => id !== yielding), yielding].reduce(
+        admit,
+        fixed,
+      ),
+    )
+    .reduceRight(
+      (best, other) =>
+        worth(frame, other, fixed) > worth(frame, best, fixed) ? other : best,
+      leftovers.reduce(admit, fixed),
+    );
   return all.filter(id => basis.includes(id));
 }

@@ -44,10 +44,12 @@ export const DUCT_SIZE: Measure = {
   text: (value, context) => {
     const { settings } = context;
     const isForced = airIsSi(settings) || isMetric(settings);
-    return formatQuantity(
-      TAPE.quantity(value, context),
-      isForced ? { ...settings, dimensionFormat: 'ftInFrac' } : settings,
-    );
+    const length = TAPE.quantity(value, context);
+    return formatQuantity(length, {
+      ...settings,
+      dimensionFormat: isForced ? 'ftInFrac' : settings.dimensionFormat,
+      decimals: length.unit === 'mm' ? 2 : settings.decimals,
+    });
   },
 };
 

@@ -58,8 +58,7 @@ export const screens = {
     newFan: 'New fan started',
     measuringAgain: 'Kept as Before. Measure again',
     rowsDeleted: 'Deleted',
-    savedForNow:
-      'Saved. Add the app to your home screen, so that the browser keeps your data',
+    savedForNow: 'Saved. Add the app to your home screen to keep your data',
     couldNotSave: 'Could not save yet. Trying again',
     couldNotShare: 'Could not share',
     newerData:
@@ -70,6 +69,8 @@ export const screens = {
     stored: 'Stored',
     saved: 'Saved',
     formCleared: 'Form cleared',
+    valueReplaced: 'It took the place of the last value',
+    keptInHistory: 'Other unfinished work is now in History',
     formReplaced: 'Earlier values replaced',
     couldNotRead: 'Could not read stored data yet. Trying again',
     unreadable: 'Some stored data was damaged. A copy was kept',
@@ -145,7 +146,7 @@ export const screens = {
     keys: 'Keys',
     formula: 'Formula',
     example: 'Worked example',
-    defaults: 'With the default settings.',
+    defaults: 'With the default settings: degrees, and 1/16.',
   },
   crash: {
     title: 'This screen ran into a problem',

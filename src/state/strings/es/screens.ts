@@ -61,7 +61,7 @@ export const screens: typeof english = {
     measuringAgain: 'Quedó como Antes. Mida otra vez',
     rowsDeleted: 'Eliminado',
     savedForNow:
-      'Guardado. Añada la app a la pantalla de inicio para que el navegador conserve sus datos',
+      'Guardado. Añada la app a la pantalla de inicio y no perderá sus datos',
     couldNotSave: 'Aún no se pudo guardar. Se reintentará',
     couldNotShare: 'No se pudo compartir',
     newerData:
@@ -72,6 +72,8 @@ export const screens: typeof english = {
     stored: 'En memoria',
     saved: 'Guardado',
     formCleared: 'Datos borrados',
+    valueReplaced: 'Tomó el lugar del último valor',
+    keptInHistory: 'Otro trabajo sin terminar quedó en el Historial',
     formReplaced: 'Valores anteriores reemplazados',
     couldNotRead: 'Aún no se pudieron leer los datos. Se reintentará',
     unreadable: 'Había datos dañados. Se conservó una copia',
@@ -146,7 +148,7 @@ export const screens: typeof english = {
     keys: 'Teclas',
     formula: 'Fórmula',
     example: 'Ejemplo resuelto',
-    defaults: 'Con los ajustes predeterminados.',
+    defaults: 'Con los ajustes iniciales: grados y 1/16.',
   },
   crash: {
     title: 'Esta pantalla tuvo un problema',

@@ -1,6 +1,7 @@
 /** One fan is one job: its Traverse and its Fan laws. These are the steps between them. */
 import { idsIn, variantOf } from '../../../forms/define/layout';
 import { Field } from '../../../forms/define/field';
+import { Form } from '../../../forms/define/form';
 import { BLANK_EDITOR, goTo } from '../../../forms/edit/editor';
 import { recalledInput } from '../../../forms/edit/typing';
 import { Input, inputText } from '../../../forms/input';
@@ -11,11 +12,13 @@ import {
   inputAt,
   isFilled,
   Sheet,
+  Typed,
   typedIn,
   withInput,
   without,
 } from '../../../forms/sheet';
-import { solutionOf } from '../../../forms/solve/solve';
+import { Failure } from '../../../forms/solve/failure';
+import { outcomeOf, solutionOf } from '../../../forms/solve/solve';
 import { Settings } from '../../../settings';
 import { changesFan, onVfd } from '../fanLaws/fields';
 import { fanLaws } from '../fanLaws/form';
@@ -50,26 +53,34 @@ const withoutCarried = (sheet: Sheet): Sheet => ({
 export const ownValues = (job: Job, settings: Settings): Figure[] =>
   typedFigures(fanLaws, withoutCarried(editorIn(job, fanLaws).sheet), settings);
 
-/** Takes the traverse to the fan laws. For another fan, nothing else of the job is kept. */
-export function carry(job: Job, isSameFan: boolean, settings: Settings): Job {
-  const measuring = editorIn(job, traverse);
-  const solution = solutionOf(traverse, measuring.sheet, settings);
+/** What the traverse has for each field of the fan laws. Nothing, until it gives an airflow. */
+function offered(job: Job, settings: Settings): [string, Input | null][] {
+  const { sheet } = editorIn(job, traverse);
+  const solution = solutionOf(traverse, sheet, settings);
   const airflow = solution && answersOf(solution).results.get('cfm');
   if (!airflow) {
+    return [];
+  }
+  const typed = typedIn(solution.variant, solution.sheet);
+  return [
+    ['cfm1', recalledInput(airflow.quantity, AIRFLOW, settings)],
+    ...Object.entries(CARRIED).map(([to, from]): [string, Input | null] => [
+      to,
+      typed.find(({ id }) => id === from)?.input ?? null,
+    ]),
+  ];
+}
+
+/** Takes the traverse to the fan laws. For another fan, nothing else of the job is kept. */
+export function carry(job: Job, isSameFan: boolean, settings: Settings): Job {
+  const carried = offered(job, settings);
+  if (carried.length === 0) {
     return job;
   }
-  const start = isSameFan ? job : withEditor(BLANK_JOB, traverse, measuring);
+  const start = isSameFan
+    ? job
+    : withEditor(BLANK_JOB, traverse, editorIn(job, traverse));
   const editor = editorIn(start, fanLaws);
-  const typed = typedIn(solution.variant, solution.sheet);
-  const carried: [string, Input | undefined][] = [
-    ['cfm1', recalledInput(airflow.quantity, AIRFLOW, settings)],
-    ...Object.entries(CARRIED).map(
-      ([to, from]): [string, Input | undefined] => [
-        to,
-        typed.find(({ id }) => id === from)?.input,
-      ],
-    ),
-  ];
   const sheet = carried.reduce(
     (next, [id, input]) =>
       input ? withInput(next, { id }, input, 'carried') : next,
@@ -81,6 +92,44 @@ export function carry(job: Job, isSameFan: boolean, settings: Settings): Job {
     goTo(fanLaws, { ...editor, sheet }, { id: 'rpm1' }),
   );
 }
+
+/** Where the fan laws, though their airflow came from the traverse, don't have all that it now says. */
+export function carryTrouble(
+  job: Job,
+  settings: Settings,
+): 'traverseChanged' | 'densityNotCarried' | null {
+  const { sheet } = editorIn(job, fanLaws);
+  const heldAt = (id: string): Typed | undefined =>
+    sheet.typed.find(held => held.id === id);
+  if (heldAt('cfm1')?.age !== 'carried') {
+    return null;
+  }
+  const { fields } = variantOf(fanLaws, sheet.choices);
+  const isStale = ([id, input]: [string, Input | null]): boolean => {
+    const held = heldAt(id);
+    const [was, is] = [held?.input, input].map(
+      one => one && inputText(one, (fields.get(id) as Field).measure, settings),
+    );
+    // The New airflow makes way for any other New value.
+    return held ? held.age === 'carried' && was !== is : id !== 'cfm2' && !!is;
+  };
+  if (offered(job, settings).some(isStale)) {
+    return 'traverseChanged';
+  }
+  const density = inputAt(editorIn(job, traverse).sheet, { id: 'density' });
+  return density && !heldAt('temp1') ? 'densityNotCarried' : null;
+}
+
+/** A form that has an error, which would be kept as Before for good. */
+export const formInError = (job: Job, settings: Settings): Form | undefined =>
+  [traverse, fanLaws].find(form => {
+    const outcome = outcomeOf(form, editorIn(job, form).sheet, settings);
+    return outcome instanceof Failure && outcome.fault.reason !== 'blank';
+  });
+
+/** The fan laws as they stand, with no change planned. */
+export const asMeasured = (sheet: Sheet): Sheet =>
+  without(sheet, [...PREDICTED, 'altitude2', 'temp2']);
 
 export interface Setting {
   /** The Now field of the sheave or frequency that is changed. */
@@ -113,13 +162,15 @@ export function settingOf(job: Job, settings: Settings): Setting {
     ],
     ['unchanged', inputAt(sheet, { id: `${row}1` })],
   ] as const;
+  const options = inputs.flatMap(([is, input]) =>
+    input && isFilled({ input, age: 'old' })
+      ? { is, input, text: inputText(input, measure, settings) }
+      : [],
+  );
+  const [planned, unchanged] = options;
   return {
     id: `${row}1`,
-    options: inputs.flatMap(([is, input]) =>
-      input && isFilled({ input, age: 'old' })
-        ? { is, input, text: inputText(input, measure, settings) }
-        : [],
-    ),
+    options: options.slice(planned?.text === unchanged?.text ? 1 : 0),
   };
 }
 

@@ -18,6 +18,7 @@ import type { Strings } from '../../../strings/types';
 import { fanLaws } from '../fanLaws/form';
 import { SHARE } from '../measures';
 import { traverse } from '../traverse/form';
+import { asMeasured } from './job';
 import { JOB_WORDS } from './words';
 
 export type Sheets = Readonly<Record<string, Sheet | undefined>>;
@@ -90,8 +91,10 @@ const TRAVERSED = [
   'velocity',
   'scfm',
 ];
-/** A typed airflow that is further than this from the traverse's is not a rounding of it. */
-const SAME_AIRFLOW = 0.01;
+
+/** By more than a rounding. */
+const differ = (one: Real, other: Real): boolean =>
+  other.minus(one).abs().exceeds(one.times(0.01));
 
 function typedValues(form: Form, sheet: Sheet): Map<string, Real> {
   const variant = variantOf(form, sheet.choices);
@@ -153,18 +156,17 @@ function warningsOf(
     });
 }
 
-function measure(
+function roundOf(
   sheets: Sheets,
   title: string,
   settings: Settings,
   strings: Strings,
-): Round & { values: Map<string, Real>; belt: string } {
+): Round & { values: Map<string, Real> } {
   const [measured = EMPTY_SHEET, laws = EMPTY_SHEET] = [
     sheets[traverse.id],
     sheets[fanLaws.id],
   ];
   const solution = solutionOf(traverse, measured, settings);
-  const lawsSolved = solutionOf(fanLaws, laws, settings);
   const { choices, list } = variantOf(traverse, measured.choices);
   const values = typedValues(fanLaws, laws);
   const [traversed, typed] = [solution?.values.get('cfm'), values.get('cfm1')];
@@ -172,6 +174,7 @@ function measure(
     typedValues(traverse, measured).get('designCfm') ?? values.get('designCfm');
   for (const [id, value] of Object.entries({
     cfm1: traversed,
+    area: solution?.values.get('area'),
     designCfm: design,
   })) {
     if (value) {
@@ -212,24 +215,18 @@ function measure(
       factOf(traverse, id, known.get(id), settings, strings),
     ),
   ];
-  const differ =
-    traversed &&
-    typed?.minus(traversed).abs().exceeds(traversed.times(SAME_AIRFLOW));
   return {
     title,
     values,
-    belt:
-      (values.has('sheave1') &&
-        lawsSolved &&
-        answersOf(lawsSolved).textOf('belt1')) ||
-      '',
     facts: readings.length > 0 ? facts : [],
     readings,
     perHole: solution?.lists.get('depths')?.length,
     warnings: [
-      ...(differ ? [JOB_WORDS[strings.language].airflowsDiffer] : []),
+      ...(traversed && typed && differ(traversed, typed)
+        ? [JOB_WORDS[strings.language].airflowsDiffer]
+        : []),
       ...warningsOf(traverse, measured, settings, strings),
-      ...warningsOf(fanLaws, laws, settings, strings),
+      ...warningsOf(fanLaws, asMeasured(laws), settings, strings),
     ],
   };
 }
@@ -243,7 +240,7 @@ export function reportOf(
 ): Report {
   const words = JOB_WORDS[strings.language];
   const rounds = (before ? [before, current] : [current]).map((sheets, index) =>
-    measure(
+    roundOf(
       sheets,
       index === 0 ? words.before : words.after,
       settings,
@@ -280,11 +277,19 @@ export function reportOf(
       figures: ['', ...rounds.map(({ values }) => share(values.get('cfm1')))],
     },
     ...MEASURED.map(id => row(id)),
-    {
-      name: wordsOf(fanLaws, 'belt1', strings)[0],
-      unit: '',
-      figures: ['', ...rounds.map(({ belt }) => belt)],
-    },
+  ];
+  const [first, second] = rounds.map(({ values }) => values.get('area'));
+  const standing = rounds.flatMap(({ warnings }) => warnings);
+  const closing = [
+    ...(first && second && differ(first, second) ? [words.ductsDiffer] : []),
+    ...warningsOf(
+      fanLaws,
+      current[fanLaws.id] ?? EMPTY_SHEET,
+      settings,
+      strings,
+    )
+      .filter(warning => !standing.includes(warning))
+      .map(warning => `${words.asPlanned} ${warning}`),
   ];
   return {
     heads: [words.design, ...rounds.map(({ title }) => title)],
@@ -292,6 +297,10 @@ export function reportOf(
     nameplate: NAMEPLATE.filter(latest).map(id =>
       factOf(fanLaws, id, latest(id), settings, strings),
     ),
-    rounds,
+    rounds: rounds.map((round, index) =>
+      index === rounds.length - 1
+        ? { ...round, warnings: [...round.warnings, ...closing] }
+        : round,
+    ),
   };
 }

@@ -18,6 +18,18 @@ const en = {
     'Take a traverse, or type what you measured under Now in Fan laws.',
   airflowsDiffer:
     "The airflow in Fan laws is not this traverse's. Check that both are for the same fan.",
+  ductsDiffer:
+    'The duct is not the size that it was Before. Check that both are for the same fan.',
+  asPlanned: 'With the planned change, not measured:',
+  traverseChanged: [
+    'The traverse has changed',
+    'These values are from before that.',
+  ],
+  densityNotCarried: [
+    'Cold start not checked',
+    'The traverse has a density, and no temperature. Type Air temp, under Air.',
+  ],
+  update: 'Update',
   spreadsheet: 'Spreadsheet',
   carry: 'Use in Fan laws',
   measureAgain: 'Measure again',
@@ -54,6 +66,18 @@ const es: typeof en = {
   emptyHint: 'Haga un recorrido, o escriba lo medido en Actual, en Leyes.',
   airflowsDiffer:
     'El caudal en Leyes no es el de este recorrido. Revise que ambos sean del mismo ventilador.',
+  ductsDiffer:
+    'El ducto no mide lo mismo que Antes. Revise que ambos sean del mismo ventilador.',
+  asPlanned: 'Con el cambio previsto, sin medir:',
+  traverseChanged: [
+    'El recorrido cambió',
+    'Estos valores son de antes del cambio.',
+  ],
+  densityNotCarried: [
+    'Arranque en frío sin revisar',
+    'El recorrido tiene densidad, pero no temperatura. Escríbala en Aire.',
+  ],
+  update: 'Actualizar',
   spreadsheet: 'Hoja de cálculo',
   carry: 'Usar en Leyes',
   measureAgain: 'Medir otra vez',
