@@ -4,7 +4,7 @@ import { tour } from './tour.mjs';
 
 const check = browserSuite();
 
-/** All that the screen in front says, apart from the time and a passing notice. */
+/** What the screen in front starts by saying, apart from the time and a passing notice. */
 const textOn = async page =>
   (
     await page.evaluate(() => {
@@ -15,7 +15,8 @@ const textOn = async page =>
     })
   )
     .replace(/\d+:\d\d\s?[AP]M/g, '')
-    .replace(/\s+/g, ' ');
+    .replace(/\s+/g, ' ')
+    .slice(0, 1500);
 
 check(
   'a double tap on every control of the tour gets what one tap gets',

@@ -158,7 +158,7 @@ check(
 check(
   "Back closes a dialog and no more, and Help then a panel's button explains the panel",
   async ({ page, tap, pad, keys, find, counts, shows }) => {
-    await keys('42');
+    await keys('42 =');
     await tap('save-result');
     await find('save-name').waitFor();
     await page.goBack();
@@ -184,7 +184,7 @@ check(
     await shows({ display: '820 IN' });
     await keys('=');
     await tap('open-tape');
-    await inView('tape-line-39');
+    await inView('tape-line-0');
     await tap('tape-line-1');
     await pad('20 in');
     await shows({ 'tape-total': '838 IN' });

@@ -233,9 +233,11 @@ check("a second tab's work takes nothing from the first's", async user => {
   await page.goto(user.page.url());
   const other = userOf(page);
   await other.tap('open-fan');
+  await user.page.bringToFront();
   await user.tap('open-fan', 'tab-traverse');
   await user.pad('24 next 12 next next .16 next .36');
   await holds(user, 'memory/fan', '.36');
+  await page.bringToFront();
   await other.pad('5');
   await checks(other).sees('now in History');
   await other.tap('back', 'open-history', 'history-row');
@@ -256,7 +258,7 @@ check(
     await pad('24 next 12 next next .16 next .36');
     await tap('back', 'open-saved', 'saved-row');
     await shows({ 'field-cfm1': '1000 CFM' });
-    await tap('back', 'back', 'open-history', 'history-row');
+    await tap('back', 'open-history', 'history-row');
     await shows({ 'field-readings-1': '0.36' });
   },
 );

@@ -31,6 +31,11 @@ export function noteTap(tap: Tap | null): void {
   last = tap;
 }
 
+/** The key just pressed takes its keypad away. */
+export function endTyping(): void {
+  last &&= { ...last, typing: false };
+}
+
 /** Whether a press counts. A keyboard or a screen reader presses with no position, and always does. */
 export function acceptPress(
   event: GestureResponderEvent | undefined,

@@ -144,5 +144,5 @@ const styles = StyleSheet.create({
   // Over the oldest lines of the expression, and clear of the answer.
   notice: { position: 'absolute', left: 6, right: 6, margin: 0 },
   atTop: { top: 0 },
-  aboveAnswer: { bottom: 62 },
+  aboveAnswer: { bottom: 66 },
 });

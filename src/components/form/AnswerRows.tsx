@@ -15,8 +15,6 @@ interface Props extends PartProps {
   readonly ids: readonly string[];
   /** The first is the main answer. */
   readonly leads?: boolean;
-  /** Those that also show in their own place in the form. */
-  readonly repeated?: readonly string[];
 }
 
 export function AnswerRows({
@@ -24,7 +22,6 @@ export function AnswerRows({
   actions,
   ids,
   leads,
-  repeated,
 }: Props): ReactElement | null {
   const styles = useStyles();
   const strings = useStrings();
@@ -60,7 +57,7 @@ export function AnswerRows({
           words={[name, small || undefined]}
           room={isLead ? 90 : 118}
         />
-        <View testID={`${repeated?.includes(id) ? 'answer' : 'field'}-${id}`}>
+        <View testID={`field-${id}`}>
           <Figure
             bold
             size={isLead ? 34 : 19}

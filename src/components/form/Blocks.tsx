@@ -11,7 +11,7 @@ import { Fold } from './Fold';
 import { ItemGrid } from './ItemGrid';
 
 interface Props extends PartProps {
-  /** Results that stand among the answers, and so are left out here. */
+  /** Results that stand among the answers, and so are left out here, except from a table. */
   readonly moved: readonly string[];
 }
 
@@ -53,7 +53,7 @@ function BlockView({
           {block.rows.map(
             row =>
               variant.fields.has(row[0]) && (
-                <FieldRow key={row[0]} ids={row} {...part} />
+                <FieldRow key={row[0]} ids={row} moved={moved} {...part} />
               ),
           )}
         </>

@@ -11,6 +11,7 @@ import { useReveal } from './RevealingScroll';
 
 interface Props extends Cell {
   readonly id: string;
+  readonly testID: string;
   readonly name: string;
   readonly width: number;
   readonly actions: FormActions;
@@ -19,6 +20,7 @@ interface Props extends Cell {
 export const FieldBox = memo(
   ({
     id,
+    testID,
     name,
     text,
     placeholder,
@@ -38,7 +40,7 @@ export const FieldBox = memo(
     return (
       <View ref={view} collapsable={false}>
         <Tappable
-          testID={`field-${id}`}
+          testID={testID}
           label={`${name}: ${value}${solved ? `, ${strings.form[estimated ? 'estimated' : 'solved']}` : ''}`}
           printed={text === value ? undefined : text || placeholder}
           aria-expanded={solved ? undefined : focused}

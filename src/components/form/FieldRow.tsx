@@ -17,9 +17,13 @@ const useBoxWidth = (count: number): number =>
 /** A label, and its one field or its Now and New. */
 export function FieldRow({
   ids,
+  moved,
   view,
   actions,
-}: PartProps & { readonly ids: readonly [string, ...string[]] }): ReactElement {
+}: PartProps & {
+  readonly ids: readonly [string, ...string[]];
+  readonly moved?: readonly string[];
+}): ReactElement {
   const strings = useStrings();
   const width = useBoxWidth(ids.length);
   const { form, variant, answers } = view;
@@ -43,6 +47,8 @@ export function FieldRow({
               key={id}
               {...cellOf(view, field)}
               id={id}
+              testID={`${moved?.includes(id) ? 'repeat' : 'field'}-${id}`}
+
               name={nameOf(form, id, strings)}
               width={width}
               actions={actions}

@@ -41,7 +41,7 @@ export function FormBody({
   const { form, answers, answered } = view;
   const strings = useStrings();
   const words = form.words[strings.language];
-  const { top, rest, inPlace } = placementOf(view);
+  const { top, rest } = placementOf(view);
   const moved = answered ? [...top, ...rest] : [];
   const shown = answered ? answers : null;
   // A table of Now and New is an answer as much as an input, so it stays near the top.
@@ -50,7 +50,7 @@ export function FormBody({
   return (
     <>
       {shown ? (
-        <AnswerRows leads ids={top} repeated={inPlace} {...part} />
+        <AnswerRows leads ids={top} {...part} />
       ) : (
         <Words size={13} tone="muted">
           {words.needs}

@@ -3,7 +3,13 @@
  * needs it to lift in place with no other finger down, and so would drop fast or sliding taps.
  */
 import { GestureResponderEvent, NativeTouchEvent } from 'react-native';
-import { acceptPress, isSecondTap, noteTap, timeOf } from '../secondTap';
+import {
+  acceptPress,
+  endTyping,
+  isSecondTap,
+  noteTap,
+  timeOf,
+} from '../secondTap';
 import { TouchListener } from './TouchSurface';
 
 /** A press this soon after a touch is that same touch. */
@@ -42,7 +48,7 @@ export function trackFingers<Name>(keys: () => Keys<Name>): Fingers<Name> {
           continue;
         }
         const tap = { x, y, time, typing: !changesScreen(name) };
-        const counts = !isSecondTap(tap);
+        const counts = !isSecondTap({ ...tap, typing: true });
         down.set(identifier, {
           time,
           waiting: counts && !tap.typing ? name : undefined,
@@ -83,7 +89,10 @@ export function trackFingers<Name>(keys: () => Keys<Name>): Fingers<Name> {
       const followsTouch =
         down.size > 0 ||
         (event !== undefined && timeOf(event) - liftedAt < SAME_TOUCH_MS);
-      if (!followsTouch && acceptPress(event, null, !changesScreen(name))) {
+      if (!followsTouch && acceptPress(event, null, true)) {
+        if (changesScreen(name)) {
+          endTyping();
+        }
         act(name);
       }
     },

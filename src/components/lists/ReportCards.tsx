@@ -42,7 +42,11 @@ export function ReportCards({
         {rows.map(({ name, unit, figures }) => (
           <View key={name} role="row" style={[styles.row, styles.ruled]}>
             <View role="rowheader" style={styles.name}>
-              <Words size={grown(14)} allowFontScaling={false}>
+              <Words
+                size={grown(14)}
+                allowFontScaling={false}
+                style={styles.label}
+              >
                 {name}
               </Words>
               <Words size={11} tone="muted" allowFontScaling={false}>
@@ -104,6 +108,7 @@ const useStyles = themed(theme => ({
     alignItems: 'baseline',
     columnGap: 4,
   },
+  label: { flexShrink: 1 },
   cell: { width: CELL, textAlign: 'right' },
   notes: { gap: 4, paddingVertical: 10 },
 }));

@@ -157,10 +157,15 @@ export function finish(draft: Draft): Draft {
   }
   const total = asAnswer(end.total);
   const failed = total instanceof Fault;
-  const fault = failed && total !== end.total ? total : end.fault;
+  const fault = failed ? total : end.fault;
   return {
     phase: failed ? 'error' : 'finished',
-    sum: { ...EMPTY_SUM, terms: { ...end, total, fault } },
+    sum: {
+      terms: total === end.total ? end : { ...end, total, fault },
+      sign: null,
+      tokens: [],
+      outer: null,
+    },
     entry: null,
   };
 }

@@ -1,12 +1,6 @@
 /** One calculation, as the chain of moves that made it. Backspace, the tape and storage all read that chain. */
-import { takesBar, typistOf } from '../entry/entry';
-import {
-  DIGITS,
-  EntryKey,
-  memberOf,
-  UNIT_KEYS,
-  UnitKey,
-} from '../entry/entryKeys';
+import { takesBar, TYPISTS } from '../entry/entry';
+import { DIGITS, memberOf, UNIT_KEYS, UnitKey } from '../entry/entryKeys';
 import { ARC_CONSTANT, quantity, Quantity } from '../math/quantity';
 import { PI } from '../math/real';
 import { DEFAULT_SETTINGS, Settings } from '../settings';
@@ -29,7 +23,7 @@ import {
   startEntry,
   startTerm,
 } from './building';
-import { Draft, editing, EMPTY_DRAFT, Refusal } from './draft';
+import { Draft, EMPTY_DRAFT, Refusal } from './draft';
 import { operand, Sign } from './expression';
 import { EditKey, FUNCTIONS, OPERATORS } from './keys';
 
@@ -89,30 +83,12 @@ const each = <Name extends EditKey>(
     Edit
   >;
 
-/** A key that goes into an open entry, and does something else where there is none. */
-function typedOr(key: EntryKey, otherwise: Edit): Edit {
-  const typist = typistOf(key);
-  return (draft, settings) => {
-    const { entry } = draft;
-    if (entry === null) {
-      return otherwise(draft, settings);
-    }
-    const next = typist(entry, settings.fractionDenominator);
-    if (typeof next === 'string') {
-      return next;
-    }
-    return next === entry ? draft : editing(draft.sum, next);
-  };
-}
-
 const CONSTANTS = { pi: quantity(PI), arck: ARC_CONSTANT };
-const fractionBar = typedOr('/', draft => draft);
 
+/** What each key does, unless it goes into an open entry. */
 const EDITS: Record<EditKey, Edit> = {
-  ...each([...DIGITS, '.', 'ee'], key =>
-    typedOr(key, draft => startEntry(draft, key)),
-  ),
-  ...each(UNIT_KEYS, key => typedOr(key, draft => attachUnit(draft, key))),
+  ...each([...DIGITS, '.', 'ee'], key => draft => startEntry(draft, key)),
+  ...each(UNIT_KEYS, key => draft => attachUnit(draft, key)),
   ...each(OPERATORS, key => draft => operate(draft, key)),
   ...each(
     FUNCTIONS,
@@ -128,17 +104,16 @@ const EDITS: Record<EditKey, Edit> = {
         operand(CONSTANTS[name], { type: 'constant', name }),
       ),
   ),
-  '/': (draft, settings) =>
-    draft.entry && takesBar(draft.entry)
-      ? fractionBar(draft, settings)
-      : operate(draft, 'div'),
-  neg: typedOr('neg', changeSign),
+  '/': draft => operate(draft, 'div'),
+  neg: changeSign,
   pct: percent,
   '(': open,
   ')': close,
   '=': finish,
   store: settle,
 };
+
+const EDIT_OF = new Map(Object.entries(EDITS));
 
 function edit(
   from: Calculation,
@@ -163,6 +138,24 @@ export function step(
   move: Move,
   settings: Settings,
 ): Calculation | Refusal {
+  const typist = from.entry && TYPISTS.get(move);
+  if (typist && (move !== '/' || takesBar(from.entry))) {
+    const entry = typist(from.entry, settings.fractionDenominator);
+    if (typeof entry === 'string') {
+      return entry;
+    }
+    return entry === from.entry
+      ? from
+      : {
+          phase: 'editing',
+          sum: from.sum,
+          entry,
+          move,
+          settings,
+          before: from,
+          count: from.count + 1,
+        };
+  }
   if (
     from.phase === 'error' &&
     move !== '/' &&
@@ -173,7 +166,7 @@ export function step(
   }
   const next =
     typeof move === 'string'
-      ? EDITS[move](from, settings)
+      ? (EDIT_OF.get(move) as Edit)(from, settings)
       : edit(from, move, settings);
   if (typeof next === 'string') {
     return next;

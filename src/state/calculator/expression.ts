@@ -88,7 +88,7 @@ export const operand = (
 ): Operand => ({ type: 'operand', value, source });
 
 export const last = (tokens: Tokens): Token | undefined =>
-  tokens[tokens.length - 1];
+  tokens.length > 0 ? tokens[tokens.length - 1] : undefined;
 
 export function throughLastOperand(tokens: Tokens): Tokens {
   const end = last(tokens);

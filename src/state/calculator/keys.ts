@@ -36,9 +36,10 @@ export const SHIFTED: Partial<Record<Key, Key>> = {
 
 export function parseKeys(text: string): Key[] {
   return splitKeys(text).map(name => {
-    if (!isKey(name)) {
+    const key = KEYS.find(known => known === name);
+    if (!key) {
       throw new Error(`There is no key named "${name}"`);
     }
-    return name;
+    return key;
   });
 }

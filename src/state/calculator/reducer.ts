@@ -12,7 +12,7 @@ import {
   typeOf,
 } from './calculation';
 import { Refusal, shownValue } from './draft';
-import { isEditKey, Key, SHIFTED } from './keys';
+import { EditKey, Key, SHIFTED } from './keys';
 
 /** How many finished calculations Backspace can go back through. */
 const MOST_EARLIER = 10;
@@ -143,12 +143,36 @@ function store(state: Calculator, settings: Settings): Calculator {
   };
 }
 
+type Control = (state: Calculator, settings: Settings) => Calculator;
+
+/** The keys that do more than add to the calculation. */
+const CONTROLS: Record<Exclude<Key, EditKey> | 'store', Control> = {
+  store,
+  fn: state => ({ ...state, shifted: !state.shifted, effect: null }),
+  help: state => ({ ...state, awaiting: 'help', effect: null }),
+  conv: state => ({
+    ...unchanged(state),
+    awaiting: state.awaiting ? null : 'conv',
+  }),
+  recall: (state, settings) =>
+    state.memory
+      ? make(state, { type: 'recall', value: state.memory }, settings)
+      : unchanged(state, { type: 'refused', refusal: 'emptyMemory' }),
+  back: state =>
+    state.shifted || state.awaiting
+      ? { ...unchanged(state), awaiting: state.shifted ? state.awaiting : null }
+      : back(state),
+  clear: ({ memory }) => ({ ...NEW_CALCULATOR, memory }),
+};
+
+const CONTROL_OF = new Map(Object.entries(CONTROLS));
+
 export function press(
   state: Calculator,
   pressed: Key,
   settings: Settings,
 ): Calculator {
-  const { shifted, awaiting, memory } = state;
+  const { shifted, awaiting } = state;
   const key = shifted ? (SHIFTED[pressed] ?? pressed) : pressed;
   // Fn passes through Help once, so that shifted functions have topics too.
   if (awaiting === 'help' && (key !== 'fn' || shifted)) {
@@ -157,33 +181,20 @@ export function press(
   if (awaiting === 'conv' && isUnitKey(key)) {
     return make(state, { type: 'convert', unit: key }, settings);
   }
-  if (isEditKey(key)) {
-    return key === 'store'
-      ? store(state, settings)
-      : make(state, key, settings);
-  }
-  switch (key) {
-    case 'fn':
-      return { ...state, shifted: !shifted, effect: null };
-    case 'help':
-      return { ...state, awaiting: key, effect: null };
-    case 'conv':
-      return { ...unchanged(state), awaiting: awaiting ? null : key };
-    case 'recall':
-      return memory
-        ? make(state, { type: 'recall', value: memory }, settings)
-        : unchanged(state, { type: 'refused', refusal: 'emptyMemory' });
-    case 'back':
-      return shifted || awaiting
-        ? { ...unchanged(state), awaiting: shifted ? awaiting : null }
-        : back(state);
-    case 'clear':
-      return { ...NEW_CALCULATOR, memory };
-  }
+  return (
+    CONTROL_OF.get(key)?.(state, settings) ??
+    make(state, key as EditKey, settings)
+  );
 }
 
-export const pressAll = (
+export function pressAll(
   keys: readonly Key[],
   settings: Settings,
   from: Calculator = NEW_CALCULATOR,
-): Calculator => keys.reduce((state, key) => press(state, key, settings), from);
+): Calculator {
+  let state = from;
+  for (let at = 0; at < keys.length; at++) {
+    state = press(state, keys[at] as Key, settings);
+  }
+  return state;
+}

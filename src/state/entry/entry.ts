@@ -56,6 +56,25 @@ const hasNumerator = (entry: Entry): boolean =>
   entry.exponent === null &&
   !entry.digits.includes('.');
 
+/** Written out, here and below, because a spread costs an interpreter several times as much on every key. */
+const withParts = (
+  entry: Entry,
+  digits: string,
+  denominator: string | null,
+  unit: UnitKey | null,
+  resolution = entry.resolution,
+): Entry => ({
+  digits,
+  exponent: entry.exponent,
+  denominator,
+  resolution,
+  unit,
+  power: entry.power,
+  negative: entry.negative,
+  earlier: entry.earlier,
+  position: entry.position,
+});
+
 function nextTerm(
   entry: Entry,
   digits: string,
@@ -66,9 +85,12 @@ function nextTerm(
     return 'entryTooLong';
   }
   return {
-    ...EMPTY_ENTRY,
     digits,
+    exponent: null,
     denominator,
+    resolution: 0,
+    unit: null,
+    power: 1,
     negative: entry.negative,
     earlier: entry,
     position,
@@ -114,19 +136,19 @@ function digitTypist(key: string): Typist {
     if (digits === null) {
       return 'tooManyDigits';
     }
-    if (digits === (entry.denominator ?? entry.digits) && key === '.') {
+    if (key === '.' && digits === (entry.denominator ?? entry.digits)) {
       return entry;
     }
     return entry.denominator === null
-      ? { ...entry, digits }
-      : { ...entry, denominator: digits };
+      ? withParts(entry, digits, null, null)
+      : withParts(entry, entry.digits, digits, null);
   };
 }
 
 function unitTypist(unit: UnitKey): Typist {
   return entry => {
     if (entry.unit === null && entry.digits !== '') {
-      return { ...entry, unit };
+      return withParts(entry, entry.digits, entry.denominator, unit);
     }
     if (entry.unit === unit) {
       const canRaise = unit !== 'dms' && entry.power < 3;
@@ -147,7 +169,7 @@ function typeSign(entry: Entry): Entry {
 
 function typeSlash(entry: Entry, resolution: number): Entry | Refusal {
   if (hasNumerator(entry)) {
-    return { ...entry, denominator: '', resolution };
+    return withParts(entry, entry.digits, '', null, resolution);
   }
   if (entry.denominator === '') {
     return entry;
@@ -167,15 +189,16 @@ function typeEe(entry: Entry): Entry | Refusal {
 /** Types one key. A key that means nothing there gives back the same entry. */
 type Typist = (entry: Entry, resolution: number) => Entry | Refusal;
 
-const TYPISTS = Object.fromEntries<Typist>([
+/** By key. A map, since an object takes a digit for an index and is slow to find it. */
+export const TYPISTS = new Map<unknown, Typist>([
   ...[...DIGITS, '.'].map(key => [key, digitTypist(key)] as const),
   ...UNIT_KEYS.map(key => [key, unitTypist(key)] as const),
   ['/', typeSlash],
   ['neg', typeSign],
   ['ee', typeEe],
-]) as Record<EntryKey, Typist>;
+]);
 
-export const typistOf = (key: EntryKey): Typist => TYPISTS[key];
+export const typistOf = (key: EntryKey): Typist => TYPISTS.get(key) as Typist;
 
 export const isDivisor = (term: Entry): boolean =>
   term.digits === '' && term.denominator !== null;
@@ -183,7 +206,7 @@ export const isDivisor = (term: Entry): boolean =>
 /** Types a run of keys into a blank entry, passing over any that it refuses. */
 export const entryOf = (keys: readonly EntryKey[], resolution: number): Entry =>
   keys.reduce((entry, key) => {
-    const next = TYPISTS[key](entry, resolution);
+    const next = typistOf(key)(entry, resolution);
     return typeof next === 'string' ? entry : next;
   }, EMPTY_ENTRY);
 

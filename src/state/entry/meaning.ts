@@ -42,13 +42,13 @@ export function mixedNumber(
   keypad: Keypad,
 ): Mixed | 'unclear' | null {
   const { digits, earlier } = term;
-  // 3/2 can only be a half more than one, but 10 FT 6/2 may be half of 10 FT 6.
-  if (digits.length < 2 && !(earlier && term.denominator)) {
-    return null;
-  }
   const denominator = denominatorOf(term);
   const bottom = Number(denominator);
   if (Number(digits) < bottom || bottom === 0 || denominator.includes('.')) {
+    return null;
+  }
+  // 3/2 can only be a half more than one, but 10 FT 6/2 may be half of 10 FT 6.
+  if (digits.length < 2 && !(earlier && term.denominator)) {
     return null;
   }
   if (keypad === 'calculator' && term.unit === null && earlier === null) {

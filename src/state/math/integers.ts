@@ -19,15 +19,19 @@ export function greatestCommonDivisor(first: bigint, second: bigint): bigint {
 }
 
 /** The largest whole number whose power is at most n, for n above zero. */
-export function wholeRoot(n: bigint, degree: bigint): bigint {
+export function wholeRoot(n: bigint, degree: 2n | 3n): bigint {
   // Newton's method falls steadily from any start above the root, and a double gives one that is right to 40 bits.
   const order = Number(degree);
-  const dropped = BigInt(Math.max(0, Math.ceil(bitLength(n) / order) - 50));
+  const dropped = BigInt(
+    Number(n) < 1e300 ? 0 : Math.ceil(bitLength(n) / order) - 50,
+  );
   const head = Number(n >> (dropped * degree)) ** (1 / order);
   let root = BigInt(Math.ceil(head * (1 + 2 ** -40)) + 1) << dropped;
-  const lower = degree - 1n;
   for (;;) {
-    const next = (lower * root + n / root ** lower) / degree;
+    const next =
+      degree === 2n
+        ? (root + n / root) >> 1n
+        : (2n * root + n / (root * root)) / 3n;
     if (next >= root) {
       return root;
     }

@@ -32,10 +32,13 @@ export class Real {
   plus(other: Numeric): Real {
     const b = real(other);
     const { top, bottom } = this;
+    const error = this.error + b.error;
+    if (bottom === b.bottom) {
+      return new Real(top + b.top, bottom, error);
+    }
     if (bottom < b.bottom) {
       return b.plus(this);
     }
-    const error = this.error + b.error;
     // One denominator usually divides the other, and then a long sum stays small.
     return bottom % b.bottom === 0n
       ? new Real(top + b.top * (bottom / b.bottom), bottom, error)
@@ -96,7 +99,7 @@ export class Real {
     return this.top < 0n ? this.negated().root(3n).negated() : this.root(3n);
   }
 
-  private root(degree: bigint): Real {
+  private root(degree: 2n | 3n): Real {
     if (this.sign() === 0) {
       return ZERO;
     }
@@ -266,7 +269,15 @@ function bounded(top: bigint, bottom: bigint, error: number): Real {
 }
 
 /** Unsigned digits with an optional point. */
-export function decimal(digits: string): Real {
+export const decimal = (digits: string): Real =>
+  COMMON.get(digits) ?? parsed(digits);
+
+/** Nearly every part of a length is one of these. */
+const COMMON = new Map(
+  Array.from({ length: 100 }, (_, n) => [String(n), new Real(BigInt(n))]),
+);
+
+function parsed(digits: string): Real {
   const point = digits.indexOf('.');
   return point < 0
     ? new Real(BigInt(digits))

@@ -100,21 +100,13 @@ export function foldContents(
 }
 
 /** Where each result stands: with the lead, among the other answers, or else in its own place in the form. */
-export function placementOf({ form, editor, answers, answered }: FormView): {
+export function placementOf({ form, answers, answered }: FormView): {
   top: string[];
   rest: string[];
-  inPlace: string[];
 } {
   const results = [...(answers?.results.keys() ?? [])];
   const blocks = form.layout.filter(
     block => !answered || block.type !== 'fields',
-  );
-  const open = blocks.flatMap(block =>
-    block.type !== 'fold'
-      ? block
-      : editor.openFolds.includes(block.id)
-        ? block.blocks
-        : [],
   );
   const meters =
     answers?.solution.notes.flatMap(({ meter }) => meter ?? []) ?? [];
@@ -130,9 +122,6 @@ export function placementOf({ form, editor, answers, answered }: FormView): {
         !top.includes(id) &&
         !meters.includes(id) &&
         !idsIn(blocks).includes(id),
-    ),
-    inPlace: idsIn(open.filter(({ type }) => type === 'pairs')).filter(id =>
-      results.includes(id),
     ),
   };
 }
