@@ -43,6 +43,12 @@ export const DARK: Theme = {
 
 /** The smallest side of anything that can be tapped, in dp. */
 export const TOUCH = 48;
+/** Fills its parent. A browser then lays out no more than this box when its text changes. */
+export const SEALED = {
+  position: 'absolute',
+  inset: 0,
+  ...Platform.select<object>({ web: { contain: 'size layout' } }),
+} as const;
 export const RADIUS = 10;
 export const GUTTER = 10;
 export const MAX_WIDTH = 480;

@@ -9,10 +9,13 @@ import { RADIUS, themed } from '../theme';
 import { FormActions } from './actions';
 import { useReveal } from './RevealingScroll';
 
-interface Props extends Cell {
+export interface Box extends Cell {
   readonly id: string;
   readonly testID: string;
   readonly name: string;
+}
+
+interface Props extends Box {
   readonly width: number;
   readonly actions: FormActions;
 }

@@ -1,12 +1,14 @@
+import equal from 'fast-deep-equal';
 import { memo, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FieldWords } from '../../state/forms/define/words';
 import { nameOf, wordsOf } from '../../state/forms/present/names';
 import { cellOf } from '../../state/forms/present/view';
 import { useStrings } from '../../state/stores/data';
 import { GUTTER, usePageWidth } from '../theme';
 import { Words } from '../Words';
-import { PartProps } from './actions';
-import { FieldBox } from './FieldBox';
+import { FormActions, PartProps } from './actions';
+import { Box, FieldBox } from './FieldBox';
 import { FieldLabel } from './FieldLabel';
 
 const GAP = 5;
@@ -14,7 +16,37 @@ const GAP = 5;
 const useBoxWidth = (count: number): number =>
   Math.floor((usePageWidth() - 2 * GUTTER) * (count === 1 ? 0.52 : 0.355));
 
-/** A label, and its one field or its Now and New. */
+const Row = memo(
+  ({
+    words,
+    boxes,
+    actions,
+  }: {
+    readonly words: FieldWords;
+    /** Null where there is only a gap. */
+    readonly boxes: readonly (Box | null)[];
+    readonly actions: FormActions;
+  }): ReactElement => {
+    const width = useBoxWidth(boxes.length);
+    return (
+      <View style={styles.row}>
+        <FieldLabel words={words} room={boxes.length === 1 ? 118 : 74} />
+        <View style={styles.boxes}>
+          {boxes.map((box, index) =>
+            box ? (
+              <FieldBox key={index} {...box} width={width} actions={actions} />
+            ) : (
+              <View key={index} style={{ width }} />
+            ),
+          )}
+        </View>
+      </View>
+    );
+  },
+  equal,
+);
+
+/** A label, and its one field or its Now and New. It is drawn again only if what it says has changed. */
 export function FieldRow({
   ids,
   moved,
@@ -25,40 +57,26 @@ export function FieldRow({
   readonly moved?: readonly string[];
 }): ReactElement {
   const strings = useStrings();
-  const width = useBoxWidth(ids.length);
   const { form, variant, answers } = view;
   const words = wordsOf(form, ids[0], strings);
-  return (
-    <View style={styles.row}>
-      <FieldLabel
-        words={
-          answers?.results.get(ids[0])?.estimated
-            ? [words[0], strings.form.estimated]
-            : words
+  const boxes = ids.map(id => {
+    const field = variant.fields.get(id);
+    return field && (field.role === 'input' || answers?.results.has(id))
+      ? {
+          ...cellOf(view, field),
+          id,
+          testID: `${moved?.includes(id) ? 'repeat' : 'field'}-${id}`,
+          name: nameOf(form, id, strings),
         }
-        room={ids.length === 1 ? 118 : 74}
-      />
-      <View style={styles.boxes}>
-        {ids.map(id => {
-          const field = variant.fields.get(id);
-          return field &&
-            (field.role === 'input' || answers?.results.has(id)) ? (
-            <FieldBox
-              key={id}
-              {...cellOf(view, field)}
-              id={id}
-              testID={`${moved?.includes(id) ? 'repeat' : 'field'}-${id}`}
-
-              name={nameOf(form, id, strings)}
-              width={width}
-              actions={actions}
-            />
-          ) : (
-            <View key={id} style={{ width }} />
-          );
-        })}
-      </View>
-    </View>
+      : null;
+  });
+  const isEstimate = answers?.results.get(ids[0])?.estimated;
+  return (
+    <Row
+      words={isEstimate ? [words[0], strings.form.estimated] : words}
+      boxes={boxes}
+      actions={actions}
+    />
   );
 }
 

@@ -15,6 +15,7 @@ import { Blocks } from './Blocks';
 import { Chart } from './Chart';
 import { Marks } from './Marks';
 import { Messages } from './Messages';
+import { Remark } from './Remark';
 import { Sketch } from './Sketch';
 
 function SolvedSketch({
@@ -52,9 +53,7 @@ export function FormBody({
       {shown ? (
         <AnswerRows leads ids={top} {...part} />
       ) : (
-        <Words size={13} tone="muted">
-          {words.needs}
-        </Words>
+        <Remark text={words.needs} />
       )}
       <Messages messages={messages} {...part} />
       <Blocks blocks={table} moved={moved} {...part} />

@@ -1,4 +1,4 @@
-import { memo, ReactElement, useMemo } from 'react';
+import { memo, ReactElement, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Field } from '../../state/forms/define/field';
 import { answersOf } from '../../state/forms/present/answers';
@@ -11,18 +11,24 @@ import { labelOf, wordsOf } from '../../state/forms/present/names';
 import { solvedSketch } from '../../state/forms/sketch/sketches';
 import { Solution } from '../../state/forms/solve/solve';
 import { useStrings } from '../../state/stores/data';
-import { Fitted } from '../Fitted';
 import { GUTTER, TOUCH, usePageWidth } from '../theme';
 import { Words } from '../Words';
 import { PartProps } from './actions';
-import { ItemCell } from './ItemCell';
+import { Heading, HEADING_WIDTH, Item, ItemLine } from './ItemLine';
+import { Remark } from './Remark';
 import { Sketch } from './Sketch';
 
-const HEADING = 46;
 const PLAIN_COLUMNS = 5;
+/** The first frame has only the items this near the one being typed. The rest follow it. */
+const NEAR = 28;
 
-const range = (from: number, to: number): number[] =>
-  Array.from({ length: Math.max(0, to - from) }, (_, index) => from + index);
+const range = (from: number, to: number, step = 1): number[] => {
+  const numbers = [];
+  for (let at = from; at < to; at += step) {
+    numbers.push(at);
+  }
+  return numbers;
+};
 
 const GridSketch = memo(
   ({
@@ -37,7 +43,23 @@ const GridSketch = memo(
   },
 );
 
-/** A table where its columns fit a gloved finger. Where they don't, each row wraps under its own heading. */
+const RowTitle = memo(
+  (props: {
+    readonly text: string;
+    readonly isCurrent: boolean;
+  }): ReactElement => (
+    <Words
+      bold
+      size={12}
+      tone={props.isCurrent ? 'blue' : 'muted'}
+      style={styles.title}
+    >
+      {props.text}
+    </Words>
+  ),
+);
+
+/** A table where its columns fit a gloved finger. Where they don't, each row wraps under its own title. */
 export function ItemGrid({
   field,
   view,
@@ -45,129 +67,115 @@ export function ItemGrid({
 }: PartProps & { readonly field: Field }): ReactElement {
   const strings = useStrings();
   const room = usePageWidth() - 2 * GUTTER;
+  const isWhole = useDeferredValue(true, false);
   const { form, editor, settings, focus, answers, failure } = view;
   const list = listViewOf(view, field);
   const { grid, places, rowMarks, columnMarks } = list;
   const { rows = 0, columns = PLAIN_COLUMNS } = grid ?? {};
-  const isTable = columns * TOUCH + HEADING <= room;
+  const isTable = grid !== null && columns * TOUCH + HEADING_WIDTH <= room;
   const perLine = Math.ceil(columns / Math.ceil((columns * TOUCH) / room));
-  const width = Math.floor(
-    isTable && grid ? (room - HEADING) / columns : room / perLine,
-  );
+  const width = Math.floor((isTable ? room - HEADING_WIDTH : room) / perLine);
   const at = focus?.place.index ?? -1;
-  const [name] = wordsOf(form, field.id, strings);
-  const names = useMemo(
-    () => range(0, places).map(index => placeName(form, grid, index, strings)),
-    [form, grid, places, strings],
+  const points = rows * columns;
+  const labels = useMemo(
+    () =>
+      range(0, places).map(index => ({
+        name: placeName(form, grid, index, strings),
+        caption:
+          index >= points
+            ? String(index + 1)
+            : isTable
+              ? ''
+              : shortMark(columnMarks[index % columns] ?? ''),
+      })),
+    [form, grid, places, strings, points, isTable, columnMarks, columns],
   );
 
-  const cells = (
-    indexes: number[],
-    caption: (index: number) => string,
-  ): ReactElement[] =>
-    indexes.map(index => {
-      const mark = list.marks[index] ?? null;
-      return (
-        <ItemCell
-          key={index}
-          field={field}
-          index={index}
-          input={editor.sheet.items[index]?.input}
-          settings={settings}
-          name={names[index] ?? ''}
-          caption={caption(index)}
-          focus={
-            index !== at ? 'none' : editor.selected ? 'selected' : 'typing'
-          }
-          mark={
-            failure?.place.index === index
-              ? 'invalid'
-              : mark === 'weak' && !answers
-                ? null
-                : mark
-          }
-          width={width}
-          actions={actions}
-        />
-      );
-    });
-  const heading = (
-    text: string,
-    isCurrent: boolean,
-    size: number,
-  ): ReactElement => (
-    <Fitted
-      key={text}
-      aria-hidden
-      bold
-      size={11}
-      width={size - 3}
-      tone={isCurrent ? 'blue' : 'muted'}
-      style={[styles.heading, { width: size }]}
-    >
-      {text}
-    </Fitted>
-  );
-  const rowName = (row: number): string =>
-    labelOf(form, 'row', strings).replace('{n}', String(row + 1));
+  function item(index: number): Item {
+    const mark = list.marks[index] ?? null;
+    return {
+      index,
+      input: editor.sheet.items[index]?.input,
+      name: labels[index]?.name ?? '',
+      caption: labels[index]?.caption ?? '',
+      focus: index !== at ? 'none' : editor.selected ? 'selected' : 'typing',
+      mark:
+        failure?.place.index === index
+          ? 'invalid'
+          : mark === 'weak' && !answers
+            ? null
+            : mark,
+    };
+  }
+  const lines = (from: number, to: number, heading: string): ReactElement[] =>
+    range(from, to, perLine).map(first => (
+      <ItemLine
+        key={first}
+        heading={isTable ? heading : null}
+        items={
+          isWhole || Math.abs(first - at) < NEAR
+            ? range(first, Math.min(to, first + perLine)).map(item)
+            : []
+        }
+        field={field}
+        settings={settings}
+        width={width}
+        actions={actions}
+      />
+    ));
+  function row(number: number): ReactElement[] {
+    const mark = rowMarks[number];
+    const name = labelOf(form, 'row', strings).replace(
+      '{n}',
+      String(number + 1),
+    );
+    const own = lines(
+      number * columns,
+      (number + 1) * columns,
+      mark ? shortMark(mark) : name,
+    );
+    return isTable
+      ? own
+      : [
+          <RowTitle
+            key={name}
+            text={mark ? `${name} · ${mark}` : name}
+            isCurrent={Math.floor(at / columns) === number}
+          />,
+          ...own,
+        ];
+  }
 
   return (
     <View testID={`field-${field.id}`} style={styles.list}>
       {grid && !view.answered && (
         <GridSketch solution={grid.solution} width={room} />
       )}
-      <Words size={13} tone="muted">
-        {[
-          `${name} (${list.unit}).`,
+      <Remark
+        text={[
+          `${wordsOf(form, field.id, strings)[0]} (${list.unit}).`,
           field.remark && labelOf(form, field.remark, strings),
           grid &&
             labelOf(form, 'gridHint', strings).replace('{unit}', list.markUnit),
         ]
           .filter(Boolean)
           .join(' ')}
-      </Words>
+      />
       <View>
-        {grid && isTable && (
-          <View style={[styles.line, styles.columns]}>
-            {columnMarks.map((mark, column) =>
-              heading(
-                shortMark(mark),
-                at >= 0 && at < rows * columns && at % columns === column,
-                width,
-              ),
-            )}
+        {isTable && (
+          <View style={styles.columns}>
+            {columnMarks.map((mark, column) => (
+              <Heading
+                key={column}
+                text={shortMark(mark)}
+                isCurrent={at >= 0 && at < points && at % columns === column}
+                width={width}
+              />
+            ))}
           </View>
         )}
-        {range(0, rows).map(row => {
-          const mark = rowMarks[row];
-          const isCurrent = Math.floor(at / columns) === row;
-          return (
-            <View key={row} style={styles.line}>
-              {isTable ? (
-                heading(
-                  mark ? shortMark(mark) : rowName(row),
-                  isCurrent,
-                  HEADING,
-                )
-              ) : (
-                <Words
-                  bold
-                  size={12}
-                  tone={isCurrent ? 'blue' : 'muted'}
-                  style={styles.rowHeading}
-                >
-                  {mark ? `${rowName(row)} · ${mark}` : rowName(row)}
-                </Words>
-              )}
-              {cells(range(row * columns, (row + 1) * columns), index =>
-                isTable ? '' : shortMark(columnMarks[index % columns] ?? ''),
-              )}
-            </View>
-          );
-        })}
-        <View style={[styles.line, grid && isTable && styles.columns]}>
-          {cells(range(rows * columns, places), index => String(index + 1))}
-        </View>
+        {range(0, rows).flatMap(row)}
+        {lines(points, places, '')}
       </View>
     </View>
   );
@@ -175,8 +183,6 @@ export function ItemGrid({
 
 const styles = StyleSheet.create({
   list: { gap: 4 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  columns: { paddingLeft: HEADING },
-  heading: { textAlign: 'center' },
-  rowHeading: { width: '100%', paddingTop: 3 },
+  columns: { flexDirection: 'row', paddingLeft: HEADING_WIDTH },
+  title: { paddingTop: 3 },
 });

@@ -70,16 +70,9 @@ function createRevealer(): Revealer {
 const RevealContext = createContext<Revealer | null>(null);
 
 export function RevealingScroll(props: {
-  /** While it is set, each change of it goes back to the top. */
-  readonly toTop?: unknown;
   readonly children: ReactNode;
 }): ReactElement {
   const [revealer] = useState(createRevealer);
-  useLayoutEffect(() => {
-    if (props.toTop) {
-      revealer.scroll.current?.scrollTo({ y: 0, animated: false });
-    }
-  }, [props.toTop, revealer]);
   return (
     <ScrollView
       ref={revealer.scroll}
@@ -91,6 +84,16 @@ export function RevealingScroll(props: {
       </View>
     </ScrollView>
   );
+}
+
+/** While `reason` is set, each change of it goes back to the top. */
+export function useScrollToTop(reason: unknown): void {
+  const revealer = use(RevealContext);
+  useLayoutEffect(() => {
+    if (reason) {
+      revealer?.scroll.current?.scrollTo({ y: 0, animated: false });
+    }
+  }, [reason, revealer]);
 }
 
 /** While `reason` is set, the view with this ref is brought on screen: again each time it changes. */

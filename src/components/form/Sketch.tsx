@@ -1,7 +1,7 @@
 import { memo, ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Path, Rect, Text } from 'react-native-svg';
-import { Path as Drawn } from '../../state/forms/sketch/drawing';
+import Svg, { Path, Text } from 'react-native-svg';
+import { Box, Path as Drawn } from '../../state/forms/sketch/drawing';
 import { LINE_HEIGHT } from '../../state/forms/sketch/labels';
 import { Sketch as SketchData } from '../../state/forms/sketch/sketches';
 import { FONTS, RADIUS, themed, Tone, useTheme } from '../theme';
@@ -26,6 +26,23 @@ function outline({ points, style }: Drawn): string {
     : `M${places.join('L')}${style === 'filled' ? 'Z' : ''}`;
 }
 
+/** Lines of one look are drawn as one, since each element costs more than its length does. Fills keep their order. */
+function joined(paths: readonly Drawn[]): (Drawn & { d: string })[] {
+  const byLook = new Map<string | number, Drawn & { d: string }>();
+  paths.forEach((path, index) => {
+    const look =
+      path.style === 'filled' ? index : `${path.style} ${path.strong}`;
+    byLook.set(look, {
+      ...path,
+      d: (byLook.get(look)?.d ?? '') + outline(path),
+    });
+  });
+  return [...byLook.values()];
+}
+
+const behind = ({ left, top, width, height }: Box): string =>
+  `M${left} ${top}h${width}v${height}h${-width}Z`;
+
 export const Sketch = memo(
   ({ sketch }: { readonly sketch: SketchData }): ReactElement => {
     const theme = useTheme();
@@ -39,12 +56,12 @@ export const Sketch = memo(
         style={useStyles().card}
       >
         <Svg width={width} height={height}>
-          {paths.map((path, index) => {
+          {joined(paths).map((path, index) => {
             const look = LOOKS[path.style];
             return (
               <Path
                 key={index}
-                d={outline(path)}
+                d={path.d}
                 fill={
                   path.style === 'filled'
                     ? theme[path.strong ? 'blueWash' : 'ground']
@@ -58,18 +75,13 @@ export const Sketch = memo(
               />
             );
           })}
-          {labels.flatMap((label, index) => [
-            <Rect
-              key={index}
-              x={label.left}
-              y={label.top}
-              width={label.width}
-              height={label.height}
-              rx={3}
-              fill={theme.surface}
-              opacity={0.85}
-            />,
-            ...label.lines.map((line, row) => (
+          <Path
+            d={labels.map(behind).join('')}
+            fill={theme.surface}
+            opacity={0.85}
+          />
+          {labels.flatMap((label, index) =>
+            label.lines.map((line, row) => (
               <Text
                 key={`${index} ${row}`}
                 x={label.left + label.width / 2}
@@ -82,7 +94,7 @@ export const Sketch = memo(
                 {line}
               </Text>
             )),
-          ])}
+          )}
         </Svg>
       </View>
     );

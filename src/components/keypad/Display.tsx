@@ -4,7 +4,7 @@ import { DisplayLines, Piece } from '../../state/calculator/displayLines';
 import { useStrings } from '../../state/stores/data';
 import { IconButton, Tappable } from '../Button';
 import { Figure, Fitted, grown } from '../Fitted';
-import { RADIUS, themed, TOUCH, usePageWidth } from '../theme';
+import { RADIUS, SEALED, themed, TOUCH, usePageWidth } from '../theme';
 import { Words } from '../Words';
 import { wrap } from './wrap';
 
@@ -144,7 +144,8 @@ const DETAIL_TONES = { note: 'muted', prompt: 'amber', cause: 'red' } as const;
 
 const useStyles = themed(theme => ({
   card: {
-    flex: 1,
+    ...SEALED,
+
     marginHorizontal: MARGIN,
     paddingHorizontal: PADDING,
     paddingVertical: 4,

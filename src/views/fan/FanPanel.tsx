@@ -15,7 +15,6 @@ import { askAndCarry, askAndMeasureAgain } from './questions';
 import { ReportPane } from './ReportPane';
 
 const REPORT = 'report';
-const CARRY_WARNING = <CarryWarning />;
 
 /** A panel like any other, with the IP/SI switch, the report, and the steps from one form of the job to the next. */
 export function FanPanel({
@@ -68,7 +67,7 @@ export function FanPanel({
           key={form.id}
           panel="fan"
           form={form}
-          warning={form === fanLaws && CARRY_WARNING}
+          warning={form === fanLaws && <CarryWarning />}
           next={next}
           restart={next && newFan}
         />

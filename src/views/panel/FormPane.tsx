@@ -4,7 +4,10 @@ import { TextButton } from '../../components/Button';
 import { Action, ButtonRow } from '../../components/ButtonRow';
 import { Dialog } from '../../components/dialogs/Dialog';
 import { FormBody } from '../../components/form/FormBody';
-import { RevealingScroll } from '../../components/form/RevealingScroll';
+import {
+  RevealingScroll,
+  useScrollToTop,
+} from '../../components/form/RevealingScroll';
 import { Sketch } from '../../components/form/Sketch';
 import { Working } from '../../components/form/Working';
 import { GUTTER, usePageHeight, usePageWidth } from '../../components/theme';
@@ -15,9 +18,10 @@ import { focusOn, reselect } from '../../state/forms/edit/editor';
 import {
   failureMessage,
   inSpeech,
+  Message,
   messagesOf,
 } from '../../state/forms/present/messages';
-import { viewOf } from '../../state/forms/present/view';
+import { FormView, viewOf } from '../../state/forms/present/view';
 import { workingOf } from '../../state/forms/present/working';
 import { fieldSketch } from '../../state/forms/sketch/sketches';
 import { useSettings, useStrings } from '../../state/stores/data';
@@ -69,26 +73,16 @@ interface Props {
   readonly restart?: Action;
 }
 
-/** One tab of a panel: the form above its keypad, or its answers above what to do next. */
-export function FormPane({
-  panel,
-  form,
-  warning,
-  next,
-  restart,
-}: Props): ReactElement {
+function useFormView(form: Form): {
+  view: FormView;
+  messages: Message[];
+  docked: Message | undefined;
+} {
   const strings = useStrings();
   const settings = useSettings();
   const editor = useEditor(form);
   const view = viewOf(form, editor, settings);
-  const { answers, failure, answered, focus, variant } = view;
-  const actions = useMemo(() => formActions(form, strings), [form, strings]);
-  // Coming back to a form, a digit starts a new number and never joins an old one.
-  useEffect(
-    () => () => edit(form, left => (left.selected ? left : reselect(left))),
-    [form],
-  );
-
+  const { answers, failure, answered } = view;
   const messages = failure
     ? [failureMessage(form, editor.sheet, failure, settings, strings)]
     : answers
@@ -97,75 +91,99 @@ export function FormPane({
   const docked = answered
     ? undefined
     : messages.find(({ id }) => id === 'error' || id === 'needsMore');
-  useAnnouncement(inSpeech(messages, answers, strings), editor.solve);
+  return { view, messages, docked };
+}
 
-  const sketchHeight = Math.min(
+function LiveSketch({ form }: Pick<Props, 'form'>): ReactNode {
+  const { view, docked } = useFormView(form);
+  const height = Math.min(
     96,
     usePageHeight() - WITHOUT_SKETCH - (docked ? MESSAGE_HEIGHT : 0),
   );
-  const isPlain = form.layout.every(({ type }) => type !== 'fold');
-  const showWorking = (): void =>
-    showDialog(
-      <Dialog informs title={strings.form.working} onCancel={closeDialog}>
-        <Working lines={answers ? workingOf(answers, strings) : []} />
-      </Dialog>,
-    );
+  return (
+    !view.answered &&
+    height >= 44 && (
+      <FieldSketch
+        form={form}
+        choices={view.variant.choices}
+        id={view.focus?.field.id ?? ''}
+        height={height}
+      />
+    )
+  );
+}
+
+function LiveBody({ form }: Pick<Props, 'form'>): ReactElement {
+  const strings = useStrings();
+  const { view, messages, docked } = useFormView(form);
+  const actions = useMemo(() => formActions(form, strings), [form, strings]);
+  useAnnouncement(inSpeech(messages, view.answers, strings), view.editor.solve);
+  useScrollToTop(view.answered && view.editor.solve);
+  return (
+    <FormBody
+      view={view}
+      actions={actions}
+      messages={messages.filter(message => message !== docked)}
+    />
+  );
+}
+
+function LiveFoot({ panel, form, next }: Props): ReactElement {
+  const strings = useStrings();
+  const { view, docked } = useFormView(form);
+  const { answers, answered } = view;
+  if (!answered || !answers) {
+    return <FormDock panel={panel} view={view} message={docked} />;
+  }
+  const working = {
+    testID: 'working',
+    label: strings.form.working,
+    onPress: () =>
+      showDialog(
+        <Dialog informs title={strings.form.working} onCancel={closeDialog}>
+          <Working lines={workingOf(answers, strings)} />
+        </Dialog>,
+      ),
+  };
   const changeInputs = {
     testID: 'change-inputs',
     label: strings.form.changeInputs,
     onPress: () => edit(form, current => focusOn(current, 'start')),
   };
+  return <ButtonRow actions={[working, next ?? changeInputs]} />;
+}
+
+/** One tab of a panel: the form above its keypad, or its answers above what to do next. A key redraws only the live parts. */
+export function FormPane(props: Props): ReactElement {
+  const { form, warning, restart } = props;
+  // Coming back to a form, a digit starts a new number and never joins an old one.
+  useEffect(
+    () => () => edit(form, left => (left.selected ? left : reselect(left))),
+    [form],
+  );
   return (
     <>
-      {isPlain && !answered && sketchHeight >= 44 && (
-        <FieldSketch
-          form={form}
-          choices={variant.choices}
-          id={focus?.field.id ?? ''}
-          height={sketchHeight}
-        />
+      {form.layout.every(({ type }) => type !== 'fold') && (
+        <LiveSketch form={form} />
       )}
-      <RevealingScroll toTop={answered && editor.solve}>
+      <RevealingScroll>
         {warning}
-        <FormBody
-          view={view}
-          actions={actions}
-          messages={messages.filter(message => message !== docked)}
-        />
-        <ClearButtons form={form} restart={restart} />
+        <LiveBody form={form} />
+        <View style={styles.clear}>
+          <TextButton
+            testID="clear-form"
+            washed
+            label={useStrings().form.clearForm}
+            onPress={() => clearForm(form)}
+          />
+          {restart && <TextButton {...restart} washed />}
+        </View>
       </RevealingScroll>
       <Notices />
-      {answered ? (
-        <ButtonRow
-          actions={[
-            {
-              testID: 'working',
-              label: strings.form.working,
-              onPress: showWorking,
-            },
-            next ?? changeInputs,
-          ]}
-        />
-      ) : (
-        <FormDock panel={panel} view={view} message={docked} />
-      )}
+      <LiveFoot {...props} />
     </>
   );
 }
-
-const ClearButtons = memo(
-  ({ form, restart }: Pick<Props, 'form' | 'restart'>): ReactElement => (
-    <View style={styles.clear}>
-      <TextButton
-        testID="clear-form"
-        washed
-        label={useStrings().form.clearForm}
-        onPress={() => clearForm(form)}
-      />
-      {restart && <TextButton {...restart} washed />}
-    </View>
-  ),
-);
 
 const styles = StyleSheet.create({
   sketch: { paddingHorizontal: GUTTER, paddingTop: 4 },

@@ -24,6 +24,8 @@ export interface ListView {
   readonly marks: readonly Cell['mark'][];
 }
 
+const NONE: readonly string[] = [];
+
 const judged = new WeakMap<Sheet, Cell['mark'][]>();
 
 /** Each item is judged as it is typed. */
@@ -61,8 +63,8 @@ export function listViewOf(view: FormView, field: Field): ListView {
     grid,
     places: Math.min(wanted, form.listing?.most ?? wanted),
     unit: scaleNow(field.measure, settings).label,
-    rowMarks: (grid && lists?.get(grid.rowMarks)) ?? [],
-    columnMarks: (grid && lists?.get(grid.columnMarks)) ?? [],
+    rowMarks: (grid && lists?.get(grid.rowMarks)) ?? NONE,
+    columnMarks: (grid && lists?.get(grid.columnMarks)) ?? NONE,
     markUnit:
       lists
         ?.get(grid?.columnMarks ?? '')?.[0]

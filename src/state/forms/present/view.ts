@@ -32,11 +32,7 @@ export interface FormView {
   readonly answers: Answers | null;
 }
 
-export function viewOf(
-  form: Form,
-  editor: Editor,
-  settings: Settings,
-): FormView {
+function build(form: Form, editor: Editor, settings: Settings): FormView {
   const outcome = shownOutcome(form, editor, settings);
   const focus = focusOf(form, editor, settings);
   const failed = outcome instanceof Failure;
@@ -50,6 +46,23 @@ export function viewOf(
     failure: failed ? outcome : null,
     answers: outcome && !failed ? answersOf(outcome) : null,
   };
+}
+
+const views = new WeakMap<Editor, FormView>();
+
+/** Several parts of a screen ask for it on each key. */
+export function viewOf(
+  form: Form,
+  editor: Editor,
+  settings: Settings,
+): FormView {
+  const known = views.get(editor);
+  const view =
+    known?.form === form && known.settings === settings
+      ? known
+      : build(form, editor, settings);
+  views.set(editor, view);
+  return view;
 }
 
 const isAt = (place: Place | undefined, id: string): boolean =>

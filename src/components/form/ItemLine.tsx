@@ -1,5 +1,6 @@
+import equal from 'fast-deep-equal';
 import { memo, ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Field } from '../../state/forms/define/field';
 import { scaleNow } from '../../state/forms/define/measure';
 import { Input, inputText } from '../../state/forms/input';
@@ -8,26 +9,32 @@ import { Settings } from '../../state/settings';
 import { useStrings } from '../../state/stores/data';
 import { Tappable } from '../Button';
 import { Fitted } from '../Fitted';
-import { themed } from '../theme';
+import { SEALED, themed, TOUCH } from '../theme';
 import { Words } from '../Words';
 import { FormActions } from './actions';
 import { useReveal } from './RevealingScroll';
 
-interface Props extends Pick<Cell, 'focus' | 'mark'> {
-  readonly field: Field;
+export const HEADING_WIDTH = 46;
+
+export interface Item extends Pick<Cell, 'focus' | 'mark'> {
   readonly index: number;
   readonly input: Input | undefined;
-  readonly settings: Settings;
   readonly name: string;
   /** Says which place it is, where no column heading does. */
   readonly caption: string;
+}
+
+interface Shared {
+  readonly field: Field;
+  readonly settings: Settings;
+  /** Of one item. */
   readonly width: number;
   readonly actions: FormActions;
 }
 
 const SIGNS = { odd: '!', invalid: '!', weak: '↓' };
 
-export const ItemCell = memo(
+const ItemCell = memo(
   ({
     field: { id, measure },
     index,
@@ -39,11 +46,10 @@ export const ItemCell = memo(
     mark,
     width,
     actions,
-  }: Props): ReactElement => {
+  }: Item & Shared): ReactElement => {
     const styles = useStyles();
     const { form } = useStrings();
     const focused = focus !== 'none';
-    const view = useReveal(focused);
     // The list's heading carries the unit.
     const text = input
       ? inputText(input, measure, settings, focus === 'typing').replace(
@@ -53,13 +59,12 @@ export const ItemCell = memo(
       : '';
     const isWrong = mark === 'odd' || mark === 'invalid';
     return (
-      <View ref={view} collapsable={false} style={{ width }}>
+      <View style={{ width }}>
         <Tappable
           testID={`field-${id}-${index}`}
           label={`${name}: ${text || form.blank}${mark ? `, ${form[isWrong ? 'odd' : 'weak']}` : ''}`}
           aria-expanded={focused}
           onPress={() => actions.focus({ id, index })}
-          style={styles.cell}
         >
           <View
             style={[
@@ -68,17 +73,19 @@ export const ItemCell = memo(
               focused && styles.focused,
             ]}
           >
-            <Fitted
-              size={16}
-              width={width - 10}
-              tone={isWrong ? 'red' : 'ink'}
-              style={[
-                focus === 'selected' && styles.selected,
-                caption !== '' && styles.lowered,
-              ]}
-            >
-              {text}
-            </Fitted>
+            {text !== '' && (
+              <Fitted
+                size={16}
+                width={width - 10}
+                tone={isWrong ? 'red' : 'ink'}
+                style={[
+                  focus === 'selected' && styles.selected,
+                  caption !== '' && styles.lowered,
+                ]}
+              >
+                {text}
+              </Fitted>
+            )}
           </View>
         </Tappable>
         {(caption !== '' || mark) && (
@@ -98,10 +105,69 @@ export const ItemCell = memo(
   },
 );
 
+export const Heading = memo(
+  (props: {
+    readonly text: string;
+    readonly isCurrent: boolean;
+    readonly width: number;
+  }): ReactElement => (
+    <Fitted
+      aria-hidden
+      bold
+      size={11}
+      width={props.width - 3}
+      tone={props.isCurrent ? 'blue' : 'muted'}
+      style={[useStyles().heading, { width: props.width }]}
+    >
+      {props.text}
+    </Fitted>
+  ),
+);
+
+/** One line of a list. It is drawn again only if one of its own items has changed. */
+export const ItemLine = memo(
+  ({
+    heading,
+    items,
+    ...shared
+  }: Shared & {
+    readonly heading: string | null;
+    readonly items: readonly Item[];
+  }): ReactElement => {
+    const current = items.find(({ focus }) => focus !== 'none');
+    return (
+      <View
+        ref={useReveal(current?.name)}
+        collapsable={false}
+        style={useStyles().line}
+      >
+        {heading !== null && (
+          <Heading
+            text={heading}
+            isCurrent={Boolean(current)}
+            width={HEADING_WIDTH}
+          />
+        )}
+        {items.map(item => (
+          <ItemCell key={item.index} {...item} {...shared} />
+        ))}
+      </View>
+    );
+  },
+  equal,
+);
+
 const useStyles = themed(theme => ({
-  cell: { padding: 1.5 },
+  line: {
+    ...Platform.select<object>({ web: { contentVisibility: 'auto' } }),
+    flexDirection: 'row',
+    alignItems: 'center',
+    height: TOUCH,
+  },
+  heading: { textAlign: 'center' },
   box: {
-    flex: 1,
+    ...SEALED,
+    margin: 1.5,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1,
