@@ -2,7 +2,12 @@
 import { launch, openApp, serve } from '../e2e/browser.mjs';
 import { tour } from '../e2e/tour.mjs';
 
-const PICTURES = { calculator: 'light', fan: 'light', traverse: 'dark' };
+const PICTURES = {
+  calculator: 'light',
+  fan: 'light',
+  traverse: 'dark',
+  offset: 'light',
+};
 
 const [server, browser] = [await serve(), await launch()];
 const user = await openApp(browser, server.url, { deviceScaleFactor: 2 });
