@@ -36,7 +36,7 @@ export function entryIn(input: Input & { keys: string; per: number }): Entry {
 export const hasValue = (input: Input): boolean =>
   'recalled' in input || !isBlank(entryIn(input));
 
-export const quantityOf = (input: Input): Quantity =>
+const quantityOf = (input: Input): Quantity =>
   'recalled' in input ? input.recalled : entryValue(entryIn(input), 'field');
 
 const given = (input: Input): Entry | Quantity =>

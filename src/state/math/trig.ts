@@ -5,10 +5,7 @@ import { ONE, PI, Real, real } from './real';
 /** The arc of one degree on a radius of one. */
 export const ARC_K = PI.over(180);
 
-export const complement = (angle: Real): Real => real(90).minus(angle);
-
-export const hypotenuse = (a: Real, b: Real): Real =>
-  a.squared().plus(b.squared()).sqrt();
+const complement = (angle: Real): Real => real(90).minus(angle);
 
 export function sin(angle: Real): Real {
   const turns = new Real(angle.over(360).round());
@@ -41,23 +38,15 @@ export function atan(slope: Real): Real {
   }, 58);
 }
 
-/** The direction of the point (x, y), above −180° and up to 180°. */
-export function direction(x: Real, y: Real): Real {
-  if (x.sign() === 0) {
-    return real(90 * y.sign());
-  }
-  // The smaller over the larger, which can't overflow.
-  const angle = y.abs().exceeds(x.abs())
-    ? real(90 * x.sign() * y.sign()).minus(atan(x.over(y)))
-    : atan(y.over(x));
-  return x.sign() > 0 ? angle : angle.plus(y.sign() < 0 ? -180 : 180);
-}
-
 export function asin(sine: Real): Real {
   if (sine.abs().exceeds(1)) {
     throw new Fault('beyondOne');
   }
-  return direction(ONE.minus(sine.squared()).sqrt(), sine);
+  const cosine = ONE.minus(sine.squared()).sqrt();
+  // The smaller over the larger, which can't overflow.
+  return sine.abs().exceeds(cosine)
+    ? real(90 * sine.sign()).minus(atan(cosine.over(sine)))
+    : atan(sine.over(cosine));
 }
 
 export const acos = (cosine: Real): Real => complement(asin(cosine));

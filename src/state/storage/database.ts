@@ -22,7 +22,7 @@ import { quantitySchema, StoredQuantity } from './storedQuantity';
 import { SETTINGS } from './storedSettings';
 import { WORK, Work } from './work';
 
-export const MAX_HISTORY = 200;
+const MAX_HISTORY = 200;
 const MAX_SAVED = 1000;
 /** Long enough for a key to paint first. */
 const WORK_WAIT_MS = 40;
