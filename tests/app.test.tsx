@@ -217,6 +217,7 @@ test('"Saved" waits for the write, and the item is there after a kill, to share 
   await wait();
   expect(read('saved-row')).toMatch(/Niño.*Airflow 4005 CFM/);
   tap('share-fans');
+  await wait();
   const [[{ url, useInternalStorage }]] =
     require('react-native-share').open.mock.calls;
   expect([

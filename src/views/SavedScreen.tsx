@@ -73,16 +73,23 @@ export function SavedScreen({
       reopen(navigation, record, { id, name: record.name, note: record.note }),
     [navigation],
   );
-  const shareFans = (): Promise<void> =>
-    sendCsv(
-      JOB_WORDS[strings.language].allFans,
-      reportsCsv(savedReports(records, settings, strings), strings),
+  const [progress, setProgress] = useState<string>();
+  async function shareFans(): Promise<void> {
+    const reports = await savedReports(records, settings, strings, (done, of) =>
+      setProgress(strings.form.countOf(done, of)),
     );
+    setProgress(undefined);
+    await sendCsv(
+      JOB_WORDS[strings.language].allFans,
+      reportsCsv(reports, strings),
+    );
+  }
   return (
     <Page
       title={saved.title}
+      subtitle={progress}
       actions={[
-        state === 'read' && records.some(isFanJob) && (
+        state === 'read' && !progress && records.some(isFanJob) && (
           <IconButton
             key="share"
             testID="share-fans"

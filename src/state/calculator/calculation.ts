@@ -23,11 +23,11 @@ import {
   startEntry,
   startTerm,
 } from './building';
-import { Draft, EMPTY_DRAFT, Refusal } from './draft';
-import { operand, Sign } from './expression';
+import { Draft, Refusal } from './draft';
+import { EMPTY_SUM, operand, Sign } from './expression';
 import { EditKey, FUNCTIONS, OPERATORS } from './keys';
 
-const MAX_KEYS = 500;
+export const MAX_KEYS = 500;
 
 /** `carry` takes the last answer into the next calculation, and `term` starts a line of the tape. */
 export type Move =
@@ -48,7 +48,9 @@ export interface Calculation extends Draft, Stroke {
 }
 
 export const BLANK: Calculation = {
-  ...EMPTY_DRAFT,
+  phase: 'editing',
+  sum: EMPTY_SUM,
+  entry: null,
   move: '0',
   settings: DEFAULT_SETTINGS,
   before: null,
@@ -203,10 +205,6 @@ export const replay = (
     const next = step(calculation, move, settings);
     return typeof next === 'string' ? calculation : next;
   }, from);
-
-/** Equals is always taken, so that an expression at the limit can end. */
-export const isTooLong = ({ count, move }: Calculation): boolean =>
-  count > MAX_KEYS && move !== '=';
 
 export const isAnswer = ({ phase, move }: Calculation): boolean =>
   phase === 'finished' && (move === '=' || typeOf(move) === 'carry');

@@ -4,7 +4,6 @@ import { attempt, Fault } from '../math/fault';
 import { Quantity } from '../math/quantity';
 import { asAnswer, withOperand } from './evaluate';
 import {
-  EMPTY_SUM,
   last,
   lastOperand,
   operand,
@@ -28,8 +27,6 @@ export const editing = (sum: Sum, entry: Entry | null = null): Draft => ({
   sum,
   entry,
 });
-
-export const EMPTY_DRAFT = editing(EMPTY_SUM);
 
 /** After a key that gives a value at once. */
 export const gave = (value: Outcome, sum: Sum): Draft => ({

@@ -91,8 +91,7 @@ export const last = (tokens: Tokens): Token | undefined =>
   tokens.length > 0 ? tokens[tokens.length - 1] : undefined;
 
 export function throughLastOperand(tokens: Tokens): Tokens {
-  const end = last(tokens);
-  return !end || end.type === 'operand'
+  return tokens.length === 0 || tokens[tokens.length - 1]?.type === 'operand'
     ? tokens
     : throughLastOperand(tokens.slice(0, -1));
 }

@@ -37,13 +37,11 @@ export function mainLine(
   if (shown === null) {
     return signed ? '-' : '0';
   }
-  const keyed = lastOperand(sum.tokens);
   // An error that is not a function's waits for its term to end.
   const unreadable =
     shown instanceof Fault ? phase !== 'error' : kindOf(shown) === null;
-  return keyed && unreadable
-    ? operandText(keyed, settings)
-    : outcomeText(shown, settings);
+  const keyed = unreadable && lastOperand(sum.tokens);
+  return keyed ? operandText(keyed, settings) : outcomeText(shown, settings);
 }
 
 /** What a finished value was worked from. Null if that reads just as the value does. */

@@ -5,7 +5,7 @@ import {
   BLANK,
   Calculation,
   isAnswer,
-  isTooLong,
+  MAX_KEYS,
   Move,
   startsValue,
   step,
@@ -95,7 +95,8 @@ export function make(
   if (next === start) {
     return unchanged(state, isOver ? null : { type: 'ignored' });
   }
-  if (isTooLong(next)) {
+  // Equals is always taken, so that an expression at the limit can end.
+  if (next.count > MAX_KEYS && move !== '=') {
     return unchanged(state, { type: 'refused', refusal: 'tooManyKeys' });
   }
   return {

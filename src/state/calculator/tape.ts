@@ -8,7 +8,7 @@ import {
   Calculation,
   chainOf,
   isAnswer,
-  isTooLong,
+  MAX_KEYS,
   Move,
   replay,
   startsValue,
@@ -178,7 +178,7 @@ export function retype(
     return next;
   }
   const keys = retyping.after.filter(stroke => stroke.move !== '=');
-  return isTooLong(replay(keys, next))
+  return replay(keys, next).count > MAX_KEYS
     ? 'tooManyKeys'
     : { ...retyping, line: next };
 }

@@ -97,19 +97,8 @@ function nextTerm(
   };
 }
 
-/** Null when the number is full. */
-function append(digits: string, key: string): string | null {
-  if (key === '.') {
-    return digits.includes('.') ? digits : `${digits || '0'}.`;
-  }
-  if (digits === '0') {
-    return key;
-  }
-  const full =
-    digits.length >= MAX_DIGITS &&
-    digits.replace(/^0|\./g, '').length >= MAX_DIGITS;
-  return full ? null : digits + key;
-}
+const isFull = (digits: string): boolean =>
+  digits.replace(/^0|\./g, '').length >= MAX_DIGITS;
 
 function typeExponent(
   entry: Entry,
@@ -132,13 +121,15 @@ function digitTypist(key: string): Typist {
     if (entry.exponent !== null && entry.denominator === null) {
       return typeExponent(entry, entry.exponent, key);
     }
-    const digits = append(entry.denominator ?? entry.digits, key);
-    if (digits === null) {
-      return 'tooManyDigits';
-    }
-    if (key === '.' && digits === (entry.denominator ?? entry.digits)) {
+    const typed = entry.denominator ?? entry.digits;
+    if (key === '.' && typed.includes('.')) {
       return entry;
     }
+    if (key !== '.' && typed.length >= MAX_DIGITS && isFull(typed)) {
+      return 'tooManyDigits';
+    }
+    const digits =
+      key === '.' ? `${typed || '0'}.` : typed === '0' ? key : typed + key;
     return entry.denominator === null
       ? withParts(entry, digits, null, null)
       : withParts(entry, entry.digits, digits, null);

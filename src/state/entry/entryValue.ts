@@ -78,7 +78,7 @@ function sumOf(term: Entry, keypad: Keypad): Sum {
   if (sum.power !== power) {
     throw new Fault('mixedParts');
   }
-  sum.size = sum.size.plus(size);
+  sum.size = size.plus(sum.size);
   sum.unit = leadingUnit(sum.unit, unit);
   return sum;
 }

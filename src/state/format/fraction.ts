@@ -1,9 +1,13 @@
-import { Real } from '../math/real';
+import { Real, real } from '../math/real';
 import { METRES } from '../math/units';
+
+const ticksPerMetre: Real[] = [];
 
 /** A length as an unrounded count of the smallest fraction of an inch. */
 const ticksIn = (length: Real, denominator: number): Real =>
-  length.abs().over(METRES.in).times(denominator);
+  length
+    .abs()
+    .times((ticksPerMetre[denominator] ??= real(denominator).over(METRES.in)));
 
 function reduced(numerator: number, denominator: number): string {
   return numerator % 2 === 0

@@ -30,7 +30,7 @@ export class Real {
   ) {}
 
   plus(other: Numeric): Real {
-    const b = real(other);
+    const b = typeof other === 'number' ? real(other) : other;
     const { top, bottom } = this;
     const error = this.error + b.error;
     if (bottom === b.bottom) {
@@ -50,7 +50,7 @@ export class Real {
   }
 
   times(other: Numeric): Real {
-    const b = real(other);
+    const b = typeof other === 'number' ? real(other) : other;
     const error =
       (b.error && b.error * (this.size() + this.error)) +
       (this.error && this.error * b.size());
@@ -58,7 +58,7 @@ export class Real {
   }
 
   over(other: Numeric): Real {
-    const b = real(other);
+    const b = typeof other === 'number' ? real(other) : other;
     const sign = b.sign();
     if (sign === 0) {
       throw new Fault('divideByZero');
@@ -152,7 +152,7 @@ export class Real {
   }
 
   compare(other: Numeric): -1 | 0 | 1 {
-    const b = real(other);
+    const b = typeof other === 'number' ? real(other) : other;
     if (this.error > 0 || b.error > 0) {
       return this.minus(b).sign();
     }

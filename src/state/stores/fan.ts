@@ -16,6 +16,8 @@ import { currentSettings } from './data';
 import { edit, jobOf, replaceJob, setJob, showTab } from './jobs';
 import { unpackAll } from './storedJob';
 
+const REPORTS_AT_ONCE = 20;
+
 export const fanJob = (): Job => jobOf(fanLaws);
 
 /** `asked` is the answer to whether it is the same fan, if there was anything to ask about. */
@@ -76,19 +78,30 @@ export function isFanJob(
   return Boolean(form && jobIdOf(form) === jobIdOf(fanLaws));
 }
 
-export const savedReports = (
+/** A thousand long traverses take seconds, so it lets the screen draw between them. */
+export async function savedReports(
   records: readonly SavedRecord[],
   settings: Settings,
   strings: Strings,
-): NamedReport[] =>
-  records.filter(isFanJob).map(({ name, note, updatedAt, sheets, before }) => ({
-    name,
-    note,
-    time: updatedAt,
-    report: reportOf(
+  onProgress: (done: number, of: number) => void,
+): Promise<NamedReport[]> {
+  const fans = records.filter(isFanJob);
+  const reports = [];
+  for (const { name, note, updatedAt, sheets, before } of fans) {
+    const report = reportOf(
       unpackAll(sheets) ?? {},
       unpackAll(before),
       settings,
       strings,
-    ),
-  }));
+    );
+    if (
+      reports.push({ name, note, time: updatedAt, report }) %
+        REPORTS_AT_ONCE ===
+      0
+    ) {
+      onProgress(reports.length, fans.length);
+      await new Promise(resume => setTimeout(resume));
+    }
+  }
+  return reports;
+}

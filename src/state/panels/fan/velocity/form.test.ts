@@ -4,9 +4,13 @@ import {
   between,
   expectNear,
   keysFor,
+  outcomeFor,
   solved,
   valuesOf,
 } from '../../../../../tests/helpers';
+import { answersOf } from '../../../forms/present/answers';
+import { workingOf } from '../../../forms/present/working';
+import { CATALOGUE } from '../../../strings/catalogue';
 
 const density = (feet, degrees) =>
   (0.075 * (1 - 6.8754e-6 * feet) ** 5.2559 * 529.67) / (459.67 + degrees);
@@ -101,4 +105,14 @@ test('a density or barometer left from the last job gives way to new air, and sa
       caveats: ['replaced'],
     });
   }
+});
+
+// 4005 FPM is 20.3454 m/s.
+test('the working in SI has its constants in SI', () => {
+  const answers = answersOf(
+    outcomeFor('velocity', { vp: '62.21' }, { airUnits: 'si' }),
+  );
+  expect(workingOf(answers, CATALOGUE.en).map(([, line]) => line)).toContain(
+    '20.3454 M/S × √(62.21 PA ÷ 248.84 PA) = 10.17 M/S',
+  );
 });
