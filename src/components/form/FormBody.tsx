@@ -1,4 +1,4 @@
-import { ReactElement, useMemo } from 'react';
+import { ReactElement, useDeferredValue, useMemo } from 'react';
 import { Answers } from '../../state/forms/present/answers';
 import { Message } from '../../state/forms/present/messages';
 import { wordsOf } from '../../state/forms/present/names';
@@ -17,6 +17,9 @@ import { Marks } from './Marks';
 import { Messages } from './Messages';
 import { Remark } from './Remark';
 import { Sketch } from './Sketch';
+
+/** The first frame after Solve has this many of the other answers. The rest are below the fold, and follow it. */
+const FIRST_ROWS = 2;
 
 function SolvedSketch({
   answers,
@@ -44,6 +47,7 @@ export function FormBody({
   const words = form.words[strings.language];
   const { top, rest } = placementOf(view);
   const moved = answered ? [...top, ...rest] : [];
+  const isSettled = useDeferredValue(answered);
   const shown = answered ? answers : null;
   // A table of Now and New is an answer as much as an input, so it stays near the top.
   const table = form.layout.slice(0, form.layout[0]?.type === 'pairs' ? 1 : 0);
@@ -66,7 +70,10 @@ export function FormBody({
             lines={usedOutOfSight(shown, strings)}
             tone="muted"
           />
-          <AnswerRows ids={rest} {...part} />
+          <AnswerRows
+            ids={isSettled ? rest : rest.slice(0, FIRST_ROWS)}
+            {...part}
+          />
           {[...shown.lists].map(([id, marks]) => (
             <Marks
               key={id}

@@ -7,14 +7,8 @@ import { Entry, isDivisor } from './entry';
 import { UnitKey } from './entryKeys';
 import { Keypad, mixedNumber, unitOf } from './meaning';
 
-function amountOf(term: Entry, keypad: Keypad): Real {
-  const { digits, exponent, denominator, resolution } = term;
-  if (denominator === null) {
-    const amount = decimal(digits);
-    return exponent === null
-      ? amount
-      : amount.times(powerOfTen(Number(exponent) || 0));
-  }
+function fractionOf(term: Entry, denominator: string, keypad: Keypad): Real {
+  const { digits, resolution } = term;
   const mixed = mixedNumber(term, keypad);
   if (mixed === 'unclear') {
     throw new Fault('improperFraction');
@@ -31,8 +25,15 @@ function hasUnit(term: Entry | null, unit: UnitKey): boolean {
 
 /** In SI units, or degrees. A number with no unit stays as it is. */
 function sizeOf(term: Entry, unit: UnitKey | null, keypad: Keypad): Real {
-  const amount = amountOf(term, keypad);
-  const { earlier } = term;
+  const { digits, exponent, denominator, earlier } = term;
+  const figure =
+    denominator === null
+      ? decimal(digits)
+      : fractionOf(term, denominator, keypad);
+  const amount =
+    exponent === null
+      ? figure
+      : figure.times(powerOfTen(Number(exponent) || 0));
   if (unit === null) {
     if (earlier) {
       throw new Fault('missingUnit');
@@ -45,7 +46,7 @@ function sizeOf(term: Entry, unit: UnitKey | null, keypad: Keypad): Real {
     }
     return amount.over(60 ** term.position);
   }
-  if (earlier && term.denominator === null && hasUnit(earlier, unit)) {
+  if (earlier && denominator === null && hasUnit(earlier, unit)) {
     throw new Fault('repeatedUnit');
   }
   return amount.times(unitSize(unit, term.power));
@@ -67,7 +68,7 @@ function sumOf(term: Entry, keypad: Keypad): Sum {
     sum.size = sum.size.over(decimal(term.denominator || '1'));
     return sum;
   }
-  const key = unitOf(term, keypad);
+  const key = term.unit ?? unitOf(term, keypad);
   const size = sizeOf(term, key, keypad);
   const isAngle = key === 'dms';
   const unit = isAngle ? null : key;
