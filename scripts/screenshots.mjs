@@ -14,6 +14,7 @@ const user = await openApp(browser, server.url, { deviceScaleFactor: 2 });
 await tour(user, async name => {
   if (PICTURES[name]) {
     await user.page.emulateMedia({ colorScheme: PICTURES[name] });
+    await user.page.evaluate(() => document.activeElement.blur());
     await user.page.waitForTimeout(300);
     await user.page.screenshot({ path: `docs/images/${name}.png` });
   }

@@ -25,9 +25,11 @@ const WORK_ID = 'calculator';
 
 export const useCalculator = create<Calculator>(() => NEW_CALCULATOR);
 
-database.memory.store.subscribe(({ values }) => {
+database.memory.store.subscribe(({ values }, before) => {
   const stored = values.get(ONLY);
-  useCalculator.setState({ memory: stored ? unpack(stored) : null });
+  if (stored !== before.values.get(ONLY)) {
+    useCalculator.setState({ memory: stored ? unpack(stored) : null });
+  }
 });
 
 whenWorkIsRead(work => {
