@@ -1,13 +1,10 @@
-import { ReactElement, useDeferredValue, useMemo } from 'react';
-import { Answers } from '../../state/forms/present/answers';
+import { ReactElement, useDeferredValue } from 'react';
 import { Message } from '../../state/forms/present/messages';
 import { wordsOf } from '../../state/forms/present/names';
 import { placementOf } from '../../state/forms/present/view';
 import { usedOutOfSight } from '../../state/forms/present/working';
-import { solvedSketch } from '../../state/forms/sketch/sketches';
 import { useStrings } from '../../state/stores/data';
 import { Phrases } from '../Phrases';
-import { GUTTER, usePageWidth } from '../theme';
 import { Words } from '../Words';
 import { PartProps } from './actions';
 import { AnswerRows } from './AnswerRows';
@@ -16,25 +13,10 @@ import { Chart } from './Chart';
 import { Marks } from './Marks';
 import { Messages } from './Messages';
 import { Remark } from './Remark';
-import { Sketch } from './Sketch';
+import { SolvedSketch } from './SolvedSketch';
 
 /** The first frame after Solve has this many of the other answers. The rest are below the fold, and follow it. */
 const FIRST_ROWS = 2;
-
-function SolvedSketch({
-  answers,
-}: {
-  readonly answers: Answers;
-}): ReactElement | null {
-  const strings = useStrings();
-  const width = usePageWidth() - 2 * GUTTER;
-  const height = answers.solution.form.listing ? 130 : 184;
-  const sketch = useMemo(
-    () => solvedSketch(answers, width, height, strings),
-    [answers, width, height, strings],
-  );
-  return sketch && <Sketch sketch={sketch} />;
-}
 
 /** While the keypad is up, the inputs come first. Once it is away, the answers do. */
 export function FormBody({
@@ -63,7 +45,7 @@ export function FormBody({
       <Blocks blocks={table} moved={moved} {...part} />
       {shown && (
         <>
-          <SolvedSketch answers={shown} />
+          <SolvedSketch answers={shown} height={form.listing ? 130 : 184} />
           <Phrases
             testID="using"
             label={strings.form.using}

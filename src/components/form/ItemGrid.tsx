@@ -8,15 +8,13 @@ import {
   shortMark,
 } from '../../state/forms/present/listView';
 import { labelOf, wordsOf } from '../../state/forms/present/names';
-import { solvedSketch } from '../../state/forms/sketch/sketches';
-import { Solution } from '../../state/forms/solve/solve';
 import { useStrings } from '../../state/stores/data';
 import { GUTTER, TOUCH, usePageWidth } from '../theme';
 import { Words } from '../Words';
 import { PartProps } from './actions';
 import { Heading, HEADING_WIDTH, Item, ItemLine } from './ItemLine';
 import { Remark } from './Remark';
-import { Sketch } from './Sketch';
+import { SolvedSketch } from './SolvedSketch';
 
 const PLAIN_COLUMNS = 5;
 /** The first frame has only the items this near the one being typed. The rest follow it. */
@@ -29,19 +27,6 @@ const range = (from: number, to: number, step = 1): number[] => {
   }
   return numbers;
 };
-
-const GridSketch = memo(
-  ({
-    solution,
-    width,
-  }: {
-    readonly solution: Solution;
-    readonly width: number;
-  }): ReactElement | null => {
-    const sketch = solvedSketch(answersOf(solution), width, 116, useStrings());
-    return sketch && <Sketch sketch={sketch} />;
-  },
-);
 
 const RowTitle = memo(
   (props: {
@@ -71,12 +56,11 @@ export function ItemGrid({
   const { form, editor, settings, focus, answers, failure } = view;
   const list = listViewOf(view, field);
   const { grid, places, rowMarks, columnMarks } = list;
-  const { rows = 0, columns = PLAIN_COLUMNS } = grid ?? {};
+  const { rows = 0, points = 0, columns = PLAIN_COLUMNS } = grid ?? {};
   const isTable = grid !== null && columns * TOUCH + HEADING_WIDTH <= room;
   const perLine = Math.ceil(columns / Math.ceil((columns * TOUCH) / room));
   const width = Math.floor((isTable ? room - HEADING_WIDTH : room) / perLine);
   const at = focus?.place.index ?? -1;
-  const points = rows * columns;
   const labels = useMemo(
     () =>
       range(0, places).map(index => ({
@@ -149,7 +133,7 @@ export function ItemGrid({
   return (
     <View testID={`field-${field.id}`} style={styles.list}>
       {grid && !view.answered && (
-        <GridSketch solution={grid.solution} width={room} />
+        <SolvedSketch answers={answersOf(grid.solution)} height={116} />
       )}
       <Remark
         text={[

@@ -63,9 +63,7 @@ export function PlaceLine({ view, field, index }: Props): ReactElement {
           placeName(form, grid, wrong, strings),
         );
   useAnnouncement([place, warning].filter(Boolean).join('. '), null);
-  const tally = grid
-    ? strings.form.countOf(count, grid.rows * grid.columns)
-    : String(count);
+  const tally = grid ? strings.form.countOf(count, grid.points) : String(count);
   return <Lines place={place} tally={tally} warning={warning} />;
 }
 

@@ -55,7 +55,7 @@ export function Display({
         size={fontSize}
         allowFontScaling={false}
         tone={tone}
-        style={styles.line}
+        style={styles.right}
       >
         {row.map(({ text, marked }, index) =>
           marked ? (
@@ -160,7 +160,6 @@ const useStyles = themed(theme => ({
     borderBottomWidth: 1,
     borderColor: theme.line,
   },
-  line: { textAlign: 'right' },
   marked: { color: theme.red, textDecorationLine: 'underline' },
   right: { textAlign: 'right' },
   opener: { position: 'absolute', top: 0, right: 0, left: TOUCH - 4 },

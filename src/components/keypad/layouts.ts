@@ -3,6 +3,7 @@ import { ViewStyle } from 'react-native';
 import { Kind } from '../../state/math/dimension';
 import { LENGTH_UNITS } from '../../state/math/units';
 import { KeyName } from './keyLooks';
+import { isExtent } from '../../state/math/quantity';
 
 export const COLUMNS = 5;
 
@@ -64,8 +65,4 @@ const WITH_DEGREES = layout(Array(COLUMNS).fill('dms'), ...DIGIT_ROWS);
 
 /** Unit keys come and go above the digits, so the digits never move. */
 export const formLayout = (kind: Kind): Layout =>
-  kind === 'angle'
-    ? WITH_DEGREES
-    : kind === 'length' || kind === 'area' || kind === 'volume'
-      ? WITH_UNITS
-      : PLAIN;
+  kind === 'angle' ? WITH_DEGREES : isExtent(kind) ? WITH_UNITS : PLAIN;

@@ -33,8 +33,8 @@ export const TapeLine = memo(
   }: Props): ReactElement => {
     const styles = useStyles();
     const strings = useStrings();
-    const isChosen = state === 'selected' || state === 'typing';
-    const view = useReveal(state !== 'resting' && text);
+    const isChosen = state !== 'resting';
+    const view = useReveal(isChosen && text);
     const printed = [text, cause, total].filter(Boolean).join(' ');
     return (
       <View

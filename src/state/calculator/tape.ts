@@ -112,19 +112,21 @@ export function startRetyping(
 export const retyped = ({ line, after }: Retyping): Calculation =>
   replay(after, line);
 
+/** A line's start, without its sign. */
+const linesAbove = (start: Calculation): Calculation =>
+  typeOf(start.move) === 'term' ? (start.before ?? BLANK) : start;
+
 export function withoutLine(
   calculation: Calculation,
   index: number,
 ): Calculation {
   const { start, after } = startRetyping(calculation, index);
-  const above =
-    start.before && typeOf(start.move) === 'term' ? start.before : start;
-  return replay(after, above);
+  return replay(after, linesAbove(start));
 }
 
 /** The same keys under the other sign. */
 function flipped({ start, line }: Retyping, settings: Settings): Calculation {
-  const above = typeOf(start.move) === 'term' ? (start.before ?? BLANK) : start;
+  const above = linesAbove(start);
   const keys = chainOf(line).slice(above.count);
   // The first line has no sign of its own, and may start with a minus instead.
   const sign = (outermost(line.sum).sign ?? keys[0]?.move) === '-' ? '+' : '-';

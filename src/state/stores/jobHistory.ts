@@ -1,6 +1,7 @@
 /** A job's rows in History. */
 import { Job } from '../forms/job';
 import { answersOf } from '../forms/present/answers';
+import { ownWarnings } from '../forms/present/messages';
 import { Figure, typedFigures } from '../forms/present/names';
 import { isFilled } from '../forms/sheet';
 import { Solution } from '../forms/solve/solve';
@@ -22,7 +23,7 @@ export function recordSolve(
   job: Job,
   solution: Solution,
 ): void {
-  const { form, sheet, context, notes } = solution;
+  const { form, sheet, context } = solution;
   const results = [...answersOf(solution).results.values()].map(
     ({ nameId, text }) => ({ id: nameId, text }),
   );
@@ -31,9 +32,7 @@ export function recordSolve(
     ...packInputs(panel, form.id, job),
     typed: stored(typedFigures(form, sheet, context.settings)),
     results: stored(results),
-    notes: notes.flatMap(({ id, tone }) =>
-      tone !== 'good' && form.words.en.notes?.[id] ? { note: id, tone } : [],
-    ),
+    notes: ownWarnings(solution).map(({ id, tone }) => ({ note: id, tone })),
   });
 }
 

@@ -13,6 +13,16 @@ export const choicesIn = (blocks: readonly Block[]): Choice[] =>
     block.type === 'choice' ? block.choice : [],
   );
 
+/** The choices that have a say and are not at their default. */
+export const changedIn = (
+  blocks: readonly Block[],
+  choices: Choices,
+): Choice[] =>
+  choicesIn(blocks).filter(
+    ({ id, options, when }) =>
+      choices[id] !== options[0] && (when?.(choices) ?? true),
+  );
+
 /** In the order that Next takes: down the Now column, then down the New. */
 export const idsIn = (blocks: readonly Block[]): string[] =>
   flatten(blocks).flatMap(block => {

@@ -105,7 +105,7 @@ export const focusOn = (editor: Editor, focus: Editor['focus']): Editor => ({
   focus,
 });
 
-const foldsHolding = (form: Form, ids: readonly string[]): string[] =>
+export const foldsHolding = (form: Form, ids: readonly string[]): string[] =>
   form.layout.flatMap(block =>
     block.type === 'fold' && idsIn(block.blocks).some(id => ids.includes(id))
       ? block.id

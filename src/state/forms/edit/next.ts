@@ -6,10 +6,8 @@ import { gridOf } from '../solve/grid';
 import { frameOf, isSurplus } from '../solve/reach';
 import { Editor, Focus, focusOn, placeOf, reachable } from './editor';
 
-function pointsIn(form: Form, { sheet }: Editor, settings: Settings): number {
-  const grid = gridOf(form, sheet, settings);
-  return grid ? grid.rows * grid.columns : 0;
-}
+const pointsIn = (form: Form, { sheet }: Editor, settings: Settings): number =>
+  gridOf(form, sheet, settings)?.points ?? 0;
 
 /** The next point, typed or not. Past the list's end, a blank place is not left behind. */
 function nextItem(

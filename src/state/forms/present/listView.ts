@@ -10,7 +10,7 @@ import { isFilled, Sheet } from '../sheet';
 import { outOfRange } from '../solve/failure';
 import { Grid, gridOf } from '../solve/grid';
 import { answersOf } from './answers';
-import { labelOf } from './names';
+import { itemName, labelOf } from './names';
 import { Cell, FormView } from './view';
 
 export interface ListView {
@@ -54,9 +54,7 @@ export function listViewOf(view: FormView, field: Field): ListView {
   const marks = judged.get(sheet) ?? marksOf(view, field);
   judged.set(sheet, marks);
   const wanted = Math.max(
-    grid
-      ? Math.max(grid.rows * grid.columns, sheet.items.length)
-      : sheet.items.length + 1,
+    grid ? Math.max(grid.points, sheet.items.length) : sheet.items.length + 1,
     (focus?.place.index ?? 0) + 1,
   );
   return {
@@ -81,8 +79,8 @@ export function placeName(
   index: number,
   strings: Strings,
 ): string {
-  if (!grid || index >= grid.rows * grid.columns) {
-    return labelOf(form, 'item', strings).replace('{n}', String(index + 1));
+  if (!grid || index >= grid.points) {
+    return itemName(form, index, strings);
   }
   return labelOf(form, 'point', strings)
     .replace('{n}', String(Math.floor(index / grid.columns) + 1))

@@ -11,9 +11,9 @@ import { Editor, isSolved } from '../edit/editor';
 import { inputText } from '../input';
 import { isFilled, Sheet, typedIn } from '../sheet';
 import { Failure } from '../solve/failure';
-import { contextOf } from '../solve/solve';
+import { contextOf, Solution } from '../solve/solve';
 import { Answers, safely } from './answers';
-import { inOneLine, labelOf, nameOf } from './names';
+import { inOneLine, itemName, nameOf } from './names';
 
 export interface Message extends Pick<Note, 'id' | 'tone' | 'meter'> {
   readonly headline: string;
@@ -52,6 +52,17 @@ export function noteMessage(
       .join(' '),
   };
 }
+
+/** The notes that are worth keeping with an answer: the form's own, and not the good news. */
+export const ownWarnings = ({
+  form,
+  notes,
+}: Solution): (Note & { tone: 'red' | 'amber' })[] =>
+  notes.flatMap(note =>
+    note.tone !== 'good' && form.words.en.notes?.[note.id]
+      ? { ...note, tone: note.tone }
+      : [],
+  );
 
 /** What the last Solve made of the values that were left from the one before. */
 function leftOverMessages(
@@ -151,7 +162,7 @@ export function failureMessage(
   const name =
     place.index === undefined
       ? nameOf(form, place.id, strings)
-      : labelOf(form, 'item', strings).replace('{n}', String(place.index + 1));
+      : itemName(form, place.index, strings);
   const ending =
     fault.reason === 'blank'
       ? `. ${words.needs}`

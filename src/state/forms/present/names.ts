@@ -2,7 +2,7 @@
 import { Settings } from '../../settings';
 import type { Strings } from '../../strings/types';
 import { Form } from '../define/form';
-import { choicesIn, variantOf } from '../define/layout';
+import { changedIn, choicesIn, variantOf } from '../define/layout';
 import { FieldWords } from '../define/words';
 import { inputText } from '../input';
 import { isFilled, Sheet, typedIn } from '../sheet';
@@ -26,6 +26,9 @@ export const labelOf = (
   id: string,
   { language }: Strings,
 ): string => form.words[language].labels?.[id] ?? id;
+
+export const itemName = (form: Form, index: number, strings: Strings): string =>
+  labelOf(form, 'item', strings).replace('{n}', String(index + 1));
 
 /** Tells the field from the others in its form, away from its row. */
 export function nameOf(form: Form, id: string, strings: Strings): string {
@@ -51,12 +54,10 @@ export function typedFigures(
   const typed = typedIn(variant, sheet);
   const count = sheet.items.filter(isFilled).length;
   return [
-    ...choicesIn(form.layout)
-      .filter(
-        ({ id, options, when }) =>
-          choices[id] !== options[0] && (when?.(choices) ?? true),
-      )
-      .map(({ id }) => ({ id, text: choices[id] ?? '' })),
+    ...changedIn(form.layout, choices).map(({ id }) => ({
+      id,
+      text: choices[id] ?? '',
+    })),
     ...inputs.flatMap(({ id, measure }) => {
       const input = typed.find(held => held.id === id)?.input;
       return input ? { id, text: inputText(input, measure, settings) } : [];

@@ -2,7 +2,7 @@
 import { Settings } from '../../settings';
 import { Field } from '../define/field';
 import { Block, Form } from '../define/form';
-import { choicesIn, idsIn, Variant, variantOf } from '../define/layout';
+import { changedIn, idsIn, Variant, variantOf } from '../define/layout';
 import { scaleNow } from '../define/measure';
 import { Editor, Focus, focusOf, shownOutcome } from '../edit/editor';
 import { inputText } from '../input';
@@ -99,11 +99,7 @@ export function foldContents(
 ): { options: string[]; values: string[] } {
   const { choices, fields } = view.variant;
   return {
-    options: choicesIn(blocks).flatMap(({ id, options, when }) =>
-      choices[id] === options[0] || when?.(choices) === false
-        ? []
-        : (choices[id] ?? []),
-    ),
+    options: changedIn(blocks, choices).flatMap(({ id }) => choices[id] ?? []),
     values: idsIn(blocks).flatMap(id => {
       const field = fields.get(id);
       const cell = field && cellOf(view, field);
@@ -118,8 +114,8 @@ export function placementOf({ form, answers, answered }: FormView): {
   rest: string[];
 } {
   const results = [...(answers?.results.keys() ?? [])];
-  const blocks = form.layout.filter(
-    block => !answered || block.type !== 'fields',
+  const placed = idsIn(
+    form.layout.filter(block => !answered || block.type !== 'fields'),
   );
   const meters =
     answers?.solution.notes.flatMap(({ meter }) => meter ?? []) ?? [];
@@ -131,10 +127,7 @@ export function placementOf({ form, answers, answered }: FormView): {
   return {
     top,
     rest: results.filter(
-      id =>
-        !top.includes(id) &&
-        !meters.includes(id) &&
-        !idsIn(blocks).includes(id),
+      id => !top.includes(id) && !meters.includes(id) && !placed.includes(id),
     ),
   };
 }

@@ -10,6 +10,7 @@ export interface Grid {
   readonly solution: Solution;
   readonly rows: number;
   readonly columns: number;
+  readonly points: number;
   readonly rowMarks: string;
   readonly columnMarks: string;
 }
@@ -20,7 +21,9 @@ function build(form: Form, sheet: Sheet, settings: Settings): Grid | null {
   const solution = solutionOf(form, { ...sheet, items: [] }, settings);
   const table = solution && form.listing?.grid(solution.solved);
   const columns = table && solution.lists.get(table.columnMarks)?.length;
-  return columns ? { ...table, solution, columns } : null;
+  return columns
+    ? { ...table, solution, columns, points: table.rows * columns }
+    : null;
 }
 
 /** Typing in the list leaves it as it is. */

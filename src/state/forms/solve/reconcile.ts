@@ -99,17 +99,17 @@ export function basisOf(
   );
   const leftovers = newestFirst(false, false);
   // The oldest gives way, unless the newer values are of no use without it.
-  const basis = leftovers
-    .map(yielding =>
-      [...leftovers.filter(id => id !== yielding), yielding].reduce(
-        admit,
-        fixed,
-      ),
-    )
-    .reduceRight(
-      (best, other) =>
-        worth(frame, other, fixed) > worth(frame, best, fixed) ? other : best,
-      leftovers.reduce(admit, fixed),
+  let basis = fixed;
+  let best = -1;
+  for (const yielding of [...leftovers].reverse()) {
+    const kept = [...leftovers.filter(id => id !== yielding), yielding].reduce(
+      admit,
+      fixed,
     );
+    const score = worth(frame, kept, fixed);
+    if (score > best) {
+      [basis, best] = [kept, score];
+    }
+  }
   return all.filter(id => basis.includes(id));
 }

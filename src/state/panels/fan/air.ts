@@ -182,3 +182,11 @@ export function pitotRules(
     ),
   };
 }
+
+export const standardFlowRule = (
+  typed: (id: Id) => boolean,
+): Rule<Id | 'cfm' | 'scfm'> =>
+  gives(
+    'scfm',
+    hasOwnAir(typed) ? '{cfm} × {density} ÷ {STANDARD_DENSITY}' : '{cfm}',
+  );

@@ -14,7 +14,10 @@ import {
   CELSIUS_ZERO,
   FAHRENHEIT_DEGREE,
   FAHRENHEIT_ZERO,
+  INCH_OF_MERCURY,
   LengthUnit,
+  METRES,
+  POUND_PER_CUBIC_FOOT,
   unitSize,
 } from '../../math/units';
 import {
@@ -26,11 +29,7 @@ import {
   Measure,
 } from '../../forms/define/measure';
 import { ONE, real } from '../../math/real';
-import {
-  INCH_OF_MERCURY,
-  METRES,
-  POUND_PER_CUBIC_FOOT,
-} from '../../math/units';
+
 import { Settings } from '../../settings';
 
 const airIsSi = (settings: Settings): boolean => settings.airUnits === 'si';

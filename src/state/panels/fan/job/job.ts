@@ -1,10 +1,10 @@
 /** One fan is one job: its Traverse and its Fan laws. These are the steps between them. */
-import { idsIn, variantOf } from '../../../forms/define/layout';
+import { variantOf } from '../../../forms/define/layout';
 import { Field } from '../../../forms/define/field';
 import { Form } from '../../../forms/define/form';
-import { BLANK_EDITOR, goTo } from '../../../forms/edit/editor';
+import { BLANK_EDITOR, foldsHolding, goTo } from '../../../forms/edit/editor';
 import { recalledInput } from '../../../forms/edit/typing';
-import { Input, inputText } from '../../../forms/input';
+import { hasValue, Input, inputText } from '../../../forms/input';
 import { BLANK_JOB, editorIn, Job, withEditor } from '../../../forms/job';
 import { answersOf } from '../../../forms/present/answers';
 import { Figure, typedFigures } from '../../../forms/present/names';
@@ -163,7 +163,7 @@ export function settingOf(job: Job, settings: Settings): Setting {
     ['unchanged', inputAt(sheet, { id: `${row}1` })],
   ] as const;
   const options = inputs.flatMap(([is, input]) =>
-    input && isFilled({ input, age: 'old' })
+    input && hasValue(input)
       ? { is, input, text: inputText(input, measure, settings) }
       : [],
   );
@@ -196,11 +196,7 @@ export function measureAgain(
     set === 'ask' ? null : set,
     'old',
   );
-  const openFolds = fanLaws.layout.flatMap(block =>
-    block.type === 'fold' && idsIn(block.blocks).includes('amps1')
-      ? block.id
-      : [],
-  );
+  const openFolds = foldsHolding(fanLaws, ['amps1']);
   const editor = { ...BLANK_EDITOR, sheet, openFolds };
   return {
     ...job,

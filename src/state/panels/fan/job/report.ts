@@ -7,8 +7,17 @@ import { variantOf } from '../../../forms/define/layout';
 import { scaleNow } from '../../../forms/define/measure';
 import { valueIn } from '../../../forms/input';
 import { answersOf } from '../../../forms/present/answers';
-import { failureMessage, noteMessage } from '../../../forms/present/messages';
-import { labelOf, nameOf, wordsOf } from '../../../forms/present/names';
+import {
+  failureMessage,
+  noteMessage,
+  ownWarnings,
+} from '../../../forms/present/messages';
+import {
+  itemName,
+  labelOf,
+  nameOf,
+  wordsOf,
+} from '../../../forms/present/names';
 import { EMPTY_SHEET, isFilled, Sheet, typedIn } from '../../../forms/sheet';
 import { Failure } from '../../../forms/solve/failure';
 import { outcomeOf, solutionOf } from '../../../forms/solve/solve';
@@ -145,15 +154,13 @@ function warningsOf(
       : [failureMessage(form, sheet, outcome, settings, strings).advice];
   }
   const { textOf } = answersOf(outcome);
-  return outcome.notes
-    .filter(({ id, tone }) => tone !== 'good' && form.words.en.notes?.[id])
-    .map(note => {
-      const { headline, advice } = noteMessage(form, note, textOf, strings);
-      const load = note.meter
-        ? `. ${nameOf(form, note.meter, strings)} ${textOf(note.meter)}`
-        : '';
-      return `${headline}${load}. ${advice}`;
-    });
+  return ownWarnings(outcome).map(note => {
+    const { headline, advice } = noteMessage(form, note, textOf, strings);
+    const load = note.meter
+      ? `. ${nameOf(form, note.meter, strings)} ${textOf(note.meter)}`
+      : '';
+    return `${headline}${load}. ${advice}`;
+  });
 }
 
 function roundOf(
@@ -195,12 +202,8 @@ function roundOf(
   const readings = measured.items.map((held, index): Fact => {
     const value =
       list && isFilled(held) ? valueIn(held.input, list.measure) : undefined;
-    const name = labelOf(traverse, 'item', strings).replace(
-      '{n}',
-      String(index + 1),
-    );
     return {
-      name,
+      name: itemName(traverse, index, strings),
       ...figureOf(
         list as Field,
         value instanceof Real ? value : undefined,

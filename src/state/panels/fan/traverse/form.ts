@@ -37,6 +37,7 @@ import {
   hasOwnAir,
   PITOT_RANGE,
   pitotRules,
+  standardFlowRule,
 } from '../air';
 import {
   DUCT_BLOCKS,
@@ -185,10 +186,7 @@ export const traverse = defineForm({
       : totals('vp', 'readings', meanPressure, '(Σ√VP ÷ {readings})²'),
     pitotRules(typed).velocity,
     gives('cfm', '{velocity} × {area}'),
-    gives(
-      'scfm',
-      hasOwnAir(typed) ? '{cfm} × {density} ÷ {STANDARD_DENSITY}' : '{cfm}',
-    ),
+    standardFlowRule(typed),
     gives('percentOfDesign', '{cfm} ÷ {designCfm}'),
     totals('good', 'readings', readings =>
       real(

@@ -8,9 +8,9 @@ import {
   AIR_FIELDS,
   AIR_FOLD,
   densityRules,
-  hasOwnAir,
   PITOT_RANGE,
   pitotRules,
+  standardFlowRule,
 } from '../air';
 import { DUCT_BLOCKS, DUCT_FIELDS, ductRules, ductShapes } from '../duct';
 
@@ -36,10 +36,7 @@ export const velocity = defineForm({
     gives('cfm', '{velocity} × {area}'),
     gives('velocity', '{cfm} ÷ {area}'),
     gives('area', '{cfm} ÷ {velocity}'),
-    gives(
-      'scfm',
-      hasOwnAir(typed) ? '{cfm} × {density} ÷ {STANDARD_DENSITY}' : '{cfm}',
-    ),
+    standardFlowRule(typed),
   ],
   goal: ['velocity'],
   lead: ['velocity', 'cfm', 'diameter', 'width', 'height', 'area', 'vp'],
