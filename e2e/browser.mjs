@@ -53,7 +53,7 @@ export function userOf(page, bounces = false) {
         await page.waitForTimeout(wait);
       }
       await (bounces && !typing ? tapTwice(control) : control.tap());
-      last = { time: Date.now(), typing };
+      last = { time: Date.now(), typing: typing && !SHIFTED.test(id.slice(4)) };
       taps.push(id);
     }
   };

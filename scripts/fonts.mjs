@@ -9,7 +9,7 @@ const span = (first, last) =>
   String.fromCodePoint(
     ...Array.from({ length: last - first + 1 }, (_, index) => first + index),
   );
-const CHARACTERS = `${span(0x20, 0x7e)}${span(0xa0, 0xff)}πθρΣ√−⁻₁₂‘’“”–—…′″≈↓`;
+const CHARACTERS = `${span(0x20, 0x7e)}${span(0xa0, 0xff)}πθρΣ√−⁻₁₂‘’“”–—…′″≈↓₀ε≥≤`;
 
 for (const [name, weight] of [
   ['Regular', 400],

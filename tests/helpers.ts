@@ -5,6 +5,14 @@ import { Failure } from '../src/state/forms/solve/failure';
 import { solve } from '../src/state/forms/solve/solve';
 import { formById } from '../src/state/panels';
 import { DEFAULT_SETTINGS } from '../src/state/settings';
+import {
+  packCalculator,
+  unpackCalculator,
+} from '../src/state/storage/storedCalculator';
+
+/** The calculator, as it comes back from storage. */
+export const restarted = state =>
+  unpackCalculator(JSON.parse(JSON.stringify(packCalculator(state))));
 
 export const display = (keys, settings) =>
   replayCase({ keys, settings }).display;

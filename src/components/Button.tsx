@@ -19,6 +19,25 @@ export const labelFor = (label: string, printed?: string): string =>
 
 export const PRESSED = { opacity: 0.55 };
 
+/** The handlers for a press that takes no second tap. */
+export function useSingleTap(
+  onPress: PressableProps['onPress'],
+): Pick<PressableProps, 'onTouchStart' | 'onPress'> {
+  const landedAt = useRef<number>(null);
+  return {
+    onTouchStart(event) {
+      landedAt.current = timeOf(event);
+    },
+    onPress(event) {
+      const counts = acceptPress(event, landedAt.current, false);
+      landedAt.current = null;
+      if (counts) {
+        onPress?.(event);
+      }
+    },
+  };
+}
+
 /** Every control but a key is one of these: it has a label, a pressed look and room for a glove, and takes no second tap. */
 export function Tappable({
   label,
@@ -28,23 +47,13 @@ export function Tappable({
   ...rest
 }: TappableProps): ReactElement {
   const styles = useStyles();
-  const landedAt = useRef<number>(null);
   return (
     <Pressable
       role="button"
       aria-label={labelFor(label, printed)}
       android_disableSound
       {...rest}
-      onTouchStart={event => {
-        landedAt.current = timeOf(event);
-      }}
-      onPress={event => {
-        const counts = acceptPress(event, landedAt.current, false);
-        landedAt.current = null;
-        if (counts) {
-          onPress?.(event);
-        }
-      }}
+      {...useSingleTap(onPress)}
       style={({ pressed }) => [styles.base, style, pressed && PRESSED]}
     />
   );

@@ -31,7 +31,7 @@ export function noteTap(tap: Tap | null): void {
   last = tap;
 }
 
-/** The key just pressed takes its keypad away. */
+/** The key just pressed leaves something else under the finger. */
 export function endTyping(): void {
   last &&= { ...last, typing: false };
 }

@@ -2,6 +2,7 @@ import { ReactElement, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../components/Button';
 import { Display } from '../components/keypad/Display';
+import { Revert } from '../components/keypad/fingers';
 import { KeyName } from '../components/keypad/keyLooks';
 import { Keypad } from '../components/keypad/Keypad';
 import { CALCULATOR } from '../components/keypad/layouts';
@@ -34,13 +35,15 @@ const LINKS = [
 
 const saveDisplay = (): void => withDeferred(parts => parts.saveDisplay());
 
-function onKey(key: KeyName): void {
-  const asked = pressKey(key as Key);
-  if (asked) {
+function onKey(key: KeyName): Revert {
+  const revert = pressKey(key as Key);
+  const { effect } = useCalculator.getState();
+  if (effect?.type === 'help') {
     stack.navigate('Help', {
-      topic: asked === 'help' ? undefined : topicOfKey(asked),
+      topic: effect.key === 'help' ? undefined : topicOfKey(effect.key),
     });
   }
+  return revert;
 }
 
 /** After Help, a tap on anything explains it. */
@@ -128,9 +131,7 @@ export function CalculatorScreen({
         <LongPress onHold={saveDisplay}>
           <LiveDisplay compact={compact} />
         </LongPress>
-        <Notices
-          style={[styles.notice, compact ? styles.aboveAnswer : styles.atTop]}
-        />
+        <Notices style={styles.notice} />
       </View>
       {!compact && panels}
       <LiveKeypad />
@@ -142,7 +143,5 @@ const styles = StyleSheet.create({
   display: { flex: 1 },
   compact: { marginBottom: 2 },
   // Over the oldest lines of the expression, and clear of the answer.
-  notice: { position: 'absolute', left: 6, right: 6, margin: 0 },
-  atTop: { top: 0 },
-  aboveAnswer: { bottom: 66 },
+  notice: { position: 'absolute', top: 0, left: 6, right: 6, margin: 0 },
 });

@@ -1,63 +1,76 @@
-import { ReactElement, useEffect } from 'react';
+import { ReactElement, useCallback, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../components/Button';
 import { Card, CARD_PADDING } from '../components/Card';
 import { Figure } from '../components/Fitted';
 import { RevealingScroll } from '../components/form/RevealingScroll';
+import { Revert } from '../components/keypad/fingers';
 import { KeyName } from '../components/keypad/keyLooks';
 import { Keypad } from '../components/keypad/Keypad';
 import { TAPE } from '../components/keypad/layouts';
 import { EmptyState } from '../components/lists/EmptyState';
-import { TapeLine } from '../components/lists/TapeLine';
+import { SubtotalLine, TapeLine } from '../components/lists/TapeLine';
 import { GUTTER, usePageWidth } from '../components/theme';
 import { Words } from '../components/Words';
 import { Outcome } from '../state/calculator/expression';
 import { Key } from '../state/calculator/keys';
 import { outcomeText } from '../state/calculator/readout';
-import { linesOf, linesWhile, totalOf } from '../state/calculator/tape';
+import { Line, linesOf, totalOf } from '../state/calculator/tape';
 import { Fault } from '../state/math/fault';
-import { useCalculator } from '../state/stores/calculator';
+import { pressKey, useCalculator } from '../state/stores/calculator';
 import { useSettings, useStrings } from '../state/stores/data';
 import {
   chooseLine,
   finishRetyping,
-  pressTapeKey,
   removeLine,
-  useTape,
+  tapeIn,
 } from '../state/stores/tape';
 import { causeOf } from '../state/strings/describe';
 import { Notices, Page } from './Page';
 import { sendText } from './sharing';
 import { useKeyboard } from './useKeyboard';
 
-const onKey = (key: KeyName): void =>
-  pressTapeKey(key === 'done' ? '=' : (key as Key));
+const onKey = (key: KeyName): Revert =>
+  key === 'done' || key === '='
+    ? finishRetyping()
+    : pressKey(key as Key, 'tape');
 
 export function TapeScreen(): ReactElement {
   const strings = useStrings();
   const settings = useSettings();
   const width = usePageWidth() - 2 * (GUTTER + CARD_PADDING);
-  const calculation = useCalculator(state => state.calculation);
-  const { retyping, shifted, isChanged } = useTape();
+  const state = useCalculator();
+  const { calculation, retyping, shifted } = state;
   useEffect(() => finishRetyping, []);
-  useKeyboard(onKey);
+  useKeyboard(
+    useCallback(key => useCalculator.getState().retyping && onKey(key), []),
+  );
 
   const { tape, common, headlines } = strings;
-  const { lines, chosen } = retyping
-    ? linesWhile(retyping, settings)
-    : { lines: linesOf(calculation, settings), chosen: -1 };
+  const { tape: moves, chosen } = tapeIn(state);
+  const lines = linesOf(moves, settings, chosen);
   const read = (value: Outcome | null): string => {
     const text = value ? outcomeText(value, settings) : '';
     return text instanceof Fault ? headlines[text.headline] : text;
   };
+  const textOf = ({ text, amount }: Line): string =>
+    amount && !(amount instanceof Fault) ? `${text} (${read(amount)})` : text;
   const total = totalOf(calculation);
   const share = (): Promise<void> =>
     sendText(
       tape.title,
-      [...lines.map(({ text }) => text), `= ${read(total)}`].join('\n'),
+      [
+        ...lines
+          .filter(line => line.total)
+          .map(line =>
+            line.isSubtotal
+              ? `${tape.subtotal} ${read(line.total)}`
+              : textOf(line),
+          ),
+        `= ${read(total)}`,
+      ].join('\n'),
     );
-  const chosenState =
-    retyping?.line === retyping?.original ? 'selected' : 'typing';
+  const chosenState = retyping?.selected ? 'selected' : 'typing';
   return (
     <Page
       title={tape.title}
@@ -75,30 +88,42 @@ export function TapeScreen(): ReactElement {
       ]}
     >
       {lines.length === 0 ? (
-        <EmptyState icon="history" title={tape.empty} hint={tape.emptyHint} />
+        <EmptyState
+          icon="receipt-text-outline"
+          title={tape.empty}
+          hint={tape.emptyHint}
+        />
       ) : (
         <RevealingScroll>
           <Words aria-hidden bold size={13} tone="muted" style={styles.soFar}>
             {tape.soFar}
           </Words>
           <Card style={styles.lines}>
-            {lines.map((line, index) => (
-              <TapeLine
-                key={index}
-                index={index}
-                text={line.text}
-                total={line.total instanceof Fault ? '' : read(line.total)}
-                cause={
-                  line.fault &&
-                  !(index === chosen && isChanged && chosenState === 'typing')
-                    ? causeOf(line.fault, strings)
-                    : ''
-                }
-                state={index === chosen ? chosenState : 'resting'}
-                onChoose={chooseLine}
-                onRemove={removeLine}
-              />
-            ))}
+            {lines.map((line, place) =>
+              line.isSubtotal ? (
+                <SubtotalLine
+                  key={line.index}
+                  name={tape.subtotal}
+                  total={read(line.total)}
+                />
+              ) : (
+                <TapeLine
+                  key={line.index}
+                  testID={`tape-line-${place}`}
+                  index={line.index}
+                  text={textOf(line)}
+                  total={line.total instanceof Fault ? '' : read(line.total)}
+                  cause={
+                    line.fault && (line.index !== chosen || retyping?.selected)
+                      ? causeOf(line.fault, strings)
+                      : ''
+                  }
+                  state={line.index === chosen ? chosenState : 'resting'}
+                  onChoose={chooseLine}
+                  onRemove={removeLine}
+                />
+              ),
+            )}
           </Card>
         </RevealingScroll>
       )}

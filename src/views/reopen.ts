@@ -13,7 +13,10 @@ export function reopen(
   saved?: Job['saved'],
 ): void {
   if ('result' in record) {
-    sendToCalculator(unpack(record.result));
+    sendToCalculator(
+      unpack(record.result),
+      record.kind === 'calculation' ? record.tape : undefined,
+    );
     navigation.popTo('Calculator');
     return;
   }

@@ -1,9 +1,10 @@
 import { ReactElement, useState } from 'react';
-import { Text, View } from 'react-native';
+import { Pressable, Text, View } from 'react-native';
 import { DisplayLines, Piece } from '../../state/calculator/displayLines';
 import { useStrings } from '../../state/stores/data';
-import { IconButton, Tappable } from '../Button';
+import { IconButton, Tappable, useSingleTap } from '../Button';
 import { Figure, Fitted, grown } from '../Fitted';
+import { Icon } from '../Icon';
 import { RADIUS, SEALED, themed, TOUCH, usePageWidth } from '../theme';
 import { Words } from '../Words';
 import { wrap } from './wrap';
@@ -11,6 +12,7 @@ import { wrap } from './wrap';
 const MARGIN = 6;
 const PADDING = 10;
 const EXPRESSION_SIZE = 15;
+const TAPE_ICON = 18;
 const PREVIOUS_SHARE = 0.8;
 /** Keeps an empty line at its full height. */
 const NO_TEXT = '\u00A0';
@@ -31,6 +33,7 @@ export function Display({
 }: Props): ReactElement {
   const styles = useStyles();
   const { saved, tape } = useStrings();
+  const tapsAnywhere = useSingleTap(onOpenTape);
   const [room, setRoom] = useState(0);
   const width = usePageWidth() - 2 * (MARGIN + PADDING);
   const { phase, detailIs } = lines;
@@ -70,7 +73,14 @@ export function Display({
     ));
 
   return (
-    <View style={styles.card}>
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      android_disableSound
+      {...tapsAnywhere}
+      onLongPress={onSave}
+      style={[styles.card, compact && styles.tight]}
+    >
       <View
         style={styles.tape}
         onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
@@ -88,7 +98,7 @@ export function Display({
         {phase === 'error' ? (
           <Fitted
             {...main}
-            size={(compact ? 26 : 36) / grown(1)}
+            size={(compact ? 24 : 36) / grown(1)}
             bold
             tone="red"
           >
@@ -97,7 +107,7 @@ export function Display({
         ) : (
           <Figure
             {...main}
-            size={(compact ? 32 : 44) / grown(1)}
+            size={(compact ? 28 : 44) / grown(1)}
             bold={phase === 'finished'}
             tone={phase === 'finished' ? 'ink' : 'muted'}
           >
@@ -107,14 +117,17 @@ export function Display({
       </View>
       <Fitted
         testID="detail"
-        size={14}
-        width={width}
+        size={compact ? 12 : 14}
+        width={width - TAPE_ICON - 2}
         bold={detailIs === 'prompt'}
         tone={DETAIL_TONES[detailIs]}
         style={styles.right}
       >
         {lines.detail || NO_TEXT}
       </Fitted>
+      <View style={styles.hint}>
+        <Icon name="receipt-text-outline" size={TAPE_ICON} tone="blue" />
+      </View>
       {lines.expression.length > 0 && (
         <Tappable
           testID="open-tape"
@@ -136,7 +149,7 @@ export function Display({
           style={styles.save}
         />
       )}
-    </View>
+    </Pressable>
   );
 }
 
@@ -145,13 +158,14 @@ const DETAIL_TONES = { note: 'muted', prompt: 'amber', cause: 'red' } as const;
 const useStyles = themed(theme => ({
   card: {
     ...SEALED,
-
     marginHorizontal: MARGIN,
     paddingHorizontal: PADDING,
     paddingVertical: 4,
     borderRadius: RADIUS,
     backgroundColor: theme.surface,
   },
+  tight: { paddingVertical: 1 },
+  hint: { position: 'absolute', left: PADDING - 4, bottom: 3 },
   tape: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
   previous: {
     marginLeft: TOUCH - PADDING,

@@ -12,7 +12,7 @@ import { useKeyClick, useStrings } from '../../state/stores/data';
 import { playKeyClick } from '../platform/keyClick';
 import { TOUCH, usePageWidth } from '../theme';
 import { Words } from '../Words';
-import { Keys, trackFingers } from './fingers';
+import { Keys, Revert, trackFingers } from './fingers';
 import { KeyButton } from './KeyButton';
 import { faceOf, KeyName, LIT_LOOK, lookOf, SHIFTED_LOOK } from './keyLooks';
 import { COLUMNS, Layout } from './layouts';
@@ -32,7 +32,7 @@ interface Props {
   readonly awaiting?: KeyName | null;
   /** Takes up spare room. */
   readonly grows?: boolean;
-  readonly onKey: (name: KeyName) => void;
+  readonly onKey: (name: KeyName) => Revert;
 }
 
 export const Keypad = memo(
@@ -64,11 +64,12 @@ export const Keypad = memo(
       },
       changesScreen: name =>
         name === 'solve' || name === 'done' || awaiting === 'help',
+      changesFace: name => Object.values(SECOND).includes(name),
       act(name) {
         if (clicks) {
           playKeyClick();
         }
-        onKey(name);
+        return onKey(name);
       },
     };
     const latest = useRef(keys);

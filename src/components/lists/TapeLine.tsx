@@ -11,6 +11,7 @@ import { Words } from '../Words';
 const TOTAL_WIDTH = 116;
 
 interface Props {
+  readonly testID: string;
   readonly index: number;
   readonly text: string;
   readonly total: string;
@@ -23,6 +24,7 @@ interface Props {
 
 export const TapeLine = memo(
   ({
+    testID,
     index,
     text,
     total,
@@ -43,8 +45,8 @@ export const TapeLine = memo(
         style={[styles.row, isChosen && styles.chosen]}
       >
         <Tappable
-          testID={`tape-line-${index}`}
-          label={spoken(printed, strings)}
+          testID={testID}
+          label={spoken(printed, strings) || strings.form.blank}
           printed={printed}
           aria-expanded={isChosen}
           onPress={() => onChoose(index)}
@@ -89,6 +91,21 @@ export const TapeLine = memo(
   },
 );
 
+export function SubtotalLine(props: {
+  readonly name: string;
+  readonly total: string;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <View testID="tape-subtotal" style={styles.subtotal}>
+      <Words bold>{props.name}</Words>
+      <Fitted bold size={16} width={1.5 * TOTAL_WIDTH}>
+        {props.total}
+      </Fitted>
+    </View>
+  );
+}
+
 const useStyles = themed(theme => ({
   row: {
     flexDirection: 'row',
@@ -96,6 +113,15 @@ const useStyles = themed(theme => ({
     borderColor: theme.surface,
     borderRadius: RADIUS,
     backgroundColor: theme.surface,
+  },
+  subtotal: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginHorizontal: 10,
+    paddingVertical: 8,
+    borderTopWidth: 1,
+    borderColor: theme.outline,
   },
   chosen: { borderColor: theme.blue },
   main: {

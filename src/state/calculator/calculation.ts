@@ -1,6 +1,12 @@
-/** One calculation, as the chain of moves that made it. Backspace, the tape and storage all read that chain. */
-import { takesBar, TYPISTS } from '../entry/entry';
-import { DIGITS, memberOf, UNIT_KEYS, UnitKey } from '../entry/entryKeys';
+/** One calculation, as the chain of moves that made it. The tape and storage both read that chain. */
+import { takesBar, typeKey } from '../entry/entry';
+import {
+  DIGITS,
+  isEntryKey,
+  memberOf,
+  UNIT_KEYS,
+  UnitKey,
+} from '../entry/entryKeys';
 import { ARC_CONSTANT, quantity, Quantity } from '../math/quantity';
 import { PI } from '../math/real';
 import { DEFAULT_SETTINGS, Settings } from '../settings';
@@ -11,25 +17,26 @@ import {
   convert,
   percent,
   settle,
-} from './acting';
+} from './valueKeys';
 import {
   close,
   enterConstant,
   finish,
+  fromSubtotal,
   open,
   operate,
   recall,
   receive,
   startEntry,
   startTerm,
-} from './building';
-import { Draft, Refusal } from './draft';
+} from './expressionKeys';
+import { Draft, editing, Refusal, shownValue } from './draft';
 import { EMPTY_SUM, operand, Sign } from './expression';
 import { EditKey, FUNCTIONS, OPERATORS } from './keys';
 
 export const MAX_KEYS = 500;
 
-/** `carry` takes the last answer into the next calculation, and `term` starts a line of the tape. */
+/** `carry` stands for the finished parts that were folded away, and `term` starts a line of the tape. */
 export type Move =
   | EditKey
   | { readonly type: 'convert'; readonly unit: UnitKey }
@@ -37,13 +44,13 @@ export type Move =
   | { readonly type: 'term'; readonly sign: Sign };
 
 /** A move keeps the settings that it was made under, so that it means the same when made again. */
-export interface Stroke {
+export interface KeyPress {
   readonly move: Move;
   readonly settings: Settings;
 }
 
-export interface Calculation extends Draft, Stroke {
-  readonly before: Calculation | null;
+export interface Calculation extends Draft, KeyPress {
+  readonly previous: Calculation | null;
   readonly count: number;
 }
 
@@ -53,7 +60,7 @@ export const BLANK: Calculation = {
   entry: null,
   move: '0',
   settings: DEFAULT_SETTINGS,
-  before: null,
+  previous: null,
   count: 0,
 };
 
@@ -71,8 +78,6 @@ export const startsValue = memberOf([
   'recall',
   'send',
 ]);
-
-const mayFollowError = memberOf([...OPERATORS, 'term']);
 
 type Edit = (draft: Draft, settings: Settings) => Draft | Refusal;
 
@@ -115,22 +120,29 @@ const EDITS: Record<EditKey, Edit> = {
   store: settle,
 };
 
-const EDIT_OF = new Map(Object.entries(EDITS));
-
-function edit(
-  from: Calculation,
-  move: Exclude<Move, EditKey>,
-  settings: Settings,
-): Draft | Refusal {
+function edit(draft: Draft, move: Move, settings: Settings): Draft | Refusal {
+  const { entry } = draft;
+  if (entry && isEntryKey(move) && (move !== '/' || takesBar(entry))) {
+    const typed = typeKey(entry, move, settings.fractionDenominator);
+    if (typeof typed === 'string') {
+      return typed;
+    }
+    return typed === entry ? draft : editing(draft.sum, typed);
+  }
+  if (typeof move === 'string') {
+    return EDITS[move](draft, settings);
+  }
   switch (move.type) {
     case 'convert':
-      return convert(from, move.unit, settings);
-    case 'recall':
-      return typeOf(from.move) === 'recall' ? from : recall(from, move.value);
+      return convert(draft, move.unit, settings);
     case 'term':
-      return startTerm(from, move.sign);
-    default:
-      return receive(from, move.value);
+      return startTerm(draft, move.sign);
+    case 'recall':
+      return recall(draft, move.value);
+    case 'send':
+      return receive(draft, move.value);
+    case 'carry':
+      return fromSubtotal(move.value, null);
   }
 }
 
@@ -140,71 +152,64 @@ export function step(
   move: Move,
   settings: Settings,
 ): Calculation | Refusal {
-  const typist = from.entry && TYPISTS.get(move);
-  if (typist && (move !== '/' || takesBar(from.entry))) {
-    const entry = typist(from.entry, settings.fractionDenominator);
-    if (typeof entry === 'string') {
-      return entry;
-    }
-    return entry === from.entry
-      ? from
-      : {
-          phase: 'editing',
-          sum: from.sum,
-          entry,
-          move,
-          settings,
-          before: from,
-          count: from.count + 1,
-        };
-  }
-  if (
-    from.phase === 'error' &&
-    move !== '/' &&
-    !mayFollowError(typeOf(move)) &&
-    !startsValue(typeOf(move))
-  ) {
-    return from;
-  }
-  const next =
-    typeof move === 'string'
-      ? (EDIT_OF.get(move) as Edit)(from, settings)
-      : edit(from, move, settings);
+  const { terms } = from.sum;
+  const draft =
+    from.move === '=' && terms ? fromSubtotal(terms.total, terms) : from;
+  const next = edit(draft, move, settings);
   if (typeof next === 'string') {
     return next;
   }
-  if (next === from) {
-    return from;
-  }
-  const { phase, sum, entry } = next;
-  return {
-    phase,
-    sum,
-    entry,
-    move,
-    settings,
-    before: from,
-    count: from.count + 1,
-  };
+  return next === draft
+    ? from
+    : { ...next, move, settings, previous: from, count: from.count + 1 };
 }
 
 /** Each state after the blank one, first to last. */
 export function chainOf(end: Calculation): Calculation[] {
   const chain = [];
-  for (let at = end; at.before; at = at.before) {
+  for (let at = end; at.previous; at = at.previous) {
     chain.push(at);
   }
   return chain.reverse();
 }
 
 export const replay = (
-  strokes: readonly Stroke[],
+  presses: readonly KeyPress[],
   from: Calculation = BLANK,
 ): Calculation =>
-  strokes.reduce<Calculation>((calculation, { move, settings }) => {
+  presses.reduce<Calculation>((calculation, { move, settings }) => {
     const next = step(calculation, move, settings);
     return typeof next === 'string' ? calculation : next;
   }, from);
 
-export const isAnswer = ({ phase, move }: Calculation): boolean =>
-  phase === 'finished' && (move === '=' || typeOf(move) === 'carry');
+export const endsPart = ({ move }: KeyPress): boolean =>
+  move === '=' || typeOf(move) === 'carry';
+
+export const isAnswer = (calculation: Calculation): boolean =>
+  calculation.phase === 'finished' && endsPart(calculation);
+
+/** Folds the oldest finished parts into their subtotal until the rest fits. Null if it can't. */
+export function withinLimit(calculation: Calculation): Calculation | null {
+  if (calculation.count <= MAX_KEYS) {
+    return calculation;
+  }
+  const chain = chainOf(calculation);
+  const end = chain.find(
+    at => at.move === '=' && calculation.count - at.count < MAX_KEYS,
+  );
+  const value = end && shownValue(end);
+  return value
+    ? replay([
+        { move: { type: 'carry', value }, settings: end.settings },
+        ...chain.slice(end.count),
+      ])
+    : null;
+}
+
+/** Whether losing it would cost more than is quickly keyed again. */
+export const holdsSeveralValues = (calculation: Calculation): boolean =>
+  chainOf(calculation).filter(({ move, previous }) =>
+    previous?.entry && isEntryKey(move)
+      ? false
+      : move !== '(' && (startsValue(typeOf(move)) || typeOf(move) === 'carry'),
+  ).length > 1;

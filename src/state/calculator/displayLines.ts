@@ -7,7 +7,7 @@ import { Settings } from '../settings';
 import { causeOf } from '../strings/describe';
 import { spoken } from '../strings/spoken';
 import type { Strings } from '../strings/types';
-import { Calculation } from './calculation';
+import { Calculation, chainOf } from './calculation';
 import { Draft, shownValue } from './draft';
 import { listTerms, outermost } from './expression';
 import { openText, termText } from './expressionText';
@@ -70,9 +70,14 @@ function expressionOf(calculation: Calculation, settings: Settings): Piece[] {
 }
 
 function previousLine(
-  [previous]: readonly Calculation[],
+  { calculation, lastFinished }: Calculator,
   settings: Settings,
 ): string {
+  const previous =
+    chainOf(calculation)
+      .slice(0, -1)
+      .filter(({ move }) => move === '=')
+      .pop() ?? lastFinished;
   const value = previous?.phase === 'finished' && mainLine(previous, settings);
   if (!previous || typeof value !== 'string') {
     return '';
@@ -82,10 +87,11 @@ function previousLine(
 }
 
 export function displayLines(
-  { calculation, earlier, awaiting, shifted }: Calculator,
+  state: Calculator,
   settings: Settings,
   strings: Strings,
 ): DisplayLines {
+  const { calculation, awaiting, shifted } = state;
   const line = mainLine(calculation, settings);
   const failed = line instanceof Fault;
   const main = failed ? strings.headlines[line.headline] : line;
@@ -100,7 +106,7 @@ export function displayLines(
     ];
   return {
     phase: failed ? 'error' : calculation.phase,
-    previous: previousLine(earlier, settings),
+    previous: previousLine(state, settings),
     expression: expressionOf(calculation, settings),
     main,
     detail:

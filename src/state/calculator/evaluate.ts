@@ -37,7 +37,7 @@ function factor(tokens: Tokens, at: number): Quantity {
   }
 }
 
-function product(tokens: Tokens): Quantity {
+export function product(tokens: Tokens): Quantity {
   const first = factor(tokens, 0);
   if (tokens.length === 1) {
     return first;
@@ -98,10 +98,10 @@ export const negated = (value: Outcome): Outcome =>
 
 /** Any sign just before the operand becomes part of it. */
 export function withOperand(sum: Sum, next: Operand): Sum {
-  const { terms, sign, tokens, outer } = sum;
+  const { tokens } = sum;
   const end = last(tokens);
   if (end?.type !== 'sign') {
-    return { terms, sign, tokens: end ? [...tokens, next] : [next], outer };
+    return { ...sum, tokens: [...tokens, next] };
   }
   return withOperand(
     { ...sum, tokens: tokens.slice(0, -1) },

@@ -20,6 +20,7 @@ export type Source =
   | { readonly type: 'typed'; readonly entry: Entry }
   | { readonly type: 'constant'; readonly name: 'pi' | 'arck' }
   | { readonly type: 'group'; readonly terms: Term }
+  | { readonly type: 'subtotal'; readonly terms: Term | null }
   | { readonly type: 'signed' | 'converted'; readonly to: Operand }
   | {
       readonly type: 'applied';

@@ -50,6 +50,8 @@ function sourceText(source: Source, settings: Settings): string {
       return SYMBOLS[source.name];
     case 'group':
       return `(${termsText(source.terms, settings)})`;
+    case 'subtotal':
+      return source.terms ? `(${termsText(source.terms, settings)})` : '?';
     case 'signed':
       return SYMBOLS.neg + operandText(source.to, settings);
     case 'converted':
@@ -76,7 +78,8 @@ export function operandText(
     source?.type === 'converted' &&
     !(source.to.value instanceof Fault) &&
     kindOf(source.to.value) === 'none';
-  if (source && !gainedUnit) {
+  const isSubtotal = source?.type === 'subtotal' && !(value instanceof Fault);
+  if (source && !gainedUnit && !isSubtotal) {
     return sourceText(source, settings);
   }
   return value instanceof Fault ? '?' : formatQuantity(value, settings);

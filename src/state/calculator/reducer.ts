@@ -1,131 +1,118 @@
-import { isUnitKey } from '../entry/entryKeys';
+/** The calculator's keypad and the tape's, as keys in and the next state out. */
+import { isUnitKey, memberOf } from '../entry/entryKeys';
+import { afterKey, takeBack, Undoable } from '../entry/undo';
 import { Quantity } from '../math/quantity';
 import { Settings } from '../settings';
 import {
   BLANK,
   Calculation,
   isAnswer,
-  MAX_KEYS,
   Move,
   startsValue,
   step,
   typeOf,
+  withinLimit,
 } from './calculation';
 import { Refusal, shownValue } from './draft';
-import { EditKey, Key, SHIFTED } from './keys';
-
-/** How many finished calculations Backspace can go back through. */
-const MOST_EARLIER = 10;
+import { FUNCTIONS, isEditKey, Key, OPERATORS, SHIFTED } from './keys';
+import { retype, retyped, Retyping, withoutLastKey } from './retyping';
 
 /** What the last key asks of the app around the calculator. */
 export type Effect =
-  | { readonly type: 'worked' | 'stored' | 'ignored' }
+  | { readonly type: 'worked' | 'stored' | 'answerKept' }
   | { readonly type: 'refused'; readonly refusal: Refusal }
   | { readonly type: 'help'; readonly key: Key };
 
-export interface Calculator {
+export type Keypad = 'calculator' | 'tape';
+
+export interface Calculator extends Undoable<Calculator> {
   readonly calculation: Calculation;
-  /** Newest first. */
-  readonly earlier: readonly Calculation[];
+  /** The calculation that made way for this one. */
+  readonly lastFinished: Calculation | null;
   readonly memory: Quantity | null;
   readonly shifted: boolean;
   /** The key that is waiting for a second key. */
   readonly awaiting: 'conv' | 'help' | null;
+  /** The line of the tape that its keypad is on. */
+  readonly retyping: Retyping | null;
+  /** The key that led here, with all that it takes to press it again. */
+  readonly pressed: {
+    readonly key: Key;
+    readonly keypad: Keypad;
+    readonly settings: Settings;
+  } | null;
   readonly effect: Effect | null;
 }
 
 export const NEW_CALCULATOR: Calculator = {
   calculation: BLANK,
-  earlier: [],
+  lastFinished: null,
   memory: null,
   shifted: false,
   awaiting: null,
+  retyping: null,
+  pressed: null,
   effect: null,
+  undo: [],
 };
 
-const WORKED: Effect = { type: 'worked' };
-
-const unchanged = (
+const atRest = (
   state: Calculator,
   effect: Effect | null = null,
-): Calculator => ({
-  ...state,
-  shifted: false,
-  awaiting: null,
-  effect,
-});
+): Calculator => ({ ...state, shifted: false, awaiting: null, effect });
 
-/** A finished value or an error makes way for a new value, and an answer goes on as its value alone. */
-function startFor(
-  calculation: Calculation,
-  move: Move,
-  settings: Settings,
-): Calculation {
-  const type = typeOf(move);
-  const repeats = type === 'recall' && typeOf(calculation.move) === type;
-  if (
-    (startsValue(type) && !repeats) ||
-    (type === 'neg' && calculation.phase === 'error')
-  ) {
-    return BLANK;
-  }
-  const value = calculation.move === '=' && shownValue(calculation);
-  return value
-    ? (step(BLANK, { type: 'carry', value }, settings) as Calculation)
-    : calculation;
-}
+const refuse = (state: Calculator, refusal: Refusal): Calculator =>
+  atRest(state, { type: 'refused', refusal });
 
+const carriesError = memberOf([...OPERATORS, '/']);
+const mayLeadValue = memberOf([
+  'neg',
+  ...FUNCTIONS.filter(name => name !== 'sq' && name !== 'cube'),
+]);
+
+/** A finished value or an error makes way for a new value. Any other move goes on from it. */
 export function make(
   state: Calculator,
   move: Move,
   settings: Settings,
 ): Calculator {
-  const { calculation, earlier, memory } = state;
+  const { calculation } = state;
+  const type = typeOf(move);
   const isOver = calculation.phase !== 'editing';
-  // Neither adds anything to a value that is already finished.
+  const failed = calculation.phase === 'error';
+  const startsAfresh =
+    (isOver && startsValue(type)) || (failed && mayLeadValue(type));
   const ends = move === '=' || move === 'store';
-  if (ends && isAnswer(calculation)) {
-    return unchanged(state);
+  const isRepeat =
+    (type === 'recall' || type === 'store') &&
+    type === typeOf(calculation.move);
+  if (
+    isRepeat ||
+    (ends && isAnswer(calculation)) ||
+    (failed && !startsAfresh && !carriesError(type))
+  ) {
+    return atRest(state);
   }
-  const start = isOver ? startFor(calculation, move, settings) : calculation;
-  const next = step(start, move, settings);
-  if (typeof next === 'string') {
-    return unchanged(state, { type: 'refused', refusal: next });
+  const start = startsAfresh ? BLANK : calculation;
+  const stepped = step(start, move, settings);
+  if (typeof stepped === 'string') {
+    return refuse(state, stepped);
   }
-  if (next === start) {
-    return unchanged(state, isOver ? null : { type: 'ignored' });
+  if (stepped === start) {
+    return atRest(state);
   }
   // Equals is always taken, so that an expression at the limit can end.
-  if (next.count > MAX_KEYS && move !== '=') {
-    return unchanged(state, { type: 'refused', refusal: 'tooManyKeys' });
+  const next = move === '=' ? stepped : withinLimit(stepped);
+  if (next === null) {
+    return refuse(state, 'tooManyKeys');
   }
+  const isWorked =
+    next.phase === 'finished' && move !== 'store' && !(ends && isOver);
   return {
+    ...atRest(state, isWorked ? { type: 'worked' } : null),
     calculation: next,
-    earlier:
-      start === calculation
-        ? earlier
-        : [calculation, ...earlier].slice(0, MOST_EARLIER),
-    memory,
-    shifted: false,
-    awaiting: null,
-    effect:
-      next.phase === 'finished' && !(ends && isOver) && move !== 'store'
-        ? WORKED
-        : null,
+    lastFinished: startsAfresh ? calculation : state.lastFinished,
   };
-}
-
-function back(state: Calculator): Calculator {
-  const { calculation, earlier, effect } = state;
-  const { before } = calculation;
-  // A stray key that did nothing is taken back like any other, so that no good key goes in its place.
-  if (before === null || isAnswer(calculation) || effect?.type === 'ignored') {
-    return unchanged(state);
-  }
-  const [previous, ...rest] = earlier;
-  return previous && (before === BLANK || typeOf(before.move) === 'carry')
-    ? { ...unchanged(state), calculation: previous, earlier: rest }
-    : { ...unchanged(state), calculation: before };
 }
 
 /** Storing zero, as a blank display shows, empties the memory. */
@@ -135,7 +122,7 @@ function store(state: Calculator, settings: Settings): Calculator {
   if (value === null && next.calculation !== BLANK) {
     return next.calculation.phase === 'error'
       ? next
-      : unchanged(state, { type: 'refused', refusal: 'numberFirst' });
+      : refuse(state, 'numberFirst');
   }
   return {
     ...next,
@@ -144,58 +131,112 @@ function store(state: Calculator, settings: Settings): Calculator {
   };
 }
 
-type Control = (state: Calculator, settings: Settings) => Calculator;
+const withLine = (state: Calculator, retyping: Retyping): Calculator =>
+  retyping === state.retyping
+    ? atRest(state)
+    : { ...atRest(state), retyping, calculation: retyped(retyping) };
 
-/** The keys that do more than add to the calculation. */
-const CONTROLS: Record<Exclude<Key, EditKey> | 'store', Control> = {
-  store,
-  fn: state => ({ ...state, shifted: !state.shifted, effect: null }),
-  help: state => ({ ...state, awaiting: 'help', effect: null }),
-  conv: state => ({
-    ...unchanged(state),
-    awaiting: state.awaiting ? null : 'conv',
-  }),
-  recall: (state, settings) =>
-    state.memory
-      ? make(state, { type: 'recall', value: state.memory }, settings)
-      : unchanged(state, { type: 'refused', refusal: 'emptyMemory' }),
-  back: state =>
-    state.shifted || state.awaiting
-      ? { ...unchanged(state), awaiting: state.shifted ? state.awaiting : null }
-      : back(state),
-  clear: ({ memory }) => ({ ...NEW_CALCULATOR, memory }),
-};
+function onTape(state: Calculator, move: Move, settings: Settings): Calculator {
+  const next = state.retyping && retype(state.retyping, move, settings);
+  if (typeof next === 'string') {
+    return refuse(state, next);
+  }
+  return next ? withLine(state, next) : atRest(state);
+}
 
-const CONTROL_OF = new Map(Object.entries(CONTROLS));
+function act(
+  state: Calculator,
+  key: Exclude<Key, 'back'>,
+  keypad: Keypad,
+  settings: Settings,
+): Calculator {
+  const { awaiting, memory, shifted } = state;
+  const enter = keypad === 'tape' ? onTape : make;
+  if (key === 'fn' && !(awaiting === 'help' && shifted)) {
+    return { ...state, shifted: !shifted, effect: null };
+  }
+  // Fn passes through Help once, so that shifted functions have topics too.
+  if (awaiting === 'help') {
+    return atRest(state, { type: 'help', key });
+  }
+  if (key === 'recall') {
+    return memory
+      ? enter(state, { type: key, value: memory }, settings)
+      : refuse(state, 'emptyMemory');
+  }
+  if (awaiting === 'conv' && isUnitKey(key)) {
+    return make(state, { type: 'convert', unit: key }, settings);
+  }
+  if (key === 'store') {
+    return store(state, settings);
+  }
+  if (isEditKey(key)) {
+    return enter(state, key, settings);
+  }
+  if (keypad === 'tape') {
+    return atRest(state);
+  }
+  return key === 'help'
+    ? { ...state, awaiting: key, effect: null }
+    : { ...atRest(state), awaiting: awaiting ? null : 'conv' };
+}
+
+function backspace(state: Calculator): Calculator {
+  const { calculation, retyping, pressed, awaiting } = state;
+  const before = takeBack(state);
+  if (!retyping && isAnswer(calculation) && (!before || pressed?.key === '=')) {
+    return atRest(
+      state,
+      calculation.move === '=' ? { type: 'answerKept' } : null,
+    );
+  }
+  if (before) {
+    const explains = awaiting === 'help' && pressed?.key === 'help';
+    return {
+      ...before,
+      effect: explains ? { type: 'help', key: 'back' } : null,
+    };
+  }
+  return retyping
+    ? withLine(state, withoutLastKey(retyping))
+    : { ...atRest(state), calculation: calculation.previous ?? BLANK };
+}
+
+/** The state before the answer's equals. */
+export function withoutEquals(state: Calculator): Calculator {
+  const { calculation, memory } = state;
+  let at: Calculator | null = state;
+  while (at?.calculation === calculation) {
+    at = takeBack(at);
+  }
+  return at?.memory === memory
+    ? atRest(at)
+    : { ...NEW_CALCULATOR, memory, calculation: calculation.previous ?? BLANK };
+}
 
 export function press(
   state: Calculator,
   pressed: Key,
   settings: Settings,
+  keypad: Keypad = 'calculator',
 ): Calculator {
-  const { shifted, awaiting } = state;
-  const key = shifted ? (SHIFTED[pressed] ?? pressed) : pressed;
-  // Fn passes through Help once, so that shifted functions have topics too.
-  if (awaiting === 'help' && (key !== 'fn' || shifted)) {
-    return unchanged(state, { type: 'help', key });
+  const key = state.shifted ? (SHIFTED[pressed] ?? pressed) : pressed;
+  if (key === 'back') {
+    return backspace(state);
   }
-  if (awaiting === 'conv' && isUnitKey(key)) {
-    return make(state, { type: 'convert', unit: key }, settings);
+  if (key === 'clear' && keypad === 'calculator' && state.awaiting !== 'help') {
+    return { ...NEW_CALCULATOR, memory: state.memory };
   }
-  return (
-    CONTROL_OF.get(key)?.(state, settings) ??
-    make(state, key as EditKey, settings)
-  );
+  const next = act(state, key, keypad, settings);
+  return afterKey(state, {
+    ...next,
+    retyping: keypad === 'tape' ? next.retyping : null,
+    pressed: { key, keypad, settings },
+  });
 }
 
-export function pressAll(
+export const pressAll = (
   keys: readonly Key[],
   settings: Settings,
   from: Calculator = NEW_CALCULATOR,
-): Calculator {
-  let state = from;
-  for (let at = 0; at < keys.length; at++) {
-    state = press(state, keys[at] as Key, settings);
-  }
-  return state;
-}
+): Calculator => keys.reduce((state, key) => press(state, key, settings), from);

@@ -1,17 +1,21 @@
 import fc from 'fast-check';
 import { display } from '../../../tests/helpers';
 import { DEFAULT_SETTINGS as settings } from '../settings';
+import { holdsSeveralValues } from './calculation';
 import { parseKeys } from './keys';
-import { mainLine } from './readout';
-import { NEW_CALCULATOR, pressAll } from './reducer';
-import {
-  holdsSeveralValues,
-  linesOf,
-  retype,
-  retyped,
-  startRetyping,
-  withoutLine,
-} from './tape';
+import { mainLine, outcomeText } from './readout';
+import { NEW_CALCULATOR, press, pressAll } from './reducer';
+import { startRetyping } from './retyping';
+import { linesOf, tapeOf, withoutLine as removed } from './tape';
+
+const withoutLine = (calculation, index) => removed(tapeOf(calculation), index);
+const read = calculation =>
+  linesOf(tapeOf(calculation), settings).map(({ text, total, amount }) =>
+    [
+      text || 'Subtotal',
+      ...[amount, total].map(value => value && outcomeText(value, settings)),
+    ].filter(Boolean),
+  );
 
 const keyed = keys => pressAll(parseKeys(keys), settings).calculation;
 
@@ -27,12 +31,11 @@ function answer(calculation, keys = '=') {
 }
 
 const withLine = (calculation, index, keys) =>
-  retyped(
-    parseKeys(keys).reduce(
-      (state, key) => retype(state, key, settings, null),
-      startRetyping(calculation, index),
-    ),
-  );
+  parseKeys(keys).reduce((state, key) => press(state, key, settings, 'tape'), {
+    ...NEW_CALCULATOR,
+    calculation,
+    retyping: startRetyping(tapeOf(calculation), index),
+  }).calculation;
 
 const n = fc.integer({ min: 1, max: 40 });
 const term = fc.oneof(
@@ -99,14 +102,51 @@ test('a line that becomes the first keeps its meaning', () => {
 });
 
 test('each line has the total so far', () => {
-  const lines = linesOf(keyed('12 + * 2 + ( 3 - 1 ) - 4 * ( 1 +'), settings);
-  expect(
-    lines.map(({ text, total }) => [text, total.value.toNumber()]),
-  ).toEqual([
-    ['12 × 2', 24],
-    ['+ (3 − 1)', 26],
-    ['− 4 × (1 + ', 22],
+  expect(read(keyed('12 + * 2 + ( 3 - 1 ) - 4 * ( 1 +'))).toEqual([
+    ['12 × 2', '24'],
+    ['+ (3 − 1)', '26'],
+    ['− 4 × (1 + ', '22'],
   ]);
+});
+
+test('a list goes on past =, under a subtotal, and a percent shows its amount', () => {
+  const list = keyed('4 ft + 6 ft = + 10 pct = * 2 = conv m');
+  expect(read(list)).toEqual([
+    ['4 FT', '4 FT'],
+    ['+ 6 FT', '10 FT'],
+    ['Subtotal', '10 FT'],
+    ['+ 10%', '1 FT', '11 FT'],
+    ['Subtotal', '11 FT'],
+    ['× 2', '22 FT'],
+    ['Subtotal', '22 FT'],
+  ]);
+  expect(answer(withLine(list, 0, '14 ft'))).toBe('13.4112 M');
+  expect(answer(withLine(list, 5, '3'), 'conv ft')).toBe('33 FT');
+  expect(read(keyed('4 ft + 6 ft = 3 ft +'))).toEqual([['3 FT', '3 FT']]);
+});
+
+test('what follows a line is still there once an error in that line is mended', () => {
+  const broken = withLine(keyed('2 + 49 sqrt = sqrt * 2 ='), 1, '4 neg sqrt');
+  expect(answer(broken)).toBe('Error');
+  expect(answer(withLine(broken, 1, '14'))).toBe('8');
+});
+
+test('past 500 keys, the oldest finished parts fold into their subtotal', () => {
+  const list = keyed(`1 ${'+ 1 + 1 + 1 = '.repeat(200)}`);
+  expect(list.count).toBeLessThanOrEqual(501);
+  expect([read(list)[0][0], answer(list)]).toEqual(['Subtotal', '601']);
+  expect(read(list).length).toBeGreaterThan(270);
+});
+
+test.each([
+  ['+ 6 ft', '16 FT'],
+  ['- 6 ft', '4 FT'],
+  ['-', '8 FT'],
+  ['12 ft ) back 6 in', '22 FT 6 IN'],
+  ['back in', '10 FT 2 IN'],
+])('%s on the line + 2 FT leaves one line', (keys, wanted) => {
+  const list = withLine(keyed('10 ft + 2 ft ='), 1, keys);
+  expect([read(list).length, answer(list)]).toEqual([2, wanted]);
 });
 
 test('± changes a line’s sign, other keys amend it, and + adds a line after it', () => {
@@ -121,12 +161,12 @@ test('after an edit, Backspace still takes back the last key of the sum', () => 
   expect(answer(withLine(keyed('10 + 35'), 0, '20'), 'back =')).toBe('23');
 });
 
-test('Clear is worth an Undo only where several values are pending', () => {
+test('Clear is worth an Undo where there are several values', () => {
   expect(
     ['5 ft 3 in 1 / 2', '5 +', '5 + 3', '5 + 3 =', '5 = * 2'].map(keys =>
       holdsSeveralValues(keyed(keys)),
     ),
-  ).toEqual([false, false, true, false, true]);
+  ).toEqual([false, false, true, true, true]);
 });
 
 test.each([

@@ -4,7 +4,7 @@
  *   entry = term { term }
  *   term  = digits [ ee digits ] [ / [ digits ] ] [ unit { unit } ]
  */
-import { DIGITS, EntryKey, UNIT_KEYS, UnitKey } from './entryKeys';
+import { EntryKey, isUnitKey, UnitKey } from './entryKeys';
 
 const MAX_DIGITS = 15;
 const MAX_EXPONENT_DIGITS = 3;
@@ -56,25 +56,6 @@ const hasNumerator = (entry: Entry): boolean =>
   entry.exponent === null &&
   !entry.digits.includes('.');
 
-/** Written out, here and below, because a spread costs an interpreter several times as much on every key. */
-const withParts = (
-  entry: Entry,
-  digits: string,
-  denominator: string | null,
-  unit: UnitKey | null,
-  resolution = entry.resolution,
-): Entry => ({
-  digits,
-  exponent: entry.exponent,
-  denominator,
-  resolution,
-  unit,
-  power: entry.power,
-  negative: entry.negative,
-  earlier: entry.earlier,
-  position: entry.position,
-});
-
 function nextTerm(
   entry: Entry,
   digits: string,
@@ -84,14 +65,12 @@ function nextTerm(
   if (position === (entry.unit === 'dms' ? 3 : MAX_TERMS)) {
     return 'entryTooLong';
   }
+  const { negative } = entry;
   return {
+    ...EMPTY_ENTRY,
     digits,
-    exponent: null,
     denominator,
-    resolution: 0,
-    unit: null,
-    power: 1,
-    negative: entry.negative,
+    negative,
     earlier: entry,
     position,
   };
@@ -113,40 +92,36 @@ function typeExponent(
     : 'exponentTooLong';
 }
 
-function digitTypist(key: string): Typist {
-  return entry => {
-    if (entry.unit !== null) {
-      return nextTerm(entry, key === '.' ? '0.' : key, null);
-    }
-    if (entry.exponent !== null && entry.denominator === null) {
-      return typeExponent(entry, entry.exponent, key);
-    }
-    const typed = entry.denominator ?? entry.digits;
-    if (key === '.' && typed.includes('.')) {
-      return entry;
-    }
-    if (key !== '.' && typed.length >= MAX_DIGITS && isFull(typed)) {
-      return 'tooManyDigits';
-    }
-    const digits =
-      key === '.' ? `${typed || '0'}.` : typed === '0' ? key : typed + key;
-    return entry.denominator === null
-      ? withParts(entry, digits, null, null)
-      : withParts(entry, entry.digits, digits, null);
-  };
+function typeDigit(entry: Entry, key: string): Entry | Refusal {
+  if (entry.unit !== null) {
+    return nextTerm(entry, key === '.' ? '0.' : key, null);
+  }
+  if (entry.exponent !== null && entry.denominator === null) {
+    return typeExponent(entry, entry.exponent, key);
+  }
+  const typed = entry.denominator ?? entry.digits;
+  if (key === '.' && typed.includes('.')) {
+    return entry;
+  }
+  if (key !== '.' && isFull(typed)) {
+    return 'tooManyDigits';
+  }
+  const digits =
+    key === '.' ? `${typed || '0'}.` : typed === '0' ? key : typed + key;
+  return entry.denominator === null
+    ? { ...entry, digits }
+    : { ...entry, denominator: digits };
 }
 
-function unitTypist(unit: UnitKey): Typist {
-  return entry => {
-    if (entry.unit === null && entry.digits !== '') {
-      return withParts(entry, entry.digits, entry.denominator, unit);
-    }
-    if (entry.unit === unit) {
-      const canRaise = unit !== 'dms' && entry.power < 3;
-      return canRaise ? { ...entry, power: entry.power + 1 } : entry;
-    }
-    return 'numberFirst';
-  };
+function typeUnit(entry: Entry, unit: UnitKey): Entry | Refusal {
+  if (entry.unit === null && entry.digits !== '') {
+    return { ...entry, unit };
+  }
+  if (entry.unit === unit) {
+    const canRaise = unit !== 'dms' && entry.power < 3;
+    return canRaise ? { ...entry, power: entry.power + 1 } : entry;
+  }
+  return 'numberFirst';
 }
 
 function typeSign(entry: Entry): Entry {
@@ -160,7 +135,7 @@ function typeSign(entry: Entry): Entry {
 
 function typeSlash(entry: Entry, resolution: number): Entry | Refusal {
   if (hasNumerator(entry)) {
-    return withParts(entry, entry.digits, '', null, resolution);
+    return { ...entry, denominator: '', resolution };
   }
   if (entry.denominator === '') {
     return entry;
@@ -177,19 +152,23 @@ function typeEe(entry: Entry): Entry | Refusal {
     : entry;
 }
 
-/** Types one key. A key that means nothing there gives back the same entry. */
-type Typist = (entry: Entry, resolution: number) => Entry | Refusal;
-
-/** By key. A map, since an object takes a digit for an index and is slow to find it. */
-export const TYPISTS = new Map<unknown, Typist>([
-  ...[...DIGITS, '.'].map(key => [key, digitTypist(key)] as const),
-  ...UNIT_KEYS.map(key => [key, unitTypist(key)] as const),
-  ['/', typeSlash],
-  ['neg', typeSign],
-  ['ee', typeEe],
-]);
-
-export const typistOf = (key: EntryKey): Typist => TYPISTS.get(key) as Typist;
+/** A key that means nothing there gives back the same entry. */
+export function typeKey(
+  entry: Entry,
+  key: EntryKey,
+  resolution: number,
+): Entry | Refusal {
+  switch (key) {
+    case '/':
+      return typeSlash(entry, resolution);
+    case 'neg':
+      return typeSign(entry);
+    case 'ee':
+      return typeEe(entry);
+    default:
+      return isUnitKey(key) ? typeUnit(entry, key) : typeDigit(entry, key);
+  }
+}
 
 export const isDivisor = (term: Entry): boolean =>
   term.digits === '' && term.denominator !== null;
@@ -197,7 +176,7 @@ export const isDivisor = (term: Entry): boolean =>
 /** Types a run of keys into a blank entry, passing over any that it refuses. */
 export const entryOf = (keys: readonly EntryKey[], resolution: number): Entry =>
   keys.reduce((entry, key) => {
-    const next = typistOf(key)(entry, resolution);
+    const next = typeKey(entry, key, resolution);
     return typeof next === 'string' ? entry : next;
   }, EMPTY_ENTRY);
 

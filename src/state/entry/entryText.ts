@@ -7,7 +7,8 @@ const DMS_MARKS = ['°', "'", '"'];
 function figure(term: Entry, keypad: Keypad, open: boolean): string {
   const { digits, denominator, exponent } = term;
   if (denominator === null) {
-    return exponent === null ? digits : `${digits}E${exponent}`;
+    const hasExponent = exponent !== null && (open || /\d/.test(exponent));
+    return hasExponent ? `${digits}E${exponent}` : digits;
   }
   if (denominator === '' && open) {
     return `${digits}/`;

@@ -110,6 +110,6 @@ export function formatQuantity(q: Quantity, settings: Settings): string {
       }
       return q.angle
         ? formatAngle(q.value, q.angle, decimals)
-        : formatNumber(q.value, decimals);
+        : formatNumber(q.value, q.isPercent ? decimals + 2 : decimals);
   }
 }

@@ -50,6 +50,12 @@ function read(input: Input, measure: Measure): Real {
   if (kindOf(q) !== 'none') {
     return degreesIn(q, 'deg');
   }
+  if ('recalled' in input && measure.scales.ip.label === '%' && !q.label) {
+    return q.value;
+  }
+  if (q.isPercent && measure.scales.ip.label !== '') {
+    throw new Fault('wrongUnit');
+  }
   const on = q.label
     ? [measure.scales.ip, measure.scales.si].find(
         ({ label }) => label === q.label,

@@ -42,7 +42,7 @@ export const en: KeyHelp = {
   },
   tape: {
     title: 'The tape',
-    text: 'Tap the display to see each length that was added or subtracted, with the total so far. Tap a line to key it again or remove it, and the total follows. It works on the last answer too.',
+    text: 'Tap the display to see each length that was added or subtracted, with the total so far. Tap a line to key it again or remove it, and the total follows. An operator after = goes on with the same tape, under a subtotal.',
     formula: ['so far = the line above + this line'],
   },
   percent: {
@@ -110,12 +110,12 @@ export const en: KeyHelp = {
   },
   memory: {
     title: 'Store and Recall',
-    text: "Store keeps the value shown, with its unit, even after the app closes, and storing zero empties the memory. Recall enters it. In a panel, Recall takes the calculator's display instead.",
+    text: "Store keeps the value shown, with its unit, even after the app closes, and offers Undo if that replaces one. Storing zero empties the memory. Recall enters it. In a panel, Recall takes the calculator's display instead.",
     formula: ['Recall = the last value stored'],
   },
   backspace: {
     title: 'Backspace',
-    text: 'Takes back the last key: a digit, a unit, an operator, a function, Fn or Conv. Taking back a stray key after an answer brings that answer back. It leaves an answer alone.',
+    text: 'Takes back the last key, whatever it did, even if that was nothing. Two take back two. It leaves an answer alone, and offers to undo its =.',
     formula: ['one press = one key back'],
   },
   clear: {

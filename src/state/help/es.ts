@@ -43,7 +43,7 @@ export const es: KeyHelp = {
   },
   tape: {
     title: 'La cinta',
-    text: 'Toque la pantalla para ver cada medida sumada o restada, con la suma hasta ahí. Toque una línea para escribirla de nuevo o quitarla, y el total se actualiza. Sirve también con el último resultado.',
+    text: 'Toque la pantalla para ver cada medida sumada o restada, con la suma hasta ahí. Toque una línea para escribirla de nuevo o quitarla, y el total se actualiza. Un operador después de = sigue en la misma cinta, bajo un subtotal.',
     formula: ['suma = la línea anterior + esta línea'],
   },
   percent: {
@@ -111,12 +111,12 @@ export const es: KeyHelp = {
   },
   memory: {
     title: 'Memoria y Traer',
-    text: 'Memoria guarda el valor mostrado, con su unidad, aunque cierre la aplicación, y guardar cero la vacía. Traer lo escribe. En un panel, Traer toma lo que muestra la calculadora.',
+    text: 'Memoria guarda el valor mostrado, con su unidad, aunque cierre la aplicación, y ofrece Deshacer si reemplaza otro. Guardar cero la vacía. Traer lo escribe. En un panel, Traer toma lo que muestra la calculadora.',
     formula: ['Traer = el último valor memorizado'],
   },
   backspace: {
     title: 'Retroceso',
-    text: 'Deshace la última tecla: una cifra, una unidad, un operador, una función, Fn o Conv. Al deshacer una tecla pulsada sin querer tras un resultado, vuelve ese resultado. No altera un resultado.',
+    text: 'Deshace la última tecla, haya hecho algo o no. Dos veces deshace dos. No altera un resultado, y ofrece deshacer su =.',
     formula: ['una pulsación = una tecla atrás'],
   },
   clear: {

@@ -27,6 +27,8 @@ export interface Quantity {
   readonly style: Style | null;
   /** The unit of a plain number from a panel, such as RPM. Arithmetic drops it. */
   readonly label?: string;
+  /** A share that came from a percent. Arithmetic drops it. */
+  readonly isPercent?: boolean;
   /** So much for each degree, as ArcK is. An angle cancels it. */
   readonly perDegree?: boolean;
 }

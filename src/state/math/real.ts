@@ -30,7 +30,7 @@ export class Real {
   ) {}
 
   plus(other: Numeric): Real {
-    const b = typeof other === 'number' ? real(other) : other;
+    const b = real(other);
     const { top, bottom } = this;
     const error = this.error + b.error;
     if (bottom === b.bottom) {
@@ -50,7 +50,7 @@ export class Real {
   }
 
   times(other: Numeric): Real {
-    const b = typeof other === 'number' ? real(other) : other;
+    const b = real(other);
     const error =
       (b.error && b.error * (this.size() + this.error)) +
       (this.error && this.error * b.size());
@@ -58,7 +58,7 @@ export class Real {
   }
 
   over(other: Numeric): Real {
-    const b = typeof other === 'number' ? real(other) : other;
+    const b = real(other);
     const sign = b.sign();
     if (sign === 0) {
       throw new Fault('divideByZero');
@@ -152,7 +152,7 @@ export class Real {
   }
 
   compare(other: Numeric): -1 | 0 | 1 {
-    const b = typeof other === 'number' ? real(other) : other;
+    const b = real(other);
     if (this.error > 0 || b.error > 0) {
       return this.minus(b).sign();
     }
@@ -269,15 +269,7 @@ function bounded(top: bigint, bottom: bigint, error: number): Real {
 }
 
 /** Unsigned digits with an optional point. */
-export const decimal = (digits: string): Real =>
-  COMMON.get(digits) ?? parsed(digits);
-
-/** Nearly every part of a length is one of these. */
-const COMMON = new Map(
-  Array.from({ length: 100 }, (_, n) => [String(n), new Real(BigInt(n))]),
-);
-
-function parsed(digits: string): Real {
+export function decimal(digits: string): Real {
   const point = digits.indexOf('.');
   return point < 0
     ? new Real(BigInt(digits))

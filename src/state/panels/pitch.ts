@@ -10,7 +10,7 @@ import { DIMENSIONS } from '../math/dimension';
 import { Fault } from '../math/fault';
 import { expectKind, kindOf, quantity, Quantity } from '../math/quantity';
 import { isImperial } from '../math/units';
-import { both, HUNDREDTHS, isMetric, Measure } from '../forms/define/measure';
+import { both, isMetric, Measure } from '../forms/define/measure';
 import { decimal, ONE, Real } from '../math/real';
 import { METRES } from '../math/units';
 
@@ -36,14 +36,14 @@ function ratioOf(
 ): ReturnType<NonNullable<Measure['read']>> {
   const q = expectKind(given, 'length');
   const isPlain = kindOf(q) === 'none';
-  if (isPlain && q.label && q.label !== '%') {
+  if (isPlain && q.label) {
     throw new Fault('wrongUnit');
   }
   const metric = isPlain ? si : !isImperial(q.unit);
   const size = isPlain
     ? (metric ? PER_METRE : PER_FOOT).size
     : ONE.over(metric ? METRES.m : METRES.ft);
-  const value = q.value.times(q.label ? HUNDREDTHS.size : size);
+  const value = q.isPercent ? q.value : q.value.times(size);
   return { value, text: (metric ? perMetre : perFoot)(value) };
 }
 

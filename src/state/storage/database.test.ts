@@ -13,7 +13,7 @@ import { createDatabase, ONLY } from './database';
 import { newestFirst } from './rows';
 import { pack, unpack } from './storedQuantity';
 import { unpackSheet } from './storedSheet';
-import { unpackCalculation } from './work';
+import { unpackCalculator } from './storedCalculator';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
@@ -215,7 +215,7 @@ test.each([
   ).toEqual(['4272 CFM', '4593.6 CFM']);
   expect(
     mainLine(
-      unpackCalculation(valuesOn('work').get('calculator')),
+      unpackCalculator(valuesOn('work').get('calculator')).calculation,
       DEFAULT_SETTINGS,
     ),
   ).toBe('3 FT');

@@ -44,7 +44,8 @@ export interface Database {
   /** Reads what a start needs. History and Saved are only listed, until they are opened. */
   load(): Promise<void>;
   flush(): Promise<void>;
-  addHistory(content: HistoryContent): void;
+  /** Gives the row's id. */
+  addHistory(content: HistoryContent): string;
   /** Takes rows by name, so that Clear All spares rows that the user has not seen. */
   deleteHistory(ids: readonly string[]): void;
   restoreHistory(rows: ReadonlyMap<string, HistoryRecord>): void;
@@ -185,8 +186,11 @@ export function createDatabase(
         ...[settings, memory, history, saved].map(shelf => shelf.sync()),
       ]);
     },
-    addHistory: content =>
-      changeHistory([[newId(history), { ...content, createdAt: now() }]]),
+    addHistory(content) {
+      const id = newId(history);
+      changeHistory([[id, { ...content, createdAt: now() }]]);
+      return id;
+    },
     deleteHistory: ids => changeHistory(ids.map(id => [id, undefined])),
     restoreHistory: rows => changeHistory([...rows]),
     isSavedFull,

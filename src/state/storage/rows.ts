@@ -1,6 +1,7 @@
 /** The rows of History and Saved. docs/storage.md describes them. */
 import * as v from 'valibot';
 import { Format, validBy } from './format';
+import { movesSchema } from './storedCalculator';
 import { quantitySchema } from './storedQuantity';
 import { sheetSchema } from './storedSheet';
 
@@ -25,6 +26,7 @@ const calculated = v.object({
   kind: v.literal('calculation'),
   expression: v.string(),
   radians: v.boolean(),
+  tape: v.optional(movesSchema),
   ...value,
 });
 const solved = v.object({

@@ -15,6 +15,7 @@ export const quantitySchema = v.object({
   angle: v.nullable(v.picklist(ANGLE_UNITS)),
   style: v.nullable(v.picklist(STYLES)),
   label: v.optional(v.string()),
+  isPercent: v.optional(v.boolean()),
   perDegree: v.optional(v.boolean()),
 });
 
@@ -31,19 +32,24 @@ export function pack(q: Quantity): StoredQuantity {
     angle: q.angle,
     style: q.style,
     label: q.label,
+    isPercent: q.isPercent,
     perDegree: q.perDegree,
   };
 }
 
 export function unpack(stored: StoredQuantity): Quantity {
   const [top = 0n, bottom] = stored.exact.split('/').map(BigInt);
+  const value = new Real(top, bottom, stored.error);
+  // Formats 1 and 2 kept a percent as the number that it read as.
+  const inHundredths = stored.label === '%';
   return {
-    value: new Real(top, bottom, stored.error),
+    value: inHundredths ? value.over(100) : value,
     dimension: DIMENSIONS[stored.unitKind],
     unit: stored.unit,
     angle: stored.angle,
     style: stored.style,
-    label: stored.label,
+    label: inHundredths ? undefined : stored.label,
+    isPercent: inHundredths || stored.isPercent,
     perDegree: stored.perDegree,
   };
 }

@@ -1,36 +1,60 @@
+import equal from 'fast-deep-equal';
 import { create } from 'zustand';
-import { BLANK, Calculation, chainOf, replay } from '../calculator/calculation';
+import {
+  BLANK,
+  Calculation,
+  chainOf,
+  holdsSeveralValues,
+  replay,
+} from '../calculator/calculation';
 import { committed, shownValue } from '../calculator/draft';
-import { last } from '../calculator/expression';
+import { last, standsAlone } from '../calculator/expression';
 import { Key } from '../calculator/keys';
 import { workedText } from '../calculator/readout';
 import {
   Calculator,
+  Keypad,
   make,
   NEW_CALCULATOR,
   press,
   pressAll,
+  withoutEquals,
 } from '../calculator/reducer';
-import { holdsSeveralValues } from '../calculator/tape';
+import { withoutUndo } from '../entry/undo';
 import { formatQuantity } from '../format/quantity';
 import { Quantity } from '../math/quantity';
+import { DEFAULT_SETTINGS } from '../settings';
 import { ONLY } from '../storage/database';
+import {
+  packCalculator,
+  packMoves,
+  StoredMoves,
+  unpackCalculator,
+  unpackMoves,
+} from '../storage/storedCalculator';
 import { pack, unpack } from '../storage/storedQuantity';
-import { packCalculation, unpackCalculation } from '../storage/work';
 import type { Notice } from '../strings/types';
 import { currentSettings, database, whenWorkIsRead } from './data';
-import { notify, withdrawUndo } from './notices';
+import { notify, revertible, withdrawUndo } from './notices';
 
 const WORK_ID = 'calculator';
 
 export const useCalculator = create<Calculator>(() => NEW_CALCULATOR);
 
-database.memory.store.subscribe(({ values }, before) => {
+const isSame = (one: Quantity | null, other: Quantity | null): boolean =>
+  one === other || equal(one && pack(one), other && pack(other));
+
+/** The memory has its own key, which another browser tab may have written. */
+function readMemory(): void {
+  const { values, isOpen } = database.memory.store.getState();
   const stored = values.get(ONLY);
-  if (stored !== before.values.get(ONLY)) {
-    useCalculator.setState({ memory: stored ? unpack(stored) : null });
+  const memory = stored ? unpack(stored) : null;
+  if (isOpen && !isSame(memory, useCalculator.getState().memory)) {
+    useCalculator.setState({ memory, undo: [] });
   }
-});
+}
+
+database.memory.store.subscribe(readMemory);
 
 whenWorkIsRead(work => {
   const left = work.get(WORK_ID);
@@ -38,46 +62,50 @@ whenWorkIsRead(work => {
     left?.kind === 'calculation' &&
     useCalculator.getState().calculation === BLANK
   ) {
-    useCalculator.setState({ calculation: unpackCalculation(left) });
+    useCalculator.setState(unpackCalculator(left));
+    readMemory();
   }
 });
 
 database.whenWorkIsDisplaced(work => {
-  const left = work.kind === 'calculation' && unpackCalculation(work);
-  if (left && holdsSeveralValues(left)) {
+  const left =
+    work.kind === 'calculation' && unpackCalculator(work).calculation;
+  if (left && left.phase !== 'finished' && holdsSeveralValues(left)) {
     record(replay([{ move: '=', settings: left.settings }], left));
     notify('keptInHistory');
   }
 });
 
-function show(next: Calculator): void {
-  const { calculation } = next;
-  if (calculation !== useCalculator.getState().calculation) {
+export function show(next: Calculator): void {
+  const { calculation, memory } = useCalculator.getState();
+  const storesAnother = !isSame(next.memory, memory);
+  if (next.calculation !== calculation || storesAnother) {
     withdrawUndo();
-    database.keepWork(WORK_ID, () => packCalculation(calculation));
   }
   useCalculator.setState(next, true);
+  database.keepWork(WORK_ID, () => packCalculator(next));
+  if (storesAnother) {
+    database.setMemory(next.memory && pack(next.memory));
+  }
 }
 
-export const showCalculation = (
-  calculation: Calculation,
-  earlier = useCalculator.getState().earlier,
-): void =>
-  show({
-    ...NEW_CALCULATOR,
-    memory: useCalculator.getState().memory,
-    calculation,
-    earlier,
-  });
+/** The calculator as a tap leaves it, with no key waiting and none to take back. */
+export const showing = (calculation: Calculation): Calculator => ({
+  ...NEW_CALCULATOR,
+  memory: useCalculator.getState().memory,
+  calculation,
+});
 
-export function replaceWithUndo(
-  notice: Notice,
-  next: Calculation,
-  kept?: readonly Calculation[],
-): void {
-  const { calculation, earlier } = useCalculator.getState();
-  showCalculation(next, kept);
-  notify(notice, () => showCalculation(calculation, earlier));
+export function replaceWithUndo(notice: Notice, next: Calculator): void {
+  const state = useCalculator.getState();
+  show(next);
+  notify(notice, () =>
+    show(
+      state.retyping
+        ? showing(state.calculation)
+        : { ...state, shifted: false, awaiting: null },
+    ),
+  );
 }
 
 export const displayValue = (): Quantity | null =>
@@ -86,73 +114,103 @@ export const displayValue = (): Quantity | null =>
 const isTrig = (move: unknown): boolean =>
   typeof move === 'string' && /^a?(sin|cos|tan)$/.test(move);
 
-/** Puts a finished value in History, if anything was worked. */
-export function record(calculation: Calculation): void {
+/** Puts a finished value in History, if anything was worked. Gives its row. */
+export function record(calculation: Calculation): string | null {
   const settings = currentSettings();
   const value = calculation.phase === 'finished' && shownValue(calculation);
   const expression = value && workedText(calculation, settings);
-  if (value && expression) {
-    const radians = chainOf(calculation).some(
-      stroke => isTrig(stroke.move) && stroke.settings.angleMode === 'rad',
-    );
-    database.addHistory({
-      kind: 'calculation',
-      expression,
-      radians,
-      text: formatQuantity(value, settings),
-      result: pack(value),
-    });
-  }
-}
-
-/** Gives the key that Help was asked about, if it was. */
-export function pressKey(key: Key): Key | null {
-  const state = useCalculator.getState();
-  const next = press(state, key, currentSettings());
-  const { effect, calculation, memory } = next;
-  if (
-    key === 'clear' &&
-    calculation === BLANK &&
-    holdsSeveralValues(state.calculation)
-  ) {
-    replaceWithUndo('cleared', BLANK, []);
+  if (!value || !expression) {
     return null;
   }
-  show(next);
-  if (effect?.type === 'worked') {
-    record(calculation);
-  } else if (effect?.type === 'stored') {
-    notify(memory ? 'stored' : 'memoryCleared');
-    database.setMemory(memory && pack(memory));
+  const chain = chainOf(calculation);
+  return database.addHistory({
+    kind: 'calculation',
+    expression,
+    radians: chain.some(
+      at => isTrig(at.move) && at.settings.angleMode === 'rad',
+    ),
+    tape: packMoves(chain),
+    text: formatQuantity(value, settings),
+    result: pack(value),
+  });
+}
+
+function tellOf({ effect, memory }: Calculator, before: Calculator): void {
+  if (effect?.type === 'stored') {
+    const replaces = before.memory && !isSame(memory, before.memory);
+    const undo = (): void =>
+      show({ ...withoutUndo(useCalculator.getState()), memory: before.memory });
+    notify(memory ? 'stored' : 'memoryCleared', replaces ? undo : undefined);
+  } else if (effect?.type === 'answerKept') {
+    withdrawUndo();
+    notify('answerKept', () => show(withoutEquals(before)));
   } else if (effect?.type === 'refused') {
     notify(effect.refusal);
   }
-  return effect?.type === 'help' ? effect.key : null;
 }
 
-export function sendToCalculator(value: Quantity): void {
+/** Gives the way to make it as if the key had never been touched. */
+export function pressKey(key: Key, keypad?: Keypad): () => void {
   const state = useCalculator.getState();
-  const next = make(state, { type: 'send', value }, currentSettings());
-  const { calculation } = state;
-  const takesPlaceOfTerm =
-    holdsSeveralValues(calculation) &&
+  const next = press(state, key, currentSettings(), keypad);
+  const row = next.effect?.type === 'worked' && record(next.calculation);
+  const revert = revertible(() => {
+    show(state);
+    if (row) {
+      database.deleteHistory([row]);
+    }
+  });
+  if (
+    key === 'clear' &&
+    next.calculation === BLANK &&
+    holdsSeveralValues(state.calculation)
+  ) {
+    replaceWithUndo('cleared', next);
+  } else {
+    // Help is left by a tap.
+    show(
+      next.effect?.type === 'help' && key !== 'back' ? withoutUndo(next) : next,
+    );
+    tellOf(next, state);
+  }
+  return revert;
+}
+
+/** With nothing pending, a value brings along the `tape` that made it. */
+export function sendToCalculator(value: Quantity, tape?: StoredMoves): void {
+  const { calculation, lastFinished } = useCalculator.getState();
+  const sum = committed(calculation);
+  const isPending =
     calculation.phase === 'editing' &&
-    last(committed(calculation).tokens)?.type === 'operand';
+    calculation !== BLANK &&
+    !standsAlone(sum);
+  const next =
+    tape && !isPending
+      ? showing(replay(unpackMoves(tape)))
+      : make(
+          { ...showing(calculation), lastFinished },
+          { type: 'send', value },
+          currentSettings(),
+        );
+  const displacesWork =
+    holdsSeveralValues(calculation) &&
+    (isPending
+      ? last(sum.tokens)?.type === 'operand'
+      : calculation.phase !== 'finished');
   if (next.effect?.type === 'refused') {
     notify(next.effect.refusal);
-  } else if (takesPlaceOfTerm) {
-    replaceWithUndo('valueReplaced', next.calculation);
+  } else if (displacesWork) {
+    replaceWithUndo('valueReplaced', next);
   } else {
     show(next);
   }
 }
 
-/** The memory stays as it is, whatever the example does with it. */
+/** An example runs under the settings that Help worked it in. */
 export const loadKeys = (keys: readonly Key[]): void =>
   replaceWithUndo(
     'exampleLoaded',
-    pressAll(keys, currentSettings()).calculation,
-    [],
+    withoutUndo(pressAll(keys, DEFAULT_SETTINGS, showing(BLANK))),
   );
 
-export const resetCalculator = (): void => showCalculation(BLANK, []);
+export const resetCalculator = (): void => show(showing(BLANK));

@@ -33,19 +33,31 @@ export function withdrawUndo(offered = useNotice.getState().notice): void {
   }
 }
 
-/** An Undo that replaces one of its own kind takes back both. */
+function showNotice(notice: ShownNotice | null): void {
+  clearTimeout(timer);
+  useNotice.setState({ notice });
+  if (notice) {
+    const isLong = notice.undo || NEED_READING.includes(notice.id);
+    timer = setTimeout(dismissNotice, isLong ? SHOWN_LONGER_MS : SHOWN_MS);
+  }
+}
+
+/** A notice that replaces one of its own kind keeps that one's Undo too. */
 export function notify(id: Notice, undo?: () => void): void {
-  const { notice: earlier } = useNotice.getState();
+  const { notice } = useNotice.getState();
+  const earlier = notice?.id === id ? notice.undo : undefined;
   const undoBoth = (): void => {
     undo?.();
-    earlier?.undo?.();
+    earlier?.();
   };
-  clearTimeout(timer);
-  timer = setTimeout(
-    dismissNotice,
-    undo || NEED_READING.includes(id) ? SHOWN_LONGER_MS : SHOWN_MS,
-  );
-  useNotice.setState({
-    notice: { id, undo: undo && earlier?.id === id ? undoBoth : undo },
-  });
+  showNotice({ id, undo: earlier ? undoBoth : undo });
+}
+
+/** Adds to a way back that the notice returns to what it is now. */
+export function revertible(revert: () => void): () => void {
+  const { notice } = useNotice.getState();
+  return () => {
+    revert();
+    showNotice(notice);
+  };
 }

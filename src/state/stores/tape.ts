@@ -1,74 +1,43 @@
-/** The line of the tape that is being keyed again. Each key shows on the calculator at once. */
-import { create } from 'zustand';
-import { isEditKey, Key, SHIFTED } from '../calculator/keys';
-import {
-  retype,
-  retyped,
-  Retyping,
-  startRetyping,
-  withoutLine,
-} from '../calculator/tape';
+/** What a tap does on the tape. Its keys go through the calculator, where each shows at once. */
+import { Calculator } from '../calculator/reducer';
+import { startRetyping, tapeWhile } from '../calculator/retyping';
+import { Tape, tapeOf, withoutLine } from '../calculator/tape';
 import {
   record,
   replaceWithUndo,
-  showCalculation,
+  show,
+  showing,
   useCalculator,
 } from './calculator';
-import { currentSettings } from './data';
-import { notify } from './notices';
 
-interface Tape {
-  readonly retyping: Retyping | null;
-  readonly shifted: boolean;
-  readonly isChanged: boolean;
-}
-
-const AT_REST: Tape = { retyping: null, shifted: false, isChanged: false };
-
-export const useTape = create<Tape>(() => AT_REST);
+/** `chosen` is −1 while no line is. */
+export const tapeIn = ({
+  calculation,
+  retyping,
+}: Calculator): { tape: Tape; chosen: number } =>
+  retyping ? tapeWhile(retyping) : { tape: tapeOf(calculation), chosen: -1 };
 
 export function finishRetyping(): void {
-  if (useTape.getState().isChanged) {
-    record(useCalculator.getState().calculation);
+  const { calculation, retyping } = useCalculator.getState();
+  if (retyping?.isChanged) {
+    record(calculation);
   }
-  useTape.setState(AT_REST);
+  if (retyping) {
+    show(showing(calculation));
+  }
 }
 
 export function chooseLine(index: number): void {
+  const state = useCalculator.getState();
   finishRetyping();
-  useTape.setState({
-    retyping: startRetyping(useCalculator.getState().calculation, index),
+  show({
+    ...showing(state.calculation),
+    retyping: startRetyping(tapeIn(state).tape, index),
   });
 }
 
 export function removeLine(index: number): void {
-  const next = withoutLine(useCalculator.getState().calculation, index);
-  useTape.setState(AT_REST);
-  replaceWithUndo('lineRemoved', next);
+  const next = withoutLine(tapeIn(useCalculator.getState()).tape, index);
+  replaceWithUndo('lineRemoved', showing(next));
   record(next);
-}
-
-export function pressTapeKey(pressed: Key): void {
-  const { retyping, shifted } = useTape.getState();
-  const key = (shifted && SHIFTED[pressed]) || pressed;
-  useTape.setState({ shifted: key === 'fn' && !shifted });
-  if (key === '=') {
-    finishRetyping();
-  } else if (
-    retyping &&
-    (isEditKey(key) || key === 'recall' || (key === 'back' && !shifted))
-  ) {
-    const next = retype(
-      retyping,
-      key,
-      currentSettings(),
-      useCalculator.getState().memory,
-    );
-    if (typeof next === 'string') {
-      notify(next);
-    } else if (next.line !== retyping.line) {
-      useTape.setState({ retyping: next, isChanged: true });
-      showCalculation(retyped(next));
-    }
-  }
 }

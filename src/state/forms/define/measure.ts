@@ -55,8 +55,11 @@ export const both = (only: Scale): Scales => ({ ip: only, si: only });
 export const isMetric = (settings: Settings): boolean =>
   settings.dimensionFormat === 'metric';
 
-/** A plain number goes to the calculator as it reads, with its unit's name. */
+/** A plain number goes to the calculator as it reads, with its unit's name. A percent goes as a hundredth. */
 export function labelled(on: Scale, value: Real): Quantity {
+  if (on.label === '%') {
+    return { ...quantity(value), isPercent: true };
+  }
   const number = quantity(readingOn(on, value));
   return on.label ? { ...number, label: on.label } : number;
 }

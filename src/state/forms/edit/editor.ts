@@ -1,4 +1,5 @@
 /** A form on screen, as plain state: its sheet, the focus, the folds and the last Solve. */
+import { Undoable } from '../../entry/undo';
 import { Settings } from '../../settings';
 import { Field } from '../define/field';
 import { Form } from '../define/form';
@@ -7,7 +8,7 @@ import { EMPTY_SHEET, isFilled, Place, Sheet, Typed } from '../sheet';
 import { Failure } from '../solve/failure';
 import { outcomeOf, Solution } from '../solve/solve';
 
-export interface Editor {
+export interface Editor extends Undoable<Editor> {
   readonly sheet: Sheet;
   /** At the `end` no field is left to type. After a good Solve the keypad is put `away`. */
   readonly focus: Place | 'start' | 'end' | 'away';
@@ -32,6 +33,7 @@ export const BLANK_EDITOR: Editor = {
   signed: false,
   openFolds: [],
   solve: null,
+  undo: [],
 };
 
 export const isSolved = ({ solve, sheet }: Editor): boolean =>
@@ -98,6 +100,7 @@ export const reselect = (editor: Editor): Editor => ({
   ...editor,
   selected: true,
   signed: false,
+  undo: [],
 });
 
 export const focusOn = (editor: Editor, focus: Editor['focus']): Editor => ({

@@ -1,5 +1,5 @@
 /** What a key does to one field. */
-import { Refusal, typistOf } from '../../entry/entry';
+import { Refusal, typeKey } from '../../entry/entry';
 import { EntryKey, joinKeys, splitKeys } from '../../entry/entryKeys';
 import { Fault } from '../../math/fault';
 import { negate, Quantity } from '../../math/quantity';
@@ -62,7 +62,7 @@ export function typeInto(
   }
   const per = keys.includes('/') ? start.per : settings.fractionDenominator;
   const entry = entryIn(start);
-  const next = typistOf(key)(entry, per);
+  const next = typeKey(entry, key, per);
   if (typeof next === 'string') {
     return next;
   }

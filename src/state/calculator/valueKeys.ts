@@ -13,7 +13,7 @@ import {
 } from '../math/quantity';
 import { real } from '../math/real';
 import { Settings } from '../settings';
-import { append, dropLast, endsInNeg } from './building';
+import { append, dropLast, endsInNeg } from './expressionKeys';
 import { converted } from './conversion';
 import { committed, Draft, editing, gave, Refusal, shownIn } from './draft';
 import { asAnswer, negated } from './evaluate';
@@ -97,19 +97,17 @@ export function attachUnit(draft: Draft, unit: UnitKey): Draft | Refusal {
   if (to?.type !== 'operand') {
     return 'numberFirst';
   }
-  if (to.value instanceof Fault) {
-    return draft;
-  }
   const attached = to.source?.type === 'attached' ? to.source : null;
   const again = attached?.unit === unit && attached.power < 3;
-  if (!again && kindOf(to.value) !== 'none') {
+  if (!again && !(to.value instanceof Fault) && kindOf(to.value) !== 'none') {
     return 'useConv';
   }
   const bare = again ? attached.to : to;
   const power = again ? attached.power + 1 : 1;
-  const amount = valueOf(bare.value).value;
-  const value =
-    unit === 'dms' ? angleOf(amount, unit) : extent(amount, unit, power);
+  const value = attempt(given => {
+    const amount = valueOf(given).value;
+    return unit === 'dms' ? angleOf(amount, unit) : extent(amount, unit, power);
+  }, bare.value);
   const result = operand(value, { type: 'attached', unit, power, to: bare });
   return {
     phase: draft.phase,

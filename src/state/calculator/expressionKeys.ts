@@ -1,5 +1,5 @@
 /** The keys that build an expression: values, operators, parentheses and equals. */
-import { EMPTY_ENTRY, typistOf } from '../entry/entry';
+import { EMPTY_ENTRY, typeKey } from '../entry/entry';
 import { EntryKey } from '../entry/entryKeys';
 import { Fault } from '../math/fault';
 import { quantity, Quantity } from '../math/quantity';
@@ -18,9 +18,11 @@ import {
   last,
   operand,
   Operand,
+  Outcome,
   Sign,
   Sum,
   throughLastOperand,
+  Term,
   Token,
 } from './expression';
 import { OperatorKey } from './keys';
@@ -68,7 +70,7 @@ function beforeValue(draft: Draft, isNumberOrGroup: boolean): Sum {
 export function startEntry(draft: Draft, key: EntryKey): Draft | Refusal {
   const sum = beforeValue(draft, true);
   const negative = endsInNeg(sum);
-  const entry = typistOf(key)(negative ? NEGATIVE_ENTRY : EMPTY_ENTRY, 0);
+  const entry = typeKey(negative ? NEGATIVE_ENTRY : EMPTY_ENTRY, key, 0);
   return typeof entry === 'string'
     ? entry
     : editing(negative ? dropLast(sum) : sum, entry);
@@ -88,6 +90,13 @@ export function receive({ sum, entry }: Draft, value: Quantity): Draft {
     withOperand(replaces ? dropLast(sum) : sum, operand(value)),
   );
 }
+
+/** An answer goes on as one value. */
+export const fromSubtotal = (value: Outcome, terms: Term | null): Draft =>
+  gave(
+    value,
+    withOperand(EMPTY_SUM, operand(value, { type: 'subtotal', terms })),
+  );
 
 export const open = (draft: Draft): Draft =>
   editing({ ...EMPTY_SUM, outer: beforeValue(draft, true) });
@@ -151,7 +160,7 @@ export const startTerm = (draft: Draft, sign: Sign): Draft =>
   editing({ ...EMPTY_SUM, terms: closeAll(committed(draft)), sign });
 
 export function finish(draft: Draft): Draft {
-  const end = draft.phase === 'error' ? null : closeAll(committed(draft));
+  const end = closeAll(committed(draft));
   if (end === null) {
     return draft;
   }
