@@ -2,6 +2,7 @@ import react from '@vitejs/plugin-react';
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
+import pdfExtras from './scripts/pdfExtras.js';
 
 const here = path => fileURLToPath(new URL(path, import.meta.url));
 
@@ -18,7 +19,10 @@ export const reactNativeWeb = mode => ({
   define: { __DEV__: String(mode !== 'production'), global: 'globalThis' },
   resolve: {
     extensions: webFirst,
-    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+    alias: [
+      { find: /^react-native$/, replacement: 'react-native-web' },
+      ...pdfExtras.map(find => ({ find, replacement: here('web/leftOut.ts') })),
+    ],
   },
   optimizeDeps: { rolldownOptions: { resolve: { extensions: webFirst } } },
 });

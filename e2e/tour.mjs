@@ -56,8 +56,10 @@ async function fan({ page, tap, pad, fill, find }, stop) {
   await tap('carry');
   await pad('900 next 1.2');
   await tap('fold-motor');
-  await pad('5 next 7.6 next 5.2');
+  await pad('5 next 7.6 next 5.2 next 5.3 next 5.1');
   await stop('motor');
+  await tap('fold-more');
+  await stop('nameplate');
   await tap('fold-drive');
   await pad('4.6 next 8.6 next 22');
   await tap('choice-section-B');
@@ -67,7 +69,7 @@ async function fan({ page, tap, pad, fill, find }, stop) {
   await stop('fan');
   await find('chart').scrollIntoViewIfNeeded();
   await stop('chart');
-  await find('clear-form').scrollIntoViewIfNeeded();
+  await find('new-fan').scrollIntoViewIfNeeded();
   await stop('fan-folds');
   await tap('working');
   await stop('working');
@@ -77,36 +79,73 @@ async function fan({ page, tap, pad, fill, find }, stop) {
   await pad('5.4');
   await tap('solve');
   await stop('overloaded');
-  await tap(
-    'undo-replaced',
-    'field-sheave2',
-    'pad-clear',
-    'solve',
-    'measure-again',
-  );
+  await tap('undo-replaced', 'field-sheave2', 'pad-clear', 'solve');
+}
+
+async function system({ page, tap, pad, find }, stop) {
+  const column = list => page.keyboard.type(list.join('+'));
+  await tap('tab-outlets');
+  await stop('outlets-empty');
+  await column([800, 600, 1200, '', 800]);
+  await tap('field-tags-1');
+  await find('row-name').fill('S-2');
+  await stop('outlet-row');
+  await tap('row-confirm', 'field-readings-0');
+  await column([960, 430, 1130]);
+  await stop('outlets-typing');
+  await tap('pad-next');
+  await column([1010, 742]);
+  await tap('solve');
+  await stop('outlets');
+  await tap('balance');
+  await stop('balance');
+  await pad('455');
+  await tap('pad-done');
+  await stop('balance-key');
+  await tap('balance-stop', 'tab-unit');
+  await pad('.25 next .45 next .95');
+  await stop('unit-typing');
+  await pad('next .6');
+  await tap('fold-outside');
+  await pad('75 next 79 next 95');
+  await tap('solve');
+  await stop('unit');
+  await tap('tab-outlets', 'read-again');
+  await stop('was-change-made');
+  await tap('change-made');
   await stop('measure-again');
   await tap('set-planned');
-  await readings(READINGS.map(() => '.185'));
+  await column([805, 590, 1210, 1190, 800]);
+  await tap('solve');
+  await stop('balanced');
+  await tap('tab-traverse');
+  await column(READINGS.map(() => '.185'));
   await tap('solve', 'carry');
-  await stop('same-fan');
-  await tap('same-fan');
   await pad('968 next 1.39');
-  await fill({ amps1: '6.5' });
+  await tap('field-amps1');
+  await pad('6.5');
+  await tap('solve');
+  await stop('as-left');
   await tap('panel-save');
-  await find('save-name').fill('AHU-2 supply');
-  await tap('save-confirm', 'tab-report');
-  await find('notice').waitFor({ state: 'hidden' });
+  await find('save-name').fill('AHU-2 supply, second floor');
+  await tap('save-confirm', 'tab-report', 'fold-details');
+  await find('detail-project').fill('Lincoln School');
+  await stop('details');
+  await tap('detail-confirm');
   await stop('report');
   await tap('new-fan');
+  await stop('update');
+  await tap('update-saved');
+  await find('notice').waitFor({ state: 'hidden' });
   await pad('48 next 40 next next');
-  await readings(READINGS.slice(0, 10));
+  await column(READINGS.slice(0, 10));
   await stop('seven-by-seven');
   await tap('choice-shape-round');
   await pad('20');
   await tap('fold-layout');
   await stop('round');
-  await tap('tab-velocity', 'air-units-si');
-  await fill({ vp: '62' });
+  await tap('tab-velocity', 'air-units-si', 'field-vp');
+  await pad('62');
   await tap('fold-air');
   await pad('1600');
   await stop('air');
@@ -125,6 +164,11 @@ async function panels({ tap, pad }, stop) {
   await stop('offset-typing');
   await tap('solve');
   await stop('offset');
+  await tap('field-offset');
+  await pad('10 next 30');
+  await tap('solve');
+  await stop('still-use');
+  await tap('drop-kept');
   await tap('panel-help');
   await stop('help');
   await tap('all-topics');
@@ -158,7 +202,9 @@ async function lists({ page, tap }, stop) {
   await stop('history-undo');
   await tap('back', 'open-saved');
   await stop('saved');
-  await tap('saved-delete');
+  await tap('share-fans');
+  await stop('share-fans');
+  await tap('cancel', 'saved-delete');
   await stop('confirm');
   await page.keyboard.press('Escape');
   await tap('back', 'open-settings');
@@ -166,7 +212,7 @@ async function lists({ page, tap }, stop) {
 }
 
 export async function tour(user, stop) {
-  for (const part of [calculator, fan, panels, lists]) {
+  for (const part of [calculator, fan, system, panels, lists]) {
     await part(user, stop);
   }
 }

@@ -2,13 +2,19 @@ import { parseKeys } from '../src/state/calculator/keys';
 import { mainLine } from '../src/state/calculator/readout';
 import { pressAll } from '../src/state/calculator/reducer';
 import { Form, Script } from '../src/state/forms/define/form';
-import {
-  BLANK_EDITOR,
-  Editor,
-  shownOutcome,
-  submit,
-} from '../src/state/forms/edit/editor';
+import { shownOutcome } from '../src/state/forms/edit/editor';
 import { fill } from '../src/state/forms/edit/script';
+import {
+  BLANK_JOB,
+  editorIn,
+  Job,
+  withEditor,
+} from '../src/state/forms/job/job';
+import {
+  answerQuestion,
+  solveJob,
+  Solving,
+} from '../src/state/forms/job/solveJob';
 import { answersOf } from '../src/state/forms/present/answers';
 import { messagesOf } from '../src/state/forms/present/messages';
 import { Failure } from '../src/state/forms/solve/failure';
@@ -21,32 +27,34 @@ import { CATALOGUE } from '../src/state/strings/catalogue';
 export interface Case {
   readonly keys?: string;
   readonly panel?: string;
-  /** Typed and solved first, with no Clear after. */
+  /** Typed and solved first, with no New after. */
   readonly earlier?: Script;
   readonly inputs?: Script;
+  /** Answers a question with the kept values to leave out. */
+  readonly drop?: readonly string[];
   readonly settings?: Partial<Settings>;
 }
 
 export type Reply =
   | { display: string }
   | { error: string }
+  | { asks: readonly string[] }
   | {
       results: Record<string, string | readonly string[]>;
       notes: string[];
       caveats?: string[];
     };
 
-export const typeAndSolve = (
+function typeAndSolve(
   form: Form,
-  editor: Editor,
+  job: Job,
   script: Script,
   settings: Settings,
-): Editor =>
-  submit(
-    form,
-    { ...editor, sheet: fill(form, script, settings, editor.sheet) },
-    settings,
-  );
+): Solving {
+  const editor = editorIn(job, form);
+  const sheet = fill(form, script, settings, editor.sheet);
+  return solveJob(withEditor(job, form, { ...editor, sheet }), form, settings);
+}
 
 /** Runs one case, from a fresh start, through what the screens use. */
 export function replayCase(given: Case): Reply {
@@ -67,37 +75,35 @@ export function replayCase(given: Case): Reply {
       `A case needs keys, or a panel: ${FORMS.map(({ id }) => id).join(', ')}`,
     );
   }
-  const start = given.earlier
-    ? typeAndSolve(form, BLANK_EDITOR, given.earlier, settings)
-    : BLANK_EDITOR;
-  const editor = typeAndSolve(form, start, given.inputs ?? {}, settings);
+  const { earlier, inputs = {}, drop } = given;
+  const start = earlier
+    ? typeAndSolve(form, BLANK_JOB, earlier, settings).job
+    : BLANK_JOB;
+  const first = typeAndSolve(form, start, inputs, settings);
+  const { job, question } =
+    first.question && drop
+      ? answerQuestion(first.job, form, first.question, drop, settings)
+      : first;
+  if (question) {
+    return { asks: question.ids };
+  }
+  const editor = editorIn(job, form);
   const outcome = shownOutcome(form, editor, settings) as Solution | Failure;
   if (outcome instanceof Failure) {
     return { error: strings.headlines[outcome.fault.headline] };
   }
   const answers = answersOf(outcome);
-  const messages = messagesOf(answers, editor, strings);
+  const messages = messagesOf(
+    answers,
+    editor.solve?.submitted ?? editor.sheet,
+    strings,
+  );
   const inTone = (wanted: string): string[] =>
     messages.filter(({ tone }) => tone === wanted).map(({ id }) => id);
-  // A value that stays as typed because the others give the same is a result all the same.
-  const confirmed = outcome.confirmed.flatMap(id => {
-    const value = outcome.values.get(id);
-    return value
-      ? [
-          [
-            id,
-            outcome.variant.fields
-              .get(id)
-              ?.measure.text(value, outcome.context),
-          ],
-        ]
-      : [];
-  });
   return {
     results: Object.fromEntries([
       ...[...answers.results].map(([id, { text }]) => [id, text]),
-      ...confirmed,
-      ...answers.lists,
+      ...answers.columns,
     ]),
     notes: inTone('red'),
     ...(inTone('amber').length > 0 && { caveats: inTone('amber') }),

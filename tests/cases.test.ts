@@ -14,28 +14,29 @@ test.each(load('keypad'))('keypad: %s', (_, given) => {
   expect(replayCase(given)).toEqual({ display: given.expect });
 });
 
-test.each(['fan', 'fan-job', 'forms', 'panels', 'plain'].flatMap(load))(
-  'form: %s',
-  (_, given) => {
-    const reply = replayCase(given);
-    expect(reply.error).toBe(given.error);
-    expect(reply.caveats ?? []).toEqual(
-      expect.arrayContaining(given.caveats ?? []),
-    );
-    if (given.notes) {
-      expect(reply.notes).toEqual(given.notes);
+test.each(
+  ['again', 'fan', 'fan-job', 'forms', 'panels', 'plain', 'system'].flatMap(
+    load,
+  ),
+)('form: %s', (_, given) => {
+  const reply = replayCase(given);
+  expect([reply.error, reply.asks]).toEqual([given.error, given.asks]);
+  expect(reply.caveats ?? []).toEqual(
+    expect.arrayContaining(given.caveats ?? []),
+  );
+  if (given.notes) {
+    expect(reply.notes).toEqual(given.notes);
+  }
+  for (const [id, wanted] of Object.entries(given.expect ?? {})) {
+    if (wanted?.near === undefined) {
+      expect(reply.results[id] ?? null).toEqual(wanted);
+    } else {
+      expect(
+        Math.abs(figure(reply.results[id]) - wanted.near),
+      ).toBeLessThanOrEqual(wanted.within);
     }
-    for (const [id, wanted] of Object.entries(given.expect ?? {})) {
-      if (wanted?.near === undefined) {
-        expect(reply.results[id] ?? null).toEqual(wanted);
-      } else {
-        expect(
-          Math.abs(figure(reply.results[id]) - wanted.near),
-        ).toBeLessThanOrEqual(wanted.within);
-      }
-    }
-  },
-);
+  }
+});
 
 test('the replay command writes one line for each case', () => {
   const input = [

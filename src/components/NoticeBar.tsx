@@ -1,11 +1,7 @@
 import { ReactElement, useEffect } from 'react';
 import { StyleProp, View, ViewStyle } from 'react-native';
 import { useStrings } from '../state/stores/data';
-import {
-  dismissNotice,
-  useNotice,
-  withdrawUndo,
-} from '../state/stores/notices';
+import { dismissNotice, useNotice, leaveNotice } from '../state/stores/notices';
 import { TextButton } from './Button';
 import { grown } from './Fitted';
 import { RADIUS, themed } from './theme';
@@ -22,8 +18,7 @@ export function NoticeBar({
   const notice = useNotice(state => state.notice);
   const words = notice ? strings.notices[notice.id] : '';
   useAnnouncement(words, notice);
-  // An Undo ends with the screen that showed it.
-  useEffect(() => () => withdrawUndo(notice), [notice]);
+  useEffect(() => () => leaveNotice(notice), [notice]);
   if (!notice) {
     return null;
   }

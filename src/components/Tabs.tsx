@@ -1,7 +1,7 @@
-import { ReactElement } from 'react';
+import { ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { Tappable } from './Button';
-import { themed } from './theme';
+import { themed, usePageWidth } from './theme';
 import { Words } from './Words';
 
 interface Props {
@@ -10,10 +10,24 @@ interface Props {
   readonly onChoose: (id: string) => void;
 }
 
+/** The chosen tab is brought to the middle, so that those either side of it show. */
 export function Tabs(props: Props): ReactElement {
   const styles = useStyles();
+  const width = usePageWidth();
+  const scroll = useRef<ScrollView>(null);
+  const [middles, setMiddles] = useState<Record<string, number>>({});
+  const middle = middles[props.chosen];
+  useEffect(() => {
+    if (middle !== undefined) {
+      scroll.current?.scrollTo({
+        x: Math.max(0, middle - width / 2),
+        animated: false,
+      });
+    }
+  }, [middle, width]);
   return (
     <ScrollView
+      ref={scroll}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -30,9 +44,12 @@ export function Tabs(props: Props): ReactElement {
             aria-selected={chosen}
             label={name}
             onPress={() => props.onChoose(id)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setMiddles(all => ({ ...all, [id]: layout.x + layout.width / 2 }))
+            }
             style={[styles.tab, chosen && styles.chosen]}
           >
-            <Words bold tone={chosen ? 'blue' : 'muted'}>
+            <Words bold size={14} tone={chosen ? 'blue' : 'muted'}>
               {name}
             </Words>
           </Tappable>
@@ -54,7 +71,7 @@ const useStyles = themed(theme => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 6,
+    paddingHorizontal: 5,
     paddingTop: 3,
     borderBottomWidth: 3,
     borderColor: 'transparent',

@@ -2,7 +2,7 @@ import { ReactElement } from 'react';
 import { TextInput, TextInputProps, View } from 'react-native';
 import { scalable } from './platform/textScale';
 import { noteTap } from './secondTap';
-import { FONTS, RADIUS, themed, TOUCH } from './theme';
+import { FONTS, RADIUS, themed, TOUCH, useTheme } from './theme';
 import { Words } from './Words';
 
 interface Props extends TextInputProps {
@@ -25,6 +25,7 @@ export function TextField({
       <TextInput
         {...rest}
         aria-label={label}
+        placeholderTextColor={useTheme().muted}
         onChangeText={text => {
           noteTap(null);
           onChangeText?.(text);

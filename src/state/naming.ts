@@ -16,8 +16,45 @@ const folded = (text: string): string =>
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
 
-/** Every word of the query, in any order, whatever its case and accents. */
-export function matcherFor(query: string): (text: string) => boolean {
+/** The items that have every word of the query, whatever its case and accents. Their first text is a name, and an exact one comes first. */
+export function found<Item>(
+  query: string,
+  items: readonly Item[],
+  textsOf: (item: Item) => readonly string[],
+): readonly Item[] {
   const words = folded(query).split(/\s+/).filter(Boolean);
-  return text => words.every(word => folded(text).includes(word));
+  if (words.length === 0) {
+    return items;
+  }
+  const matching = items.filter(item => {
+    const text = folded(textsOf(item).join(' '));
+    return words.every(word => text.includes(word));
+  });
+  const isExact = (item: Item): boolean =>
+    folded(textsOf(item)[0] ?? '') === words.join(' ');
+  return [
+    ...matching.filter(isExact),
+    ...matching.filter(item => !isExact(item)),
+  ];
 }
+
+export const isSameName = (one: string, other: string): boolean =>
+  one.normalize().toLowerCase() === other.normalize().toLowerCase();
+
+/** The name with the first number after it that none of the others has. */
+export function unusedName(
+  name: string,
+  others: readonly string[],
+  number = 2,
+): string {
+  const ending = ` (${number})`;
+  const numbered =
+    [...name].slice(0, MAX_NAME - ending.length).join('') + ending;
+  return others.some(other => isSameName(other, numbered))
+    ? unusedName(name, others, number + 1)
+    : numbered;
+}
+
+/** Runs of white space are one space, and there is none at either end. */
+export const tidied = (text: string): string =>
+  text.replace(/\s+/g, ' ').trim();

@@ -14,6 +14,9 @@ export function showDialog(element: ReactElement): void {
   }
 }
 
+export const isDialogOpen = (element: ReactElement): boolean =>
+  useDialog.getState().element === element;
+
 export function closeDialog(): void {
   if (stack.getCurrentRoute()?.name === 'Dialog') {
     stack.goBack();

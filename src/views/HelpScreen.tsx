@@ -16,6 +16,7 @@ import { useStrings } from '../state/stores/data';
 import { loadExample } from '../state/stores/forms';
 import { Notices, Page } from './Page';
 import { ScreenProps } from './routes';
+import { afterUpdating } from './saving/askToUpdate';
 
 export function HelpScreen({
   navigation,
@@ -31,7 +32,9 @@ export function HelpScreen({
 
   function tryIt(): void {
     if (form) {
-      navigation.popTo('Panel', { panel: loadExample(form, panel) });
+      afterUpdating([form], () =>
+        navigation.popTo('Panel', { panel: loadExample(form, panel) }),
+      );
     } else if (isKeyTopic(topic)) {
       loadKeys(exampleKeys(topic));
       navigation.popTo('Calculator');

@@ -19,7 +19,7 @@ export function HistoryScreen({
   const { history } = useStrings();
   const list = useList(database.history);
   const onRecall = useCallback(
-    (record: HistoryRecord) => reopen(navigation, record),
+    (id: string, record: HistoryRecord) => reopen(navigation, id, record),
     [navigation],
   );
   const askToClear = (): void =>

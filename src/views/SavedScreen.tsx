@@ -8,20 +8,19 @@ import { LongList } from '../components/lists/LongList';
 import { SavedRow } from '../components/lists/SavedRow';
 import { TextField } from '../components/TextField';
 import { GUTTER } from '../components/theme';
-import { matcherFor } from '../state/naming';
-import { reportsCsv } from '../state/panels/fan/job/export';
-import { JOB_WORDS } from '../state/panels/fan/job/words';
+import { found } from '../state/naming';
 import { SavedRecord } from '../state/storage/rows';
-import { database, useSettings, useStrings } from '../state/stores/data';
-import { isFanJob, savedReports } from '../state/stores/fan';
+import { database, useStrings } from '../state/stores/data';
+import { useMayLoseData } from '../state/stores/keepingData';
 import { useList } from '../state/stores/lists';
-import { rename } from '../state/stores/saving';
-import { useSubject } from './askToSave';
+import { isFan } from '../state/stores/reports';
+import { deleteItem, rename } from '../state/stores/saving';
 import { closeDialog, showDialog } from './DialogScreen';
+import { askToShareFans } from './fan/askToShareFans';
 import { Notices, Page } from './Page';
 import { reopen } from './reopen';
 import { ScreenProps } from './routes';
-import { sendCsv } from './sharing';
+import { useSubject } from './saving/askToSave';
 
 interface ItemProps {
   readonly id: string;
@@ -47,7 +46,7 @@ function DeleteDialog({ id, record }: ItemProps): ReactElement {
       question={saved.deleteQuestion(record.name)}
       warning={saved.deleteWarning}
       verb={common.delete}
-      onConfirm={() => database.deleteSaved(id)}
+      onConfirm={() => deleteItem(id)}
       onClose={closeDialog}
     />
   );
@@ -61,41 +60,31 @@ const onDelete = (id: string, record: SavedRecord): void =>
 export function SavedScreen({
   navigation,
 }: ScreenProps<'Saved'>): ReactElement {
-  const strings = useStrings();
-  const settings = useSettings();
-  const { saved } = strings;
+  const { saved, backup } = useStrings();
+  const mayLoseData = useMayLoseData();
   const { rows, state } = useList(database.saved);
   const [query, setQuery] = useState('');
-  const matches = matcherFor(query);
-  const records = rows.map(({ record }) => record);
+  const shown = found(query, rows, ({ record }) => [
+    record.name,
+    record.note,
+    (record.kind === 'inputs' && record.details.project) || '',
+  ]);
+  const fans = shown.filter(({ record }) => isFan(record)).map(({ id }) => id);
   const onOpen = useCallback(
-    (id: string, record: SavedRecord) =>
-      reopen(navigation, record, { id, name: record.name, note: record.note }),
+    (id: string, record: SavedRecord) => reopen(navigation, id, record),
     [navigation],
   );
-  const [progress, setProgress] = useState<string>();
-  async function shareFans(): Promise<void> {
-    const reports = await savedReports(records, settings, strings, (done, of) =>
-      setProgress(strings.form.countOf(done, of)),
-    );
-    setProgress(undefined);
-    await sendCsv(
-      JOB_WORDS[strings.language].allFans,
-      reportsCsv(reports, strings),
-    );
-  }
   return (
     <Page
       title={saved.title}
-      subtitle={progress}
       actions={[
-        state === 'read' && !progress && records.some(isFanJob) && (
+        state === 'read' && fans.length > 0 && (
           <IconButton
             key="share"
             testID="share-fans"
             icon="share-variant-outline"
             label={saved.shareFans}
-            onPress={shareFans}
+            onPress={() => askToShareFans(fans)}
           />
         ),
       ]}
@@ -114,9 +103,7 @@ export function SavedScreen({
       )}
       <LongList
         state={state}
-        rows={rows.filter(({ record }) =>
-          matches(`${record.name} ${record.note}`),
-        )}
+        rows={shown}
         renderRow={row => (
           <SavedRow
             {...row}
@@ -136,7 +123,11 @@ export function SavedScreen({
             <EmptyState
               icon="bookmark-outline"
               title={saved.empty}
-              hint={saved.emptyHint}
+              hint={
+                mayLoseData
+                  ? `${saved.emptyHint}\n\n${backup.advice}`
+                  : saved.emptyHint
+              }
             />
           )
         }

@@ -1,16 +1,18 @@
 import { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import { Job } from '../state/forms/job';
+import { formById } from '../state/panels';
 import { HistoryRecord, SavedRecord } from '../state/storage/rows';
 import { unpack } from '../state/storage/storedQuantity';
 import { sendToCalculator } from '../state/stores/calculator';
-import { openInputs } from '../state/stores/jobs';
+import { openJob } from '../state/stores/jobs';
+import { savedItem } from '../state/stores/saving';
 import { Routes } from './routes';
+import { afterUpdating } from './saving/askToUpdate';
 
-/** Inputs open in their panel, and a value goes to the calculator. */
+/** A job opens in its panel, and a value goes to the calculator. */
 export function reopen(
   navigation: Pick<NativeStackNavigationProp<Routes>, 'replace' | 'popTo'>,
+  id: string,
   record: HistoryRecord | SavedRecord,
-  saved?: Job['saved'],
 ): void {
   if ('result' in record) {
     sendToCalculator(
@@ -20,8 +22,13 @@ export function reopen(
     navigation.popTo('Calculator');
     return;
   }
-  const panel = openInputs(record, saved);
-  if (panel) {
-    navigation.replace('Panel', { panel });
-  }
+  const form = formById(record.form);
+  afterUpdating(form ? [form] : [], () => {
+    // The update may have been to this very item.
+    const item = savedItem(id);
+    const panel = openJob(id, item?.kind === 'inputs' ? item : record);
+    if (panel) {
+      navigation.replace('Panel', { panel });
+    }
+  });
 }

@@ -1,5 +1,11 @@
 import { ReactElement, useState } from 'react';
-import { isVisible, lengthOf, MAX_NAME, MAX_NOTE } from '../../state/naming';
+import {
+  isVisible,
+  lengthOf,
+  MAX_NAME,
+  MAX_NOTE,
+  tidied,
+} from '../../state/naming';
 import { Naming } from '../../state/storage/rows';
 import { useStrings } from '../../state/stores/data';
 import { TextButton } from '../Button';
@@ -11,10 +17,11 @@ interface Props {
   readonly title: string;
   /** What is being named. */
   readonly subject: string;
+  readonly advice?: string | false;
   readonly naming?: Naming | null;
   /** While it keeps its name, it takes the place of the item that it came from, unless saved as new. */
   readonly mayUpdate?: boolean;
-  readonly onSave: (naming: Naming, updates: boolean) => void;
+  readonly onSave: (naming: Naming, how: 'save' | 'update' | 'copy') => void;
   readonly onClose: () => void;
 }
 
@@ -23,7 +30,7 @@ export function NameDialog(props: Props): ReactElement {
   const [name, setName] = useState(props.naming?.name ?? '');
   const [note, setNote] = useState(props.naming?.note ?? '');
   const [tried, setTried] = useState(false);
-  const naming = { name: name.replace(/\s+/g, ' ').trim(), note: note.trim() };
+  const naming = { name: tidied(name), note: note.trim() };
   const updates =
     Boolean(props.mayUpdate) && naming.name === props.naming?.name;
 
@@ -34,11 +41,13 @@ export function NameDialog(props: Props): ReactElement {
     : saved.nameMissing;
   const noteProblem = overLimit(naming.note, MAX_NOTE);
 
-  function save(inPlace: boolean): void {
+  function save(
+    how: 'save' | 'update' | 'copy' = updates ? 'update' : 'save',
+  ): void {
     setTried(true);
     if (!nameProblem && !noteProblem) {
       props.onClose();
-      props.onSave(naming, inPlace);
+      props.onSave(naming, how);
     }
   }
 
@@ -48,21 +57,12 @@ export function NameDialog(props: Props): ReactElement {
       title={props.title}
       onCancel={props.onClose}
       action={
-        <>
-          {updates && (
-            <TextButton
-              testID="save-new"
-              label={saved.saveAsNew}
-              onPress={() => save(false)}
-            />
-          )}
-          <TextButton
-            testID="save-confirm"
-            filled
-            label={updates ? saved.update : common.save}
-            onPress={() => save(updates)}
-          />
-        </>
+        <TextButton
+          testID="save-confirm"
+          filled
+          label={updates ? saved.update : common.save}
+          onPress={() => save()}
+        />
       }
     >
       <Words tone="muted">{props.subject}</Words>
@@ -74,7 +74,7 @@ export function NameDialog(props: Props): ReactElement {
         onChangeText={setName}
         autoFocus={!props.mayUpdate}
         returnKeyType="done"
-        onSubmitEditing={() => save(updates)}
+        onSubmitEditing={() => save()}
       />
       <TextField
         testID="save-note"
@@ -83,8 +83,21 @@ export function NameDialog(props: Props): ReactElement {
         value={note}
         onChangeText={setNote}
         multiline
-        numberOfLines={3}
+        numberOfLines={2}
       />
+      {updates && (
+        <TextButton
+          testID="save-new"
+          washed
+          label={saved.saveAsNew}
+          onPress={() => save('copy')}
+        />
+      )}
+      {props.advice && (
+        <Words testID="keep-advice" size={13} tone="muted">
+          {props.advice}
+        </Words>
+      )}
     </Dialog>
   );
 }

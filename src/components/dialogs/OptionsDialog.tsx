@@ -5,7 +5,7 @@ import { Dialog } from './Dialog';
 
 interface Props {
   readonly title: string;
-  readonly children: ReactNode;
+  readonly children?: ReactNode;
   readonly options: readonly (Action | false)[];
   readonly onClose: () => void;
 }

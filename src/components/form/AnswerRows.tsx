@@ -1,7 +1,7 @@
 import { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Result } from '../../state/forms/present/answers';
-import { nameOf, wordsOf } from '../../state/forms/present/names';
+import { nameOf, withValues, wordsOf } from '../../state/forms/present/names';
 import { useStrings } from '../../state/stores/data';
 import { spoken } from '../../state/strings/spoken';
 import { Tappable } from '../Button';
@@ -18,7 +18,7 @@ interface Props extends PartProps {
 }
 
 export function AnswerRows({
-  view: { form, answers, variant },
+  view: { form, answers },
   actions,
   ids,
   leads,
@@ -32,15 +32,12 @@ export function AnswerRows({
     { id, nameId, text, estimated }: Result,
     index: number,
   ): ReactElement {
-    const [name, hint] = wordsOf(form, nameId, strings);
-    const column = variant.fields.get(id)?.column;
-    const was = column === 'next' && answers?.textOf(id.replace(/2$/, '1'));
-    const side =
-      column &&
-      (was
-        ? `${strings.form[column]} · ${strings.form.was} ${was}`
-        : strings.form[column]);
-    const small = [side, hint, estimated && strings.form.estimated]
+    const [name, hint, remark] = wordsOf(form, nameId, strings);
+    const small = [
+      hint,
+      remark && withValues(remark, other => answers?.textOf(other)),
+      estimated && strings.form.estimated,
+    ]
       .filter(Boolean)
       .join(' · ');
     const isLead = leads && index === 0;

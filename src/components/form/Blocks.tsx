@@ -1,23 +1,24 @@
-import { ReactElement, ReactNode } from 'react';
+import { Fragment, ReactElement, ReactNode } from 'react';
 import { Block } from '../../state/forms/define/form';
 import { labelOf } from '../../state/forms/present/names';
 import { foldContents } from '../../state/forms/present/view';
 import { useStrings } from '../../state/stores/data';
 import { PartProps } from './actions';
-import { AnswerRows } from './AnswerRows';
 import { ChoiceRow } from './ChoiceRow';
 import { ColumnHeads, FieldRow } from './FieldRow';
 import { Fold } from './Fold';
-import { ItemGrid } from './ItemGrid';
+import { InputTable } from './InputTable';
 
 interface Props extends PartProps {
-  /** Results that stand among the answers, and so are left out here, except from a table. */
+  /** Results that stand among the answers, and so are left out here, except from a grid. */
   readonly moved: readonly string[];
+  readonly drawTable?: (part: PartProps) => ReactNode;
 }
 
 function BlockView({
   block,
   moved,
+  drawTable,
   ...part
 }: Props & { readonly block: Block }): ReactNode {
   const { view, actions } = part;
@@ -28,36 +29,40 @@ function BlockView({
       const fields = block.ids.flatMap(id =>
         moved.includes(id) ? [] : (variant.fields.get(id) ?? []),
       );
-      const results = fields
-        .filter(({ role }) => role === 'result')
-        .map(({ id }) => id);
+      return fields.map(({ id, table }, index) =>
+        table ? (
+          table !== fields[index - 1]?.table && (
+            <Fragment key={id}>
+              {drawTable?.(part) ?? (
+                <InputTable form={form} table={table} actions={actions} />
+              )}
+            </Fragment>
+          )
+        ) : (
+          <FieldRow key={id} ids={[id]} {...part} />
+        ),
+      );
+    }
+    case 'grid': {
+      const rows = block.rows.filter(([id = '']) => variant.fields.has(id));
       return (
         <>
-          {fields.map(field =>
-            field.role === 'items' ? (
-              <ItemGrid key={field.id} field={field} {...part} />
-            ) : (
-              field.role === 'input' && (
-                <FieldRow key={field.id} ids={[field.id]} {...part} />
-              )
-            ),
+          {block.heads.length > 0 && rows.length > 0 && (
+            <ColumnHeads
+              heads={block.heads.map(head => labelOf(form, head, strings))}
+            />
           )}
-          {view.answers && <AnswerRows ids={results} {...part} />}
+          {rows.map(([first = '', ...others]) => (
+            <FieldRow
+              key={first}
+              ids={[first, ...others]}
+              moved={moved}
+              {...part}
+            />
+          ))}
         </>
       );
     }
-    case 'pairs':
-      return (
-        <>
-          <ColumnHeads />
-          {block.rows.map(
-            row =>
-              variant.fields.has(row[0]) && (
-                <FieldRow key={row[0]} ids={row} moved={moved} {...part} />
-              ),
-          )}
-        </>
-      );
     case 'choice':
       return (
         block.choice.when?.(variant.choices) !== false && (
@@ -84,7 +89,14 @@ function BlockView({
             open={open}
             onToggle={actions.toggleFold}
           />
-          {open && <Blocks blocks={block.blocks} moved={moved} {...part} />}
+          {open && (
+            <Blocks
+              blocks={block.blocks}
+              moved={moved}
+              drawTable={drawTable}
+              {...part}
+            />
+          )}
         </>
       );
     }

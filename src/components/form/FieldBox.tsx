@@ -30,7 +30,8 @@ export const FieldBox = memo(
     solved,
     estimated,
     focus,
-    mark,
+    kept,
+    invalid,
     actions,
     width,
   }: Props): ReactElement => {
@@ -38,13 +39,18 @@ export const FieldBox = memo(
     const strings = useStrings();
     const room = width - 20;
     const focused = focus !== 'none';
-    const view = useReveal(focused && `${mark}`);
+    const view = useReveal(focused && `${invalid}`);
     const value = text ? spoken(text, strings) : strings.form.blank;
+    const state = estimated
+      ? 'estimated'
+      : solved
+        ? 'solved'
+        : kept && text && 'kept';
     return (
       <View ref={view} collapsable={false}>
         <Tappable
           testID={testID}
-          label={`${name}: ${value}${solved ? `, ${strings.form[estimated ? 'estimated' : 'solved']}` : ''}`}
+          label={`${name}: ${value}${state ? `, ${strings.form[state]}` : ''}`}
           printed={text === value ? undefined : text || placeholder}
           aria-expanded={solved ? undefined : focused}
           onPress={() =>
@@ -54,9 +60,10 @@ export const FieldBox = memo(
           style={[
             styles.box,
             { width },
+            kept && styles.kept,
             solved && styles.solved,
             focused && styles.focused,
-            mark && styles.invalid,
+            invalid && styles.invalid,
           ]}
         >
           {solved && <View style={styles.equals} />}
@@ -65,7 +72,7 @@ export const FieldBox = memo(
               size={21}
               width={room}
               bold={solved}
-              tone={solved ? 'blue' : 'ink'}
+              tone={solved ? 'blue' : kept ? 'muted' : 'ink'}
               style={[styles.value, focus === 'selected' && styles.selected]}
             >
               {text}
@@ -92,6 +99,7 @@ const useStyles = themed(theme => ({
     borderColor: theme.outline,
     backgroundColor: theme.surface,
   },
+  kept: { borderColor: theme.line, backgroundColor: theme.ground },
   solved: { borderColor: theme.blueWash, backgroundColor: theme.blueWash },
   focused: { paddingHorizontal: 6, borderWidth: 3, borderColor: theme.blue },
   invalid: { borderColor: theme.red },

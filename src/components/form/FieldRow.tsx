@@ -13,8 +13,11 @@ import { FieldLabel } from './FieldLabel';
 
 const GAP = 5;
 
+/** Of the page's width, by how many boxes a row has. Three go under their label. */
+const SHARES = [0, 0.52, 0.355, 0.32];
+
 const useBoxWidth = (count: number): number =>
-  Math.floor((usePageWidth() - 2 * GUTTER) * (count === 1 ? 0.52 : 0.355));
+  Math.floor((usePageWidth() - 2 * GUTTER) * (SHARES[count] ?? 0));
 
 const Row = memo(
   ({
@@ -30,7 +33,7 @@ const Row = memo(
     const width = useBoxWidth(boxes.length);
     return (
       <View style={styles.row}>
-        <FieldLabel words={words} room={boxes.length === 1 ? 118 : 74} />
+        <FieldLabel words={words} room={boxes.length === 2 ? 74 : 118} />
         <View style={styles.boxes}>
           {boxes.map((box, index) =>
             box ? (
@@ -46,7 +49,7 @@ const Row = memo(
   equal,
 );
 
-/** A label, and its one field or its Now and New. It is drawn again only if what it says has changed. */
+/** A label, and its one field or a row of them. It is drawn again only if what it says has changed. */
 export function FieldRow({
   ids,
   moved,
@@ -58,7 +61,11 @@ export function FieldRow({
 }): ReactElement {
   const strings = useStrings();
   const { form, variant, answers } = view;
-  const words = wordsOf(form, ids[0], strings);
+  const [name, hint, remark] = wordsOf(
+    form,
+    variant.fields.get(ids[0])?.wordsOf ?? ids[0],
+    strings,
+  );
   const boxes = ids.map(id => {
     const field = variant.fields.get(id);
     return field && (field.role === 'input' || answers?.results.has(id))
@@ -66,39 +73,40 @@ export function FieldRow({
           ...cellOf(view, field),
           id,
           testID: `${moved?.includes(id) ? 'repeat' : 'field'}-${id}`,
-          name: nameOf(form, id, strings),
+          name: nameOf(form, field.wordsOf ?? id, strings),
         }
       : null;
   });
   const isEstimate = answers?.results.get(ids[0])?.estimated;
-  return (
-    <Row
-      words={isEstimate ? [words[0], strings.form.estimated] : words}
-      boxes={boxes}
-      actions={actions}
-    />
-  );
+  const small = isEstimate
+    ? strings.form.estimated
+    : ids.length === 1
+      ? hint
+      : remark;
+  return <Row words={[name, small]} boxes={boxes} actions={actions} />;
 }
 
-export const ColumnHeads = memo((): ReactElement => {
-  const { form } = useStrings();
-  const width = useBoxWidth(2);
-  return (
-    <View aria-hidden style={styles.boxes}>
-      {[form.now, form.next].map(head => (
-        <Words
-          key={head}
-          bold
-          size={13}
-          tone="muted"
-          style={[styles.head, { width }]}
-        >
-          {head}
-        </Words>
-      ))}
-    </View>
-  );
-});
+export const ColumnHeads = memo(
+  ({ heads }: { readonly heads: readonly string[] }): ReactElement => {
+    const width = useBoxWidth(heads.length);
+    return (
+      <View aria-hidden style={styles.boxes}>
+        {heads.map(head => (
+          <Words
+            key={head}
+            bold
+            size={13}
+            tone="muted"
+            style={[styles.head, { width }]}
+          >
+            {head}
+          </Words>
+        ))}
+      </View>
+    );
+  },
+  equal,
+);
 
 const styles = StyleSheet.create({
   row: {

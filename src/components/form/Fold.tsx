@@ -9,7 +9,8 @@ interface Props {
   readonly title: string;
   /** What it holds, so that nothing typed counts unseen. */
   readonly summary: string;
-  readonly open: boolean;
+  /** Left out where it opens a dialog. */
+  readonly open?: boolean;
   readonly onToggle: (id: string) => void;
 }
 
@@ -30,7 +31,16 @@ export const Fold = memo(
         <Words size={13} tone="muted" style={styles.summary}>
           {summary}
         </Words>
-        <Icon name={open ? 'chevron-up' : 'chevron-down'} tone="blue" />
+        <Icon
+          name={
+            open === undefined
+              ? 'chevron-right'
+              : open
+                ? 'chevron-up'
+                : 'chevron-down'
+          }
+          tone="blue"
+        />
       </Tappable>
     );
   },

@@ -1,7 +1,7 @@
-import { ReactElement, useDeferredValue } from 'react';
+import { ReactElement, ReactNode, useDeferredValue } from 'react';
 import { Message } from '../../state/forms/present/messages';
-import { wordsOf } from '../../state/forms/present/names';
-import { placementOf } from '../../state/forms/present/view';
+import { resultTablesOf } from '../../state/forms/present/tables';
+import { leadingGrid, placementOf } from '../../state/forms/present/view';
 import { usedOutOfSight } from '../../state/forms/present/working';
 import { useStrings } from '../../state/stores/data';
 import { Phrases } from '../Phrases';
@@ -9,73 +9,83 @@ import { Words } from '../Words';
 import { PartProps } from './actions';
 import { AnswerRows } from './AnswerRows';
 import { Blocks } from './Blocks';
-import { Chart } from './Chart';
-import { Marks } from './Marks';
 import { Messages } from './Messages';
 import { Remark } from './Remark';
+import { ResultTable } from './ResultTable';
 import { SolvedSketch } from './SolvedSketch';
 
 /** The first frame after Solve has this many of the other answers. The rest are below the fold, and follow it. */
 const FIRST_ROWS = 2;
 
-/** While the keypad is up, the inputs come first. Once it is away, the answers do. */
+/** What a panel may add to the body, or draw its own way. */
+export interface BodyParts {
+  readonly drawTable?: (part: PartProps) => ReactNode;
+  readonly afterAnswers?: (part: PartProps) => ReactNode;
+}
+
+interface Props extends PartProps, BodyParts {
+  readonly messages: readonly Message[];
+}
+
+/** While the keypad is up, the inputs come first. Once it is away, the answers do, with anything red next to the main one. */
 export function FormBody({
   messages,
+  drawTable,
+  afterAnswers,
   ...part
-}: PartProps & { readonly messages: readonly Message[] }): ReactElement {
-  const { view, actions } = part;
-  const { form, answers, answered } = view;
+}: Props): ReactElement {
+  const { view } = part;
+  const { form, answers, answered, editor } = view;
   const strings = useStrings();
-  const words = form.words[strings.language];
   const { top, rest } = placementOf(view);
-  const moved = answered ? [...top, ...rest] : [];
   const isSettled = useDeferredValue(answered);
   const shown = answered ? answers : null;
-  // A table of Now and New is an answer as much as an input, so it stays near the top.
-  const table = form.layout.slice(0, form.layout[0]?.type === 'pairs' ? 1 : 0);
+  const red = messages.filter(({ tone }) => tone === 'red');
+  const leads = red.length > 0 ? 1 : top.length;
+  const grid = leadingGrid(form);
+  const blocks = {
+    ...part,
+    moved: answered ? [...top, ...rest] : [],
+    drawTable,
+  };
+  const used = shown ? usedOutOfSight(shown, editor.openFolds, strings) : [];
 
   return (
     <>
       {shown ? (
-        <AnswerRows leads ids={top} {...part} />
+        <AnswerRows leads ids={top.slice(0, leads)} {...part} />
       ) : (
-        <Remark text={words.needs} />
+        <Remark text={form.words[strings.language].needs} />
       )}
-      <Messages messages={messages} {...part} />
-      <Blocks blocks={table} moved={moved} {...part} />
+      <Messages messages={red} {...part} />
+      <AnswerRows ids={top.slice(leads)} {...part} />
+      <Messages messages={messages.slice(red.length)} {...part} />
+      <Blocks blocks={grid} {...blocks} />
       {shown && (
         <>
-          <SolvedSketch answers={shown} height={form.listing ? 130 : 184} />
-          <Phrases
-            testID="using"
-            label={strings.form.using}
-            lines={usedOutOfSight(shown, strings)}
-            tone="muted"
-          />
+          <SolvedSketch answers={shown} height={drawTable ? 130 : 184} />
+          {used.length > 0 && (
+            <Phrases
+              testID="using"
+              label={strings.form.using}
+              lines={used}
+              tone="muted"
+            />
+          )}
           <AnswerRows
             ids={isSettled ? rest : rest.slice(0, FIRST_ROWS)}
             {...part}
           />
-          {[...shown.lists].map(([id, marks]) => (
-            <Marks
-              key={id}
-              id={id}
-              words={wordsOf(form, id, strings)}
-              marks={marks}
-              onShare={actions.share}
-            />
+          {resultTablesOf(shown, strings).map(table => (
+            <ResultTable key={table.id} table={table} />
           ))}
-          <Chart answers={shown} />
+          {afterAnswers?.(part)}
           <Words role="heading" aria-level={2} bold size={13} tone="muted">
             {strings.form.inputs}
           </Words>
         </>
       )}
-      <Blocks
-        blocks={form.layout.slice(table.length)}
-        moved={moved}
-        {...part}
-      />
+      <Blocks blocks={form.layout.slice(grid.length)} {...blocks} />
       {answers && !answered && <AnswerRows ids={rest} {...part} />}
     </>
   );

@@ -29,7 +29,7 @@ export function Messages({
           bold
           size={22}
           width={110}
-          tone={tone === 'red' ? 'red' : 'blue'}
+          tone={tone === 'good' ? 'blue' : tone}
         >
           {figure}
         </Fitted>

@@ -1,3 +1,4 @@
+import { Table } from '../../state/forms/define/field';
 import { Place } from '../../state/forms/sheet';
 import { FormView } from '../../state/forms/present/view';
 
@@ -10,7 +11,8 @@ export interface FormActions {
   readonly choose: (id: string, option: string) => void;
   readonly toggleFold: (id: string) => void;
   readonly undoReplaced: () => void;
-  readonly share: (title: string, text: string) => void;
+  /** A tap on the name of a table's row. */
+  readonly openRow: (table: Table, row: number) => void;
 }
 
 export interface PartProps {

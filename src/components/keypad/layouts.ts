@@ -60,6 +60,9 @@ const DIGIT_ROWS: (readonly KeyName[])[] = [
 ];
 
 const PLAIN = layout(...DIGIT_ROWS);
+export const BALANCING = layout(
+  ...DIGIT_ROWS.map(row => row.map(name => (name === 'solve' ? 'done' : name))),
+);
 const WITH_UNITS = layout(LENGTH_UNITS, ...DIGIT_ROWS);
 const WITH_DEGREES = layout(Array(COLUMNS).fill('dms'), ...DIGIT_ROWS);
 

@@ -29,8 +29,8 @@ const useStyles = themed(theme => ({
   main: {
     flex: 1,
     justifyContent: 'center',
-    gap: 3,
+    gap: 1,
     paddingLeft: 14,
-    paddingVertical: 10,
+    paddingVertical: 7,
   },
 }));

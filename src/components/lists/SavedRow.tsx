@@ -1,16 +1,13 @@
-import { memo, ReactElement } from 'react';
+import { memo, ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import { SavedRecord } from '../../state/storage/rows';
 import { useSettings, useStrings } from '../../state/stores/data';
 import { Row } from '../../state/stores/lists';
-import { inputsSummary } from '../../state/stores/summaries';
-import { timeOf } from '../../state/strings/describe';
+import { savedSummary } from '../../state/stores/summaries';
 import { spoken } from '../../state/strings/spoken';
 import { IconButton } from '../Button';
-import { Words } from '../Words';
 import { ListRow } from './ListRow';
-import { RowTime } from './RowTime';
-import { SummaryLines, summaryText } from './SummaryLines';
+import { useSummaryLines } from './SummaryLines';
 
 type Handler = (id: string, record: SavedRecord) => void;
 
@@ -25,30 +22,16 @@ export const SavedRow = memo(
     const strings = useStrings();
     const settings = useSettings();
     const { name } = record;
-    const isResult = record.kind === 'result';
-    const summaries = isResult ? [] : inputsSummary(record, settings, strings);
-    const time = timeOf(record.updatedAt, strings);
-    const answer = isResult
-      ? record.text
-      : summaries
-          .flatMap(({ title, lead = [] }) => [title, ...lead])
-          .join(', ');
-    // Its line breaks would let one note fill the screen.
-    const note = record.note.replace(/\s+/g, ' ');
+    const summary = useMemo(
+      () => savedSummary(record, settings, strings),
+      [record, settings, strings],
+    );
+    const { lines, printed } = useSummaryLines(summary, unsaved);
     return (
       <ListRow
         testID="saved-row"
-        label={`${name}: ${spoken(answer, strings)}`}
-        printed={[
-          time,
-          unsaved && strings.lists.unsaved,
-          name,
-          isResult && record.text,
-          ...summaries.map(summaryText),
-          note,
-        ]
-          .filter(Boolean)
-          .join(' ')}
+        label={`${name}: ${spoken(summary.answer, strings)}`}
+        printed={printed}
         onPress={() => onOpen(id, record)}
         trailing={
           <View>
@@ -69,23 +52,7 @@ export const SavedRow = memo(
           </View>
         }
       >
-        <RowTime text={time} unsaved={unsaved} />
-        <Words bold size={17}>
-          {name}
-        </Words>
-        {isResult && (
-          <Words bold size={19} tone="blue">
-            {record.text}
-          </Words>
-        )}
-        {summaries.map(summary => (
-          <SummaryLines key={summary.title} summary={summary} />
-        ))}
-        {note !== '' && (
-          <Words size={14} tone="muted" numberOfLines={5}>
-            {note}
-          </Words>
-        )}
+        {lines}
       </ListRow>
     );
   },

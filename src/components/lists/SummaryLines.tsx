@@ -1,50 +1,73 @@
 import { ReactElement } from 'react';
-import { View } from 'react-native';
-import { inOneLine } from '../../state/forms/present/names';
+import { cutTo, phrasesWithin } from '../../state/format/textWidth';
+import { useStrings } from '../../state/stores/data';
 import { Summary } from '../../state/stores/summaries';
-import { Phrases } from '../Phrases';
+import { Figure, Fitted, grown } from '../Fitted';
+import { wrap } from '../keypad/wrap';
+import { TOUCH, usePageWidth } from '../theme';
 import { Words } from '../Words';
 
-export const summaryText = ({
-  title,
-  lead,
-  typed,
-  results,
-  warnings,
-}: Summary): string =>
-  [
-    title,
-    lead?.join(' '),
-    ...warnings.map(({ headline }) => headline),
-    inOneLine(typed),
-    inOneLine(results),
-  ]
-    .filter(Boolean)
-    .join(' ');
+const INSET = 16;
+const SMALL = 13;
 
-/** A form's main answer, and under it what was typed. */
-export function SummaryLines({
-  summary: { title, lead, typed, results, warnings },
-}: {
-  readonly summary: Summary;
-}): ReactElement {
-  return (
-    <View>
-      <Words size={13} bold tone="muted">
-        {title}
-      </Words>
-      {lead && (
-        <Words bold size={17} tone="blue">
-          {lead.join(' ')}
-        </Words>
-      )}
-      {warnings.map(({ id, headline, tone }) => (
-        <Words key={id} bold size={14} tone={tone === 'red' ? 'red' : 'amber'}>
-          {headline}
-        </Words>
-      ))}
-      <Phrases lines={typed} />
-      <Phrases lines={results} tone="blue" />
-    </View>
+/** The summary cut to one line for each part, and all of that as it is printed. */
+export function useSummaryLines(
+  { title, isExpression, answer, warning, phrases }: Summary,
+  unsaved: boolean,
+): { lines: ReactElement; printed: string } {
+  const { lists } = useStrings();
+  const width = usePageWidth() - TOUCH - INSET;
+  const ems = width / grown(SMALL);
+  const name = isExpression
+    ? wrap(
+        title.split(/ (?=[+−] )/).map(text => ({ text, marked: false })),
+        ems,
+        2,
+      )
+        .map(row =>
+          row
+            .map(({ text }) => text)
+            .join('')
+            .trim(),
+        )
+        .join('\n')
+    : cutTo(title, width / SMALL);
+  const warned =
+    warning &&
+    cutTo(warning.text.split('. ')[0]?.replace(/\.$/, '') ?? '', width / 10);
+  const last = phrasesWithin(
+    [unsaved ? lists.unsaved : '', ...phrases],
+    ems * 1.06,
   );
+  return {
+    printed: [name, answer, warned, last].filter(Boolean).join(' '),
+    lines: (
+      <>
+        {isExpression ? (
+          <Words size={grown(SMALL)} allowFontScaling={false}>
+            {name}
+          </Words>
+        ) : (
+          <Fitted bold size={15} width={width}>
+            {name}
+          </Fitted>
+        )}
+        <Figure bold size={18} width={width} tone="blue">
+          {answer}
+        </Figure>
+        {warning && warned && (
+          <Fitted bold size={SMALL} width={width} tone={warning.tone}>
+            {warned}
+          </Fitted>
+        )}
+        <Words
+          size={grown(SMALL)}
+          allowFontScaling={false}
+          tone={unsaved ? 'amber' : 'muted'}
+        >
+          {last}
+        </Words>
+      </>
+    ),
+  };
 }

@@ -1,10 +1,10 @@
 import { extentLabel } from '../format/scales';
 import { Entry, isDivisor } from './entry';
-import { Keypad, mixedNumber, unitOf } from './meaning';
+import { TypedIn, mixedNumber, unitOf } from './meaning';
 
 const DMS_MARKS = ['°', "'", '"'];
 
-function figure(term: Entry, keypad: Keypad, open: boolean): string {
+function figure(term: Entry, typedIn: TypedIn, open: boolean): string {
   const { digits, denominator, exponent } = term;
   if (denominator === null) {
     const hasExponent = exponent !== null && (open || /\d/.test(exponent));
@@ -13,19 +13,19 @@ function figure(term: Entry, keypad: Keypad, open: boolean): string {
   if (denominator === '' && open) {
     return `${digits}/`;
   }
-  const mixed = mixedNumber(term, keypad);
+  const mixed = mixedNumber(term, typedIn);
   const top = mixed && mixed !== 'unclear' ? mixed.join('-') : digits;
   return `${top}/${denominator || term.resolution}`;
 }
 
-function termsText(term: Entry, keypad: Keypad, open: boolean): string {
+function termsText(term: Entry, typedIn: TypedIn, open: boolean): string {
   const { earlier } = term;
-  const before = earlier ? termsText(earlier, keypad, false) : '';
+  const before = earlier ? termsText(earlier, typedIn, false) : '';
   if (isDivisor(term)) {
     return `${before} ÷ ${term.denominator}`;
   }
-  const unit = unitOf(term, keypad);
-  const amount = figure(term, keypad, open);
+  const unit = unitOf(term, typedIn);
+  const amount = figure(term, typedIn, open);
   if (unit === 'dms') {
     return before + amount + (DMS_MARKS[term.position] ?? '');
   }
@@ -45,8 +45,12 @@ const hasSize = (term: Entry | null): boolean =>
   term !== null && (/[1-9]/.test(term.digits) || hasSize(term.earlier));
 
 /** While it is `open` to more keys, `3 /` waits for its denominator. */
-export function entryText(entry: Entry, keypad: Keypad, open = false): string {
-  const text = termsText(entry, keypad, open);
+export function entryText(
+  entry: Entry,
+  typedIn: TypedIn,
+  open = false,
+): string {
+  const text = termsText(entry, typedIn, open);
   const showsSign = entry.negative && (text === '' || hasSize(entry));
   return showsSign ? `-${text}` : text;
 }

@@ -5,11 +5,11 @@ import { leadingUnit, LengthUnit, unitSize } from '../math/units';
 import { decimal, powerOfTen, Real } from '../math/real';
 import { Entry, isDivisor } from './entry';
 import { UnitKey } from './entryKeys';
-import { Keypad, mixedNumber, unitOf } from './meaning';
+import { TypedIn, mixedNumber, unitOf } from './meaning';
 
-function fractionOf(term: Entry, denominator: string, keypad: Keypad): Real {
+function fractionOf(term: Entry, denominator: string, typedIn: TypedIn): Real {
   const { digits, resolution } = term;
-  const mixed = mixedNumber(term, keypad);
+  const mixed = mixedNumber(term, typedIn);
   if (mixed === 'unclear') {
     throw new Fault('improperFraction');
   }
@@ -24,12 +24,12 @@ function hasUnit(term: Entry | null, unit: UnitKey): boolean {
 }
 
 /** In SI units, or degrees. A number with no unit stays as it is. */
-function sizeOf(term: Entry, unit: UnitKey | null, keypad: Keypad): Real {
+function sizeOf(term: Entry, unit: UnitKey | null, typedIn: TypedIn): Real {
   const { digits, exponent, denominator, earlier } = term;
   const figure =
     denominator === null
       ? decimal(digits)
-      : fractionOf(term, denominator, keypad);
+      : fractionOf(term, denominator, typedIn);
   const amount =
     exponent === null
       ? figure
@@ -61,15 +61,15 @@ interface Sum {
   unit: LengthUnit | null;
 }
 
-function sumOf(term: Entry, keypad: Keypad): Sum {
+function sumOf(term: Entry, typedIn: TypedIn): Sum {
   const { earlier } = term;
-  const sum = earlier && sumOf(earlier, keypad);
+  const sum = earlier && sumOf(earlier, typedIn);
   if (sum && isDivisor(term)) {
     sum.size = sum.size.over(decimal(term.denominator || '1'));
     return sum;
   }
-  const key = term.unit ?? unitOf(term, keypad);
-  const size = sizeOf(term, key, keypad);
+  const key = term.unit ?? unitOf(term, typedIn);
+  const size = sizeOf(term, key, typedIn);
   const isAngle = key === 'dms';
   const unit = isAngle ? null : key;
   const power = unit ? term.power : 0;
@@ -85,8 +85,8 @@ function sumOf(term: Entry, keypad: Keypad): Sum {
 }
 
 /** `entry` must not be blank. */
-export function entryValue(entry: Entry, keypad: Keypad): Quantity {
-  const { size, power, isAngle, unit } = sumOf(entry, keypad);
+export function entryValue(entry: Entry, typedIn: TypedIn): Quantity {
+  const { size, power, isAngle, unit } = sumOf(entry, typedIn);
   const value = (entry.negative ? size.negated() : size).checked();
   return isAngle
     ? angleOf(value, 'dms')

@@ -2,8 +2,8 @@
 import { Entry } from './entry';
 import { UnitKey } from './entryKeys';
 
-/** A bare number takes a field's unit. On the calculator it may be part of a division. */
-export type Keypad = 'calculator' | 'field';
+/** A bare number takes a field's unit. On the calculator it may be part of a division, and in a `ratio` it always is. */
+export type TypedIn = 'calculator' | 'field' | 'ratio';
 
 const ON_A_TAPE = new Set(['2', '4', '8', '16', '32', '64']);
 
@@ -13,14 +13,14 @@ export const denominatorOf = (term: Entry): string =>
 export const isOnTape = (term: Entry): boolean =>
   ON_A_TAPE.has(denominatorOf(term));
 
-export function unitOf(term: Entry, keypad: Keypad): UnitKey | null {
+export function unitOf(term: Entry, typedIn: TypedIn): UnitKey | null {
   if (term.unit !== null) {
     return term.unit;
   }
   const isFraction = term.denominator !== null;
   switch (term.earlier?.unit) {
     case undefined:
-      return isFraction && keypad === 'calculator' && isOnTape(term)
+      return isFraction && typedIn === 'calculator' && isOnTape(term)
         ? 'in'
         : null;
     case 'ft':
@@ -39,19 +39,24 @@ type Mixed = readonly [whole: string, numerator: string];
 /** With no Inch key between, 7 3/4 arrives as 73/4. Null for a fraction that is just what it says. */
 export function mixedNumber(
   term: Entry,
-  keypad: Keypad,
+  typedIn: TypedIn,
 ): Mixed | 'unclear' | null {
   const { digits, earlier } = term;
   const denominator = denominatorOf(term);
   const bottom = Number(denominator);
-  if (Number(digits) < bottom || bottom === 0 || denominator.includes('.')) {
+  if (
+    typedIn === 'ratio' ||
+    Number(digits) < bottom ||
+    bottom === 0 ||
+    denominator.includes('.')
+  ) {
     return null;
   }
   // 3/2 can only be a half more than one, but 10 FT 6/2 may be half of 10 FT 6.
   if (digits.length < 2 && !(earlier && term.denominator)) {
     return null;
   }
-  if (keypad === 'calculator' && term.unit === null && earlier === null) {
+  if (typedIn === 'calculator' && term.unit === null && earlier === null) {
     return denominator.length === 1 || isOnTape(term) ? 'unclear' : null;
   }
   const [only, another] = [...digits]

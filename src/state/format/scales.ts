@@ -1,4 +1,4 @@
-import { ONE, Real } from '../math/real';
+import { ONE, powerOfTen, Real } from '../math/real';
 import {
   CFM,
   FPM,
@@ -16,6 +16,8 @@ export interface Scale {
   readonly size: Real;
   readonly decimals: number;
   readonly zero?: Real;
+  /** A reading under this has one more decimal. */
+  readonly finerUnder?: number;
 }
 
 export interface Scales {
@@ -57,5 +59,31 @@ export const readingOn = ({ zero, size }: Scale, value: Real): Real =>
 export const valueOn = ({ zero, size }: Scale, reading: Real): Real =>
   zero ? zero.plus(reading.times(size)) : reading.times(size);
 
+export function figureOn(on: Scale, value: Real): string {
+  const reading = readingOn(on, value);
+  const isSmall = on.finerUnder && reading.abs().compare(on.finerUnder) < 0;
+  return formatNumber(reading, on.decimals + (isSmall ? 1 : 0));
+}
+
 export const formatOn = (on: Scale, value: Real): string =>
-  withLabel(formatNumber(readingOn(on, value), on.decimals), on.label);
+  withLabel(figureOn(on, value), on.label);
+
+export const MOST_DECIMALS = 15;
+
+/** A limit, cut to the digits that show, so that typing it back in never passes it. */
+export function roundedToSafeSide(
+  on: Scale,
+  value: Real,
+  direction: 'toZero' | 'up',
+): Real {
+  const reading = readingOn(on, value);
+  const goesUp = direction === 'up' || reading.sign() < 0;
+  for (let decimals = on.decimals; decimals < MOST_DECIMALS; decimals += 3) {
+    const count = reading.times(powerOfTen(decimals));
+    const cut = goesUp ? count.ceil() : count.floor();
+    if (cut.sign() !== 0) {
+      return valueOn(on, cut.times(powerOfTen(-decimals)));
+    }
+  }
+  return value;
+}

@@ -24,3 +24,35 @@ export function emsOf(text: string): number {
   }
   return ems;
 }
+
+/** Shortened in the middle, since names often differ only at their end. */
+export function cutTo(text: string, ems: number): string {
+  const characters = [...text.replace(/\s+/g, ' ')];
+  let kept = Math.min(characters.length, Math.ceil(4 * ems));
+  const cut = (): string =>
+    kept >= characters.length
+      ? characters.join('')
+      : `${characters.slice(0, Math.ceil(kept / 2)).join('')}…${characters.slice(characters.length - Math.floor(kept / 2)).join('')}`;
+  while (kept > 2 && emsOf(cut()) > ems) {
+    kept--;
+  }
+  return cut();
+}
+
+/** As many as fit on one line. None is cut but a long text, since half a length reads as a length. */
+export function phrasesWithin(phrases: readonly string[], ems: number): string {
+  let line = '';
+  for (const phrase of phrases.filter(Boolean)) {
+    const start = line && `${line} · `;
+    const room = ems - emsOf(`${start} …`);
+    if (emsOf(phrase) > room) {
+      return emsOf(phrase) > ems / 2 &&
+        room > ems / 3 &&
+        !/\d \S+$/.test(phrase)
+        ? start + cutTo(phrase, room)
+        : `${line} …`;
+    }
+    line = start + phrase.replace(/\s+/g, ' ');
+  }
+  return line;
+}

@@ -1,34 +1,43 @@
 /** What the user put in a field, and what it means there. */
-import { Entry, entryOf, isBare, isBlank } from '../entry/entry';
+import { Entry, entryOf, isBare, isBlank, isDivisor } from '../entry/entry';
 import { isEntryKey, splitKeys } from '../entry/entryKeys';
 import { entryText } from '../entry/entryText';
 import { entryValue } from '../entry/entryValue';
+import { denominatorOf } from '../entry/meaning';
 import { formatQuantity } from '../format/quantity';
-import { valueOn, withLabel } from '../format/scales';
+import { Scale, valueOn, withLabel } from '../format/scales';
 import { attempt, Fault } from '../math/fault';
 import { degreesIn, expectKind, kindOf, Quantity } from '../math/quantity';
-import { Real } from '../math/real';
+import { powerOfTen, Real, ZERO } from '../math/real';
 import { LengthUnit } from '../math/units';
 import { Settings } from '../settings';
 import { Measure, scaleOf } from './define/measure';
 
-/** It keeps the settings that it was typed under, so that changing them never changes its meaning. */
-export type Input = (
-  | { readonly keys: string; readonly per: number }
-  | { readonly recalled: Quantity }
-) & {
-  /** A bare number is in the measure's SI unit: millimetres, pascals, radians. */
+/** What a number with no unit is in. */
+export interface BareUnit {
+  /** The measure's SI unit: millimetres, pascals, radians. */
   readonly si: boolean;
-};
+  /** The metric unit of the form's last length, which goes before that. */
+  readonly unit?: LengthUnit;
+}
 
-// Each key press shows a form's every input again, and a list may hold 200.
-const entries = new WeakMap<Input, Entry>();
+interface Keyed {
+  readonly keys: string;
+  /** That of a bare `3 /`. */
+  readonly defaultDenominator: number;
+}
+
+/** It keeps the settings that it was typed under, so that changing them never changes its meaning. */
+export type Input = (Keyed | { readonly recalled: Quantity }) & BareUnit;
+
+// Each key press shows a form's every input again, and a table may hold 200 rows.
+const entries = new WeakMap<Keyed, Entry>();
 const values = new WeakMap<Input, { measure: Measure; value: Real | Fault }>();
 
-export function entryIn(input: Input & { keys: string; per: number }): Entry {
+export function entryIn(input: Keyed): Entry {
   const entry =
     entries.get(input) ??
-    entryOf(splitKeys(input.keys).filter(isEntryKey), input.per);
+    entryOf(splitKeys(input.keys).filter(isEntryKey), input.defaultDenominator);
   entries.set(input, entry);
   return entry;
 }
@@ -36,32 +45,36 @@ export function entryIn(input: Input & { keys: string; per: number }): Entry {
 export const hasValue = (input: Input): boolean =>
   'recalled' in input || !isBlank(entryIn(input));
 
-const quantityOf = (input: Input): Quantity =>
-  'recalled' in input ? input.recalled : entryValue(entryIn(input), 'field');
+export const bareScale = (measure: Measure, { si, unit }: BareUnit): Scale =>
+  (unit && measure.scaleIn?.(unit)) ?? scaleOf(measure, si);
 
-const given = (input: Input): Entry | Quantity =>
+const quantityOf = (source: Entry | Quantity): Quantity =>
+  'value' in source ? source : entryValue(source, 'field');
+
+const sourceOf = (input: Input): Entry | Quantity =>
   'recalled' in input ? input.recalled : entryIn(input);
 
-function read(input: Input, measure: Measure): Real {
+function read(
+  source: Entry | Quantity,
+  bare: BareUnit,
+  measure: Measure,
+): Real {
   if (measure.read) {
-    return measure.read(given(input), input.si).value;
+    return measure.read(source, bare.si).value;
   }
-  const q = expectKind(quantityOf(input), measure.kind);
+  const q = expectKind(quantityOf(source), measure.kind);
   if (kindOf(q) !== 'none') {
     return degreesIn(q, 'deg');
   }
-  if ('recalled' in input && measure.scales.ip.label === '%' && !q.label) {
+  const { ip, si } = measure.scales;
+  // From the calculator, a percent is a hundredth.
+  if (ip.label === '%' && 'value' in source && !q.label) {
     return q.value;
   }
-  if (q.isPercent && measure.scales.ip.label !== '') {
-    throw new Fault('wrongUnit');
-  }
   const on = q.label
-    ? [measure.scales.ip, measure.scales.si].find(
-        ({ label }) => label === q.label,
-      )
-    : scaleOf(measure, input.si);
-  if (!on) {
+    ? [ip, si].find(({ label }) => label === q.label)
+    : bareScale(measure, bare);
+  if (!on || (q.isPercent && on.label !== '')) {
     throw new Fault('wrongUnit');
   }
   return valueOn(on, q.value);
@@ -73,7 +86,10 @@ export function valueIn(input: Input, measure: Measure): Real | Fault {
   if (known?.measure === measure) {
     return known.value;
   }
-  const outcome = attempt(typed => read(typed, measure).checked(), input);
+  const outcome = attempt(source => {
+    const value = read(source, input, measure).checked();
+    return measure.sign ? value.abs().times(measure.sign) : value;
+  }, sourceOf(input));
   // The advice may name only keys that are on the pad.
   const value =
     outcome instanceof Fault && outcome.reason === 'improperFraction'
@@ -83,6 +99,26 @@ export function valueIn(input: Input, measure: Measure): Real | Fault {
       : outcome;
   values.set(input, { measure, value });
   return value;
+}
+
+/** A fraction is at least as fine as a tape's sixteenths. */
+const COARSEST_FRACTION = 16;
+
+/** What one in the last place typed is worth. A recalled value is exact. */
+export function finenessOf(input: Input, measure: Measure): Real {
+  const entry = sourceOf(input);
+  if ('value' in entry || isDivisor(entry)) {
+    return ZERO;
+  }
+  const valueWith = (digits: string): Real =>
+    read({ ...entry, digits, denominator: null }, input, measure);
+  const one = attempt(() => valueWith('1').minus(valueWith('0')).abs(), null);
+  if (one instanceof Fault) {
+    return ZERO;
+  }
+  return entry.denominator === null
+    ? one.times(powerOfTen(-(entry.digits.split('.')[1]?.length ?? 0)))
+    : one.over(Math.max(COARSEST_FRACTION, Number(denominatorOf(entry))));
 }
 
 /** Whether the IP/SI switch has moved since the input was typed. */
@@ -99,11 +135,13 @@ export function unitSetBy(
   measure: Measure,
   settings: Settings,
 ): LengthUnit | null {
-  if (!measure.setsUnit || isConverted(input, measure, settings)) {
+  if (!measure.scaleIn || isConverted(input, measure, settings)) {
     return null;
   }
-  const q = attempt(quantityOf, input);
-  return q instanceof Fault ? null : (q.unit ?? (input.si ? 'mm' : 'in'));
+  const q = attempt(quantityOf, sourceOf(input));
+  return q instanceof Fault
+    ? null
+    : (q.unit ?? input.unit ?? (input.si ? 'mm' : 'in'));
 }
 
 /** Keys read as typed, with the unit that they were taken in. While `open`, more may follow. */
@@ -124,12 +162,12 @@ export function inputText(
     'keys' in input &&
     !(open && input.keys.endsWith('/'))
   ) {
-    return readOwn(given(input), input.si).text;
+    return readOwn(sourceOf(input), input.si).text;
   }
   if (
     isReadable &&
     !isKeys &&
-    !(measure.setsUnit && 'recalled' in input && input.recalled.style)
+    !(measure.scaleIn && 'recalled' in input && input.recalled.style)
   ) {
     return measure.text(value, {
       settings,
@@ -140,8 +178,18 @@ export function inputText(
     return formatQuantity(input.recalled, settings);
   }
   const entry = entryIn(input);
-  const text = entryText(entry, 'field', open);
+  const negative = measure.sign ? measure.sign < 0 : entry.negative;
+  const text = entryText({ ...entry, negative }, 'field', open);
   return text && isBare(entry)
-    ? withLabel(text, scaleOf(measure, input.si).label)
+    ? withLabel(text, bareScale(measure, input).label)
     : text;
 }
+
+/** The same for two inputs that mean the same. */
+export const inputKey = (input: Input): string =>
+  [
+    'keys' in input
+      ? input.keys + (input.keys.includes('/') ? input.defaultDenominator : '')
+      : input.recalled.value.toNumber().toPrecision(15) + input.recalled.unit,
+    input.unit ?? (input.si ? 'si' : ''),
+  ].join(':');

@@ -1,104 +1,227 @@
+import { Settings } from '../settings';
 import { Choices } from './define/choice';
 import { Variant } from './define/layout';
 import { hasValue, Input } from './input';
 
-/** `new` was typed since the last Solve, and `carried` was put there by a button. */
-export type Age = 'new' | 'old' | 'carried';
+export const MOST_ROWS = 200;
 
-export interface Held {
+export interface TypedValue {
   readonly input: Input;
-  readonly age: Age;
+  /** It was there at the last Solve. Otherwise it is new. */
+  readonly kept: boolean;
+  /** What it follows, elsewhere in the same job. It is blank while that has no value. */
+  readonly from?: string;
 }
 
-export interface Typed extends Held {
-  readonly id: string;
-}
+export type Cells = readonly (TypedValue | null)[];
 
 /** Everything typed into a form. An edit makes a new sheet. */
 export interface Sheet {
-  /** Oldest first. */
-  readonly typed: readonly Typed[];
+  /** By field, in the order typed. */
+  readonly values: Readonly<Record<string, TypedValue>>;
   readonly choices: Choices;
-  /** The form's list, with null for a place that was passed over. */
-  readonly items: readonly (Held | null)[];
+  readonly columns: Readonly<Record<string, Cells>>;
+  /** The columns that hold names. */
+  readonly texts: Readonly<Record<string, readonly string[]>>;
+  /** When its last measurement was typed, in ISO 8601. */
+  readonly measuredAt: string | null;
+  /** The units that its defaults were first used under, after which no setting moves them. */
+  readonly defaultsFor: Settings['airUnits'] | null;
 }
 
-export const EMPTY_SHEET: Sheet = { typed: [], choices: {}, items: [] };
+export const EMPTY_SHEET: Sheet = {
+  values: {},
+  choices: {},
+  columns: {},
+  texts: {},
+  measuredAt: null,
+  defaultsFor: null,
+};
 
-/** A field, or a place in the list. */
+/** A field, or with a row, a cell of a table. */
 export interface Place {
   readonly id: string;
-  readonly index?: number;
+  readonly row?: number;
 }
 
-export const inputAt = (
-  { typed, items }: Sheet,
-  { id, index }: Place,
-): Input | null =>
-  (index === undefined ? typed.find(held => held.id === id) : items[index])
-    ?.input ?? null;
+const NO_CELLS: Cells = [];
 
-export const without = (sheet: Sheet, ids: readonly string[]): Sheet => ({
-  ...sheet,
-  typed: sheet.typed.filter(({ id }) => !ids.includes(id)),
-});
+export const cellsOf = ({ columns }: Sheet, id: string): Cells =>
+  columns[id] ?? NO_CELLS;
 
-/** The input becomes the newest. Null blanks the place. */
-export function withInput(
-  sheet: Sheet,
-  { id, index }: Place,
-  input: Input | null,
-  age: Age = 'new',
-): Sheet {
-  if (index === undefined) {
-    const rest = without(sheet, [id]);
-    return input
-      ? { ...rest, typed: [...rest.typed, { id, input, age }] }
-      : rest;
-  }
-  const items = [...sheet.items];
-  while (items.length < index) {
-    items.push(null);
-  }
-  items[index] = input && { input, age };
-  while (items[items.length - 1] === null) {
-    items.pop();
-  }
-  return { ...sheet, items };
-}
+export const valueAt = (sheet: Sheet, { id, row }: Place): TypedValue | null =>
+  (row === undefined ? sheet.values[id] : cellsOf(sheet, id)[row]) ?? null;
 
-/** The values that have a say under the form's choices, oldest first. */
-export const typedIn = ({ fields }: Variant, sheet: Sheet): Typed[] =>
-  sheet.typed.filter(
-    ({ id, input }) => fields.get(id)?.role === 'input' && hasValue(input),
+export const inputAt = (sheet: Sheet, place: Place): Input | null =>
+  valueAt(sheet, place)?.input ?? null;
+
+export const isFilled = (
+  value: TypedValue | null | undefined,
+): value is TypedValue => Boolean(value && hasValue(value.input));
+
+const omit = <Value>(
+  record: Readonly<Record<string, Value>>,
+  ids: readonly string[],
+): Record<string, Value> =>
+  Object.fromEntries(
+    Object.entries(record).filter(([id]) => !ids.includes(id)),
   );
 
-export const isFilled = (held: Held | null | undefined): held is Held =>
-  Boolean(held && hasValue(held.input));
+/** Blanks fields, and whole columns. */
+export const without = (sheet: Sheet, ids: readonly string[]): Sheet => ({
+  ...sheet,
+  values: omit(sheet.values, ids),
+  columns: omit(sheet.columns, ids),
+});
 
-export const isEmpty = ({ typed, items }: Sheet): boolean =>
-  !typed.some(isFilled) && !items.some(isFilled);
+/** A column ends at its last filled cell, and one with none is not there. */
+function withCells<Cell>(
+  columns: Readonly<Record<string, readonly Cell[]>>,
+  id: string,
+  cells: readonly Cell[],
+): Record<string, readonly Cell[]> {
+  let end = cells.length;
+  while (end > 0 && !cells[end - 1]) {
+    end--;
+  }
+  return end > 0
+    ? { ...columns, [id]: cells.slice(0, end) }
+    : omit(columns, [id]);
+}
 
-/** As a Solve leaves it: nothing in it is new. */
-export function aged(sheet: Sheet): Sheet {
-  const old = <Value extends Held>(held: Value): Value =>
-    held.age === 'new' ? { ...held, age: 'old' } : held;
+function withCell<Cell>(
+  cells: readonly Cell[],
+  row: number,
+  cell: Cell,
+  blank: Cell,
+): Cell[] {
+  const next = cells.concat(Array(Math.max(0, row - cells.length)).fill(blank));
+  next[row] = cell;
+  return next;
+}
+
+export const withColumn = (sheet: Sheet, id: string, cells: Cells): Sheet => ({
+  ...sheet,
+  columns: withCells(sheet.columns, id, cells),
+});
+
+/** The value becomes the last typed. Null blanks the place. */
+export function withValue(
+  sheet: Sheet,
+  { id, row }: Place,
+  value: TypedValue | null,
+): Sheet {
+  if (row !== undefined) {
+    return withColumn(
+      sheet,
+      id,
+      withCell(cellsOf(sheet, id), row, value, null),
+    );
+  }
+  const rest = omit(sheet.values, [id]);
+  return { ...sheet, values: value ? { ...rest, [id]: value } : rest };
+}
+
+export const withInput = (
+  sheet: Sheet,
+  place: Place,
+  input: Input | null,
+): Sheet => withValue(sheet, place, input && { input, kept: false });
+
+export const withText = (
+  sheet: Sheet,
+  id: string,
+  row: number,
+  text: string,
+): Sheet => ({
+  ...sheet,
+  texts: withCells(
+    sheet.texts,
+    id,
+    withCell(sheet.texts[id] ?? [], row, text, ''),
+  ),
+});
+
+export const rowCount = (sheet: Sheet, ids: readonly string[]): number =>
+  Math.max(
+    0,
+    ...ids.map(id => (sheet.columns[id] ?? sheet.texts[id])?.length ?? 0),
+  );
+
+/** Puts a blank row in at `row`, or takes that row out, across these columns. */
+export function withRowMoved(
+  sheet: Sheet,
+  ids: readonly string[],
+  row: number,
+  change: 'insert' | 'remove',
+): Sheet {
+  const moved = <Cell>(
+    columns: Readonly<Record<string, readonly Cell[]>>,
+    blank: Cell,
+  ): Readonly<Record<string, readonly Cell[]>> =>
+    ids.reduce((all, id) => {
+      const cells = all[id] ?? [];
+      const rest =
+        change === 'insert'
+          ? [blank, ...cells.slice(row)]
+          : cells.slice(row + 1);
+      return withCells(all, id, [...cells.slice(0, row), ...rest]);
+    }, columns);
   return {
     ...sheet,
-    typed: sheet.typed.filter(isFilled).map(old),
-    items: sheet.items.map(held => (isFilled(held) ? old(held) : null)),
+    columns: moved(sheet.columns, null),
+    texts: moved(sheet.texts, ''),
   };
 }
 
-const inputKey = (input: Input): string =>
-  `${'keys' in input ? `${input.keys}:${input.per}` : `${input.recalled.value.top}/${input.recalled.value.bottom}${input.recalled.unit}`}:${input.si}`;
+/** Changes every value and cell. Null blanks it. */
+export const mapValues = (
+  sheet: Sheet,
+  change: (value: TypedValue, id: string) => TypedValue | null,
+): Sheet =>
+  Object.entries(sheet.columns).reduce(
+    (next, [id, cells]) =>
+      withColumn(
+        next,
+        id,
+        cells.map(cell => cell && change(cell, id)),
+      ),
+    {
+      ...sheet,
+      values: Object.fromEntries(
+        Object.entries(sheet.values).flatMap(([id, value]) => {
+          const changed = change(value, id);
+          return changed ? [[id, changed]] : [];
+        }),
+      ),
+    } as Sheet,
+  );
 
-/** The same for two sheets that ask the same question. */
-export const signatureOf = (variant: Variant, sheet: Sheet): string =>
-  JSON.stringify([
-    variant.choices,
-    typedIn(variant, sheet)
-      .map(({ id, input }) => `${id}=${inputKey(input)}`)
-      .sort(),
-    sheet.items.map(held => (isFilled(held) ? inputKey(held.input) : null)),
-  ]);
+/** As a Solve leaves it. */
+export const allKept = (sheet: Sheet): Sheet =>
+  mapValues(sheet, value =>
+    isFilled(value as TypedValue | null) || value.from
+      ? value.kept
+        ? value
+        : { ...value, kept: true }
+      : null,
+  );
+
+/** The fields with a value that has a say under the form's choices, in the order typed. */
+export const filledFields = ({ fields }: Variant, sheet: Sheet): string[] =>
+  Object.keys(sheet.values).filter(
+    id =>
+      /input|given/.test(fields.get(id)?.role ?? '') &&
+      isFilled(sheet.values[id]),
+  );
+
+export const filledColumns = ({ fields }: Variant, sheet: Sheet): string[] =>
+  Object.keys(sheet.columns).filter(
+    id => fields.has(id) && cellsOf(sheet, id).some(isFilled),
+  );
+
+/** Whether nothing was typed in it. What follows another form doesn't count. */
+export const isEmpty = ({ values, columns, texts }: Sheet): boolean =>
+  !Object.values(values).some(value => isFilled(value) && !value.from) &&
+  !Object.values(columns).some(cells => cells.some(isFilled)) &&
+  Object.keys(texts).length === 0;

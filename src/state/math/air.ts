@@ -1,17 +1,5 @@
 /** The parts of the air's behaviour that no short formula gives. SI units throughout: temperatures are kelvins. */
-import { decimal, Real, real } from './real';
-import { METRES } from './units';
-
-export const LAPSE_PER_METRE = decimal('0.0000068754').over(METRES.ft);
-export const PRESSURE_EXPONENT = decimal('5.2559');
-
-/** The standard atmosphere's pressure, as a share of that at sea level, by the binomial series. */
-export function pressureRatio(altitude: Real): Real {
-  const { top, bottom } = PRESSURE_EXPONENT;
-  return LAPSE_PER_METRE.times(altitude)
-    .negated()
-    .series(k => [top - (k - 1n) * bottom, k * bottom]);
-}
+import { Real, real } from './real';
 
 /** Above this, water has no saturation pressure. */
 export const CRITICAL_TEMPERATURE = real(647.096);

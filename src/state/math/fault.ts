@@ -25,6 +25,7 @@ const HEADLINES = {
   over: 'error',
   doesNotFit: 'error',
   disagrees: 'error',
+  oneTooMany: 'error',
   addKinds: 'mismatch',
   subtractKinds: 'mismatch',
   mixedParts: 'mismatch',

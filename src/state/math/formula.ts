@@ -3,11 +3,12 @@
  *
  *   sum     = product { ( + | − ) product }
  *   product = unary { ( × | ÷ ) unary }
- *   unary   = ( − | function ) unary | atom { ² | ³ }
+ *   unary   = ( − | function ) unary | atom [ ² | ³ | ^ atom ]
  *   atom    = number [ ° | % ] | π | ArcK | {name} | ( sum )
  *
  * Angles are in degrees.
  */
+import { power } from './power';
 import { decimal, PI, Real } from './real';
 import { acos, ARC_K, asin, atan, cos, sin, tan } from './trig';
 
@@ -67,6 +68,11 @@ function compile(text: string): Compiled {
       tokens.shift();
     }
     const operand = before ? unary() : atom();
+    if (!before && tokens[0] === '^') {
+      tokens.shift();
+      const exponent = atom();
+      return lookup => power(operand(lookup), exponent(lookup));
+    }
     const apply = before ?? AFTER[tokens[0] ?? ''];
     if (apply && !before) {
       tokens.shift();

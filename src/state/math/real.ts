@@ -217,6 +217,15 @@ export class Real {
     return isZero ? ZERO : this;
   }
 
+  /** The digits that are beyond doubt, as an exact value. */
+  shortened(): Real {
+    if (this.error === 0) {
+      return this;
+    }
+    const step = powerOfTen(Math.ceil(Math.log10(this.error)));
+    return new Real(this.over(step).round()).times(step);
+  }
+
   /** The same value in few digits. */
   compact(): Real {
     if (this.error === 0) {
@@ -290,7 +299,18 @@ export function real(value: Numeric): Real {
   if (Number.isInteger(value)) {
     return new Real(BigInt(value));
   }
-  return value < 0 ? real(-value).negated() : decimal(String(value));
+  const [digits = '', exponent = 0] = String(Math.abs(value)).split('e');
+  const size = decimal(digits).times(powerOfTen(Number(exponent)));
+  return value < 0 ? size.negated() : size;
+}
+
+/** A figure that was worked in doubles, and is within `error` of the truth. */
+export function approximately(value: number, error: number): Real {
+  if (!Number.isFinite(value + error)) {
+    throw new Fault('tooLarge');
+  }
+  const { top, bottom } = real(value);
+  return new Real(top, bottom, error + Math.abs(value) * Number.EPSILON);
 }
 
 export const ZERO = new Real(0n);

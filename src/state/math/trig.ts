@@ -9,7 +9,7 @@ const complement = (angle: Real): Real => real(90).minus(angle);
 
 export function sin(angle: Real): Real {
   const turns = new Real(angle.over(360).round());
-  const withinHalfTurn = angle.minus(turns.times(360)).checked();
+  const withinHalfTurn = angle.minus(turns.times(360));
   return withinHalfTurn.through(degrees => {
     const x = degrees.times(ARC_K);
     return x.times(x.squared().series(k => [-1n, 2n * k * (2n * k + 1n)]));

@@ -1,12 +1,16 @@
 /** The only registry of forms. Each panel lists its tabs in order. */
 import { Form } from '../forms/define/form';
+import { JobKind } from '../forms/job/job';
 import { PANEL_IDS, PanelId } from '../strings/catalogue';
 import { box } from './areaVolume/box/form';
 import { circle } from './areaVolume/circle/form';
 import { column } from './areaVolume/column/form';
 import { cone } from './areaVolume/cone/form';
 import { fanLaws } from './fan/fanLaws/form';
+import { FAN_JOB } from './fan/job/link';
+import { outlets } from './fan/outlets/form';
 import { traverse } from './fan/traverse/form';
+import { unit } from './fan/unit/form';
 import { velocity } from './fan/velocity/form';
 import { offset } from './offset/offset/form';
 import { ogee } from './offset/ogee/form';
@@ -22,7 +26,7 @@ import { rightTriangle } from './trig/rightTriangle/form';
 import { triangle } from './trig/triangle/form';
 
 export const PANELS: Record<PanelId, readonly [Form, ...Form[]]> = {
-  fan: [fanLaws, velocity, traverse],
+  fan: [fanLaws, velocity, traverse, outlets, unit],
   offset: [offset, ogee],
   sheetMetal: [segment, polar, spacing],
   trig: [rightTriangle, triangle, ratios],
@@ -31,11 +35,9 @@ export const PANELS: Record<PanelId, readonly [Form, ...Form[]]> = {
   slopeDrain: [slope, squareUp],
 };
 
-/** Forms that are saved, reopened and cleared together. Any other is a job of its own. */
-const JOBS: Record<string, readonly Form[]> = { fan: [traverse, fanLaws] };
-
-export const jobIdOf = (form: Form): string =>
-  Object.keys(JOBS).find(id => JOBS[id]?.includes(form)) ?? form.id;
+/** Any form that is not part of the fan's job is a job of its own. */
+export const jobKindOf = (form: Form): JobKind =>
+  FAN_JOB.forms.includes(form) ? FAN_JOB : { id: form.id, forms: [form] };
 
 export const FORMS: readonly Form[] = [
   ...new Set(Object.values(PANELS).flat()),

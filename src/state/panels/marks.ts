@@ -1,7 +1,5 @@
 import { Real } from '../math/real';
 
-export const MOST_MARKS = 200;
-
 /** Each is worked from the start, so that no rounding adds up. */
 export const evenMarks = (first: Real, apart: Real, count: Real): Real[] =>
   Array.from({ length: Number(count.round()) }, (_, index) =>

@@ -1,44 +1,38 @@
 /** All that is stored, and every change that the app makes to it. */
 import debounce from 'lodash.debounce';
-import * as v from 'valibot';
 import { DEFAULT_SETTINGS, Settings } from '../settings';
-import { Format, validBy } from './format';
 import { HISTORY_ROOT, SAVED_ROOT } from './format1';
+import { Firm, FIRM, HISTORY_ROW, MEMORY, SAVED_ROW, WORK } from './formats';
 import { KeyValueStorage } from './keyValueStorage';
+import { withListMoved } from './moveFormat1';
 import {
-  HISTORY_ROW,
   HistoryContent,
   HistoryRecord,
   Naming,
   newestFirst,
   placeIn,
   rowId,
-  SAVED_ROW,
   SavedContent,
   SavedRecord,
 } from './rows';
 import { Change, createShelf, Shelf, Trouble } from './shelf';
-import { quantitySchema, StoredQuantity } from './storedQuantity';
+import { StoredQuantity } from './storedQuantity';
 import { SETTINGS } from './storedSettings';
-import { WORK, Work } from './work';
+import { Work } from './work';
 
 const MAX_HISTORY = 200;
-const MAX_SAVED = 1000;
+export const MAX_SAVED = 1000;
 /** Long enough for a key to paint first. */
 const WORK_WAIT_MS = 40;
 
 /** The id on a shelf of one value. */
 export const ONLY = '';
 
-const MEMORY: Format<StoredQuantity | null> = {
-  version: 1,
-  readers: { 1: validBy(v.nullable(quantitySchema)) },
-};
-
 export interface Database {
   readonly history: Shelf<HistoryRecord>;
   readonly saved: Shelf<SavedRecord>;
   readonly settings: Shelf<Settings>;
+  readonly firm: Shelf<Firm>;
   readonly memory: Shelf<StoredQuantity | null>;
   readonly work: Shelf<Work>;
   /** Reads what a start needs. History and Saved are only listed, until they are opened. */
@@ -55,10 +49,14 @@ export interface Database {
     content: SavedContent,
     naming: Naming,
     id?: string,
-  ): { id: string; landed: Promise<void> } | null;
-  editSaved(id: string, naming: Naming): void;
+  ): { id: string; updatedAt: string; landed: Promise<void> } | null;
+  /** Gives the time of the change. */
+  editSaved(id: string, naming: Naming): string;
+  /** Puts whole items under their ids, and resolves when all have landed. */
+  putSaved(items: ReadonlyMap<string, SavedRecord>): Promise<void>;
   deleteSaved(id: string): void;
   setSettings(changed: Partial<Settings>): void;
+  setFirm(firm: Firm): void;
   setMemory(value: StoredQuantity | null): void;
   /** `pack` is called only when the work is written. */
   keepWork(id: string, pack: () => Work): void;
@@ -94,23 +92,16 @@ export function createDatabase(
   report: (trouble: Trouble) => void,
 ): Database {
   const history = createShelf(
-    storage,
-    {
-      prefix: 'history/',
-      format: HISTORY_ROW,
-      root: { key: 'history', format: HISTORY_ROOT },
-    },
+    withListMoved(storage, 'history', HISTORY_ROOT, report),
+    { prefix: 'history/', format: HISTORY_ROW },
     report,
   );
   const saved = createShelf(
-    storage,
-    {
-      prefix: 'saved/',
-      format: SAVED_ROW,
-      root: { key: 'saved', format: SAVED_ROOT },
-    },
+    withListMoved(storage, 'saved', SAVED_ROOT, report),
+    { prefix: 'saved/', format: SAVED_ROW },
     report,
   );
+  const firm = createShelf(storage, { prefix: 'firm', format: FIRM }, report);
   const settings = createShelf(
     storage,
     { prefix: 'settings', format: SETTINGS },
@@ -170,11 +161,12 @@ export function createDatabase(
     history,
     saved,
     settings,
+    firm,
     memory,
     work,
     async load() {
       await Promise.all([
-        ...[settings, memory, work].map(shelf => shelf.sync('open')),
+        ...[settings, firm, memory, work].map(shelf => shelf.sync('open')),
         ...[history, saved].map(shelf =>
           shelf.sync(shelf.store.getState().isOpen ? 'open' : 'list'),
         ),
@@ -183,7 +175,7 @@ export function createDatabase(
     async flush() {
       await Promise.all([
         writeWork(),
-        ...[settings, memory, history, saved].map(shelf => shelf.sync()),
+        ...[settings, firm, memory, history, saved].map(shelf => shelf.sync()),
       ]);
     },
     addHistory(content) {
@@ -201,6 +193,7 @@ export function createDatabase(
       const updatedAt = now();
       return {
         id,
+        updatedAt,
         landed: write(saved, id, old => ({
           ...content,
           ...naming,
@@ -210,10 +203,19 @@ export function createDatabase(
       };
     },
     editSaved(id, naming) {
-      const edit = { ...naming, updatedAt: now() };
-      write(saved, id, item => item && { ...item, ...edit });
+      const updatedAt = now();
+      write(saved, id, item => item && { ...item, ...naming, updatedAt });
+      return updatedAt;
+    },
+    async putSaved(items) {
+      const landed = [...items].map(([id, item]) =>
+        saved.change(id, () => item),
+      );
+      saved.sync();
+      await Promise.all(landed);
     },
     deleteSaved: id => write(saved, id, () => undefined),
+    setFirm: value => write(firm, ONLY, () => value),
     setSettings: changed =>
       write(settings, ONLY, (current = DEFAULT_SETTINGS) => ({
         ...current,

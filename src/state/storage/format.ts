@@ -16,12 +16,16 @@ export interface Format<Value> {
   >;
 }
 
-export const validBy =
-  <Value>(schema: v.GenericSchema<Value>) =>
+export const upgradedBy =
+  <Old, Value>(schema: v.GenericSchema<Old>, upgrade: (old: Old) => Value) =>
   (data: unknown): Reading<Value> =>
     v.is(schema, data)
-      ? { value: data, state: 'whole' }
+      ? { value: upgrade(data), state: 'whole' }
       : { value: undefined, state: 'damaged' };
+
+export const validBy = <Value>(
+  schema: v.GenericSchema<Value>,
+): ((data: unknown) => Reading<Value>) => upgradedBy(schema, value => value);
 
 export const encode = ({ version }: Format<unknown>, data: unknown): string =>
   JSON.stringify({ version, data });

@@ -1,15 +1,10 @@
-/** Format 1 kept all of History under one key, and all of Saved under another. This reads their rows as today's. */
+/** Format 1 kept all of History under one key, and all of Saved under another. This reads their rows as format 2's. */
 import * as v from 'valibot';
 import { Format, Reading } from './format';
-import {
-  HistoryRecord,
-  rowId,
-  SavedRecord,
-  StoredInputs,
-  timeSchema,
-} from './rows';
+import { History2, Job2, Saved2 } from './format2';
+import { rowId } from './rows';
 import { quantitySchema, StoredQuantity } from './storedQuantity';
-import { fullInputSchema, shortened } from './storedSheet';
+import { fullInputSchema, shortened, timeSchema } from './storedSheet';
 
 const inputs = {
   functionKey: v.string(),
@@ -47,7 +42,7 @@ const savedSchema = v.variant('kind', [
 function upgradeInputs({
   functionKey: form,
   values,
-}: Pick<v.InferOutput<typeof savedInputs>, keyof typeof inputs>): StoredInputs {
+}: Pick<v.InferOutput<typeof savedInputs>, keyof typeof inputs>): Job2 {
   const sheet = {
     form,
     typed: Object.entries(values.typed).map(([field, input]) => ({
@@ -95,7 +90,7 @@ function upgradeHistory({
   result,
   solve,
   createdAt,
-}: v.InferOutput<typeof historySchema>): HistoryRecord {
+}: v.InferOutput<typeof historySchema>): History2 {
   if (solve === null) {
     return {
       kind: 'calculation',
@@ -122,7 +117,7 @@ function upgradeHistory({
   };
 }
 
-function upgradeSaved(old: v.InferOutput<typeof savedSchema>): SavedRecord {
+function upgradeSaved(old: v.InferOutput<typeof savedSchema>): Saved2 {
   const { name, note, createdAt, updatedAt } = old;
   const naming = { name, note, createdAt, updatedAt };
   return old.kind === 'result'

@@ -1,26 +1,29 @@
 /** The rows of History and Saved. docs/storage.md describes them. */
 import * as v from 'valibot';
-import { Format, validBy } from './format';
 import { movesSchema } from './storedCalculator';
 import { quantitySchema } from './storedQuantity';
-import { sheetSchema } from './storedSheet';
+import { sheetSchema, timeSchema } from './storedSheet';
 
-export const timeSchema = v.pipe(
-  v.string(),
-  v.check(text => !isNaN(Date.parse(text))),
+export const figuresSchema = v.array(
+  v.object({ field: v.string(), text: v.string() }),
+);
+export const notesSchema = v.array(
+  v.object({ note: v.string(), tone: v.picklist(['red', 'amber']) }),
 );
 
-const figures = v.array(v.object({ field: v.string(), text: v.string() }));
-
-/** A form's inputs, with those of the rest of its job. */
-const inputs = {
+/** A whole job, and where to open it. */
+const job = v.object({
   panel: v.nullable(v.string()),
   form: v.string(),
+  /** Where that is not the form's own. */
+  tab: v.optional(v.string()),
   sheets: v.array(sheetSchema),
   before: v.array(sheetSchema),
-};
+  details: v.record(v.string(), v.string()),
+});
 
 const value = { text: v.string(), result: quantitySchema };
+const naming = { name: v.string(), note: v.string() };
 
 const calculated = v.object({
   kind: v.literal('calculation'),
@@ -31,50 +34,46 @@ const calculated = v.object({
 });
 const solved = v.object({
   kind: v.literal('solve'),
-  ...inputs,
-  typed: figures,
-  results: figures,
-  notes: v.array(
-    v.object({ note: v.string(), tone: v.picklist(['red', 'amber']) }),
-  ),
+  ...job.entries,
+  ...naming,
+  unfinished: v.boolean(),
+  typed: figuresSchema,
+  results: figuresSchema,
+  notes: notesSchema,
 });
-const savedResult = v.object({ kind: v.literal('result'), ...value });
-const savedInputs = v.object({ kind: v.literal('inputs'), ...inputs });
+const savedResult = v.object({
+  kind: v.literal('result'),
+  ...value,
+  /** Which answer of which form it was. */
+  source: v.optional(v.object({ form: v.string(), field: v.string() })),
+});
+const savedJob = v.object({ kind: v.literal('inputs'), ...job.entries });
 
 const made = { createdAt: timeSchema };
-const named = {
-  ...made,
-  name: v.string(),
-  note: v.string(),
-  updatedAt: timeSchema,
-};
+const named = { ...made, ...naming, updatedAt: timeSchema };
 
-const historySchema = v.variant('kind', [
-  v.object({ ...calculated.entries, ...made }),
+export const calculationRowSchema = v.object({
+  ...calculated.entries,
+  ...made,
+});
+export const resultItemSchema = v.object({ ...savedResult.entries, ...named });
+
+export const historySchema = v.variant('kind', [
+  calculationRowSchema,
   v.object({ ...solved.entries, ...made }),
 ]);
-const savedSchema = v.variant('kind', [
-  v.object({ ...savedResult.entries, ...named }),
-  v.object({ ...savedInputs.entries, ...named }),
+export const savedSchema = v.variant('kind', [
+  resultItemSchema,
+  v.object({ ...savedJob.entries, ...named }),
 ]);
 
-export type StoredInputs = Omit<v.InferOutput<typeof savedInputs>, 'kind'>;
+export type StoredJob = v.InferOutput<typeof job>;
 export type HistoryContent = v.InferOutput<typeof calculated | typeof solved>;
 export type HistoryRecord = v.InferOutput<typeof historySchema>;
-export type SavedContent = v.InferOutput<
-  typeof savedResult | typeof savedInputs
->;
+export type SavedContent = v.InferOutput<typeof savedResult | typeof savedJob>;
 export type SavedRecord = v.InferOutput<typeof savedSchema>;
+export type SavedJob = Extract<SavedRecord, { kind: 'inputs' }>;
 export type Naming = Pick<SavedRecord, 'name' | 'note'>;
-
-export const HISTORY_ROW: Format<HistoryRecord> = {
-  version: 2,
-  readers: { 2: validBy(historySchema) },
-};
-export const SAVED_ROW: Format<SavedRecord> = {
-  version: 2,
-  readers: { 2: validBy(savedSchema) },
-};
 
 const PLACE_DIGITS = 9;
 

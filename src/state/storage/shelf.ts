@@ -5,6 +5,7 @@
 import { createStore, StoreApi } from 'zustand/vanilla';
 import { decode, encode, Format } from './format';
 import { KeyValueStorage } from './keyValueStorage';
+import { COPY, keepCopy } from './unreadable';
 
 export type Trouble =
   'couldNotSave' | 'couldNotRead' | 'unreadable' | 'newerData';
@@ -22,25 +23,23 @@ export interface Contents<Value> {
   readonly isFailing: boolean;
 }
 
+/** Finding which keys there are; reading them all, or those not yet read; or reading one again. */
+type Look = 'list' | 'open' | 'unread' | { readonly id: string };
+
 export interface Shelf<Value> {
   readonly store: StoreApi<Contents<Value>>;
   /** Of all its values, read or not. */
   ids(): string[];
   /** Shows at once, and is written by the next `sync`. Resolves when it has landed. */
   change(id: string, change: Change<Value>): Promise<void>;
-  /** Writes what has changed, after finding which keys there are or reading them all. Retries, and never rejects. */
-  sync(first?: 'list' | 'open'): Promise<void>;
+  /** Writes what has changed, after any look that is asked for. Retries, and never rejects. */
+  sync(first?: Look): Promise<void>;
 }
 
 export interface Plan<Value> {
   /** An id's key is `<prefix><id>`. A shelf of one value has the empty id. */
   readonly prefix: string;
   readonly format: Format<Value>;
-  /** A key that once held all of the values, and how to take them from it. */
-  readonly root?: {
-    readonly key: string;
-    readonly format: Format<ReadonlyMap<string, Value>>;
-  };
   /** Each change replaces the whole value, so only the last one for an id need be kept. */
   readonly replaces?: boolean;
 }
@@ -48,19 +47,17 @@ export interface Plan<Value> {
 interface Pending<Value> {
   readonly id: string;
   readonly change: Change<Value>;
-  /** Absent for a value that is only being moved from the root. */
-  readonly landed?: () => void;
+  readonly landed: () => void;
 }
 
 const FIRST_RETRY_MS = 500;
 const LAST_RETRY_MS = 4000;
 /** SQLite takes fewer than 1,000 keys in a query. */
 const BATCH = 250;
-const COPY = '.unreadable';
 
 export function createShelf<Value>(
   storage: KeyValueStorage,
-  { prefix, format, root, replaces }: Plan<Value>,
+  { prefix, format, replaces }: Plan<Value>,
   report: (trouble: Trouble) => void,
 ): Shelf<Value> {
   const store = createStore<Contents<Value>>(() => ({
@@ -75,10 +72,9 @@ export function createShelf<Value>(
     { text: string | null; value?: Value; isNewer?: boolean }
   >();
   const uncopied = new Map<string, string>();
-  const wanted = new Set<'list' | 'open'>();
+  const wanted = new Set<Look>();
   let listed: Set<string> | undefined;
   let pending: Pending<Value>[] = [];
-  let rootIsOld = false;
   let queue = Promise.resolve();
   let retry: ReturnType<typeof setTimeout> | undefined;
   let retryMs = FIRST_RETRY_MS;
@@ -107,23 +103,9 @@ export function createShelf<Value>(
     }
     store.setState({
       values,
-      unsaved: new Set(pending.flatMap(({ id, landed }) => (landed ? id : []))),
+      unsaved: new Set(pending.map(({ id }) => id)),
       ...more,
     });
-  }
-
-  function inspect<Held>(
-    key: string,
-    text: string | null,
-    as: Format<Held>,
-  ): ReturnType<typeof decode<Held>> {
-    const reading = decode(as, text);
-    if (reading.state === 'newer') {
-      report('newerData');
-    } else if (reading.state === 'damaged' && text !== null) {
-      uncopied.set(key, text);
-    }
-    return reading;
   }
 
   async function read(ids: readonly string[]): Promise<void> {
@@ -133,7 +115,12 @@ export function createShelf<Value>(
       for (const id of batch) {
         const text = texts[prefix + id] ?? null;
         if (text !== stored.get(id)?.text) {
-          const { value, state } = inspect(prefix + id, text, format);
+          const { value, state } = decode(format, text);
+          if (state === 'newer') {
+            report('newerData');
+          } else if (state === 'damaged' && text !== null) {
+            uncopied.set(prefix + id, text);
+          }
           stored.set(id, { text, value, isNewer: state === 'newer' });
         }
       }
@@ -142,20 +129,6 @@ export function createShelf<Value>(
 
   async function list(): Promise<void> {
     const keys = prefix.endsWith('/') ? await storage.getAllKeys() : [prefix];
-    if (root && !rootIsOld && keys.includes(root.key)) {
-      const { value } = inspect(
-        root.key,
-        (await storage.getMany([root.key]))[root.key] ?? null,
-        root.format,
-      );
-      // A value that has its own key by now was moved before, and may have been changed since.
-      const moves = [...(value ?? [])].map(([id, old]): Pending<Value> => ({
-        id,
-        change: moved => moved ?? old,
-      }));
-      pending = [...moves, ...pending];
-      rootIsOld = moves.length > 0 || uncopied.has(root.key);
-    }
     listed = new Set(
       keys
         .filter(key => key.startsWith(prefix) && !key.includes(COPY))
@@ -163,25 +136,11 @@ export function createShelf<Value>(
     );
   }
 
-  /** An earlier copy is never overwritten. */
-  async function keepCopy(
-    key: string,
-    text: string,
-    number = 1,
-  ): Promise<void> {
-    const name = key + COPY + (number > 1 ? `.${number}` : '');
-    const copy = (await storage.getMany([name]))[name] ?? null;
-    if (copy === null) {
-      await storage.setMany({ [name]: text });
-      report('unreadable');
-    } else if (copy !== text) {
-      await keepCopy(key, text, number + 1);
-    }
-  }
-
   async function write(changes: readonly Pending<Value>[]): Promise<void> {
     for (const [key, text] of uncopied) {
-      await keepCopy(key, text);
+      if (await keepCopy(storage, key, text)) {
+        report('unreadable');
+      }
       uncopied.delete(key);
     }
     const writable = changes.filter(({ id }) => !stored.get(id)?.isNewer);
@@ -196,20 +155,15 @@ export function createShelf<Value>(
     const removed = next.flatMap(({ id, text }) =>
       text === null ? prefix + id : [],
     );
-    // The root is emptied last, so that a move which is cut off is made again.
-    const written = [
-      ...next.flatMap(({ id, text }) =>
-        text === null ? [] : [[prefix + id, text]],
-      ),
-      ...(root && rootIsOld ? [[root.key, encode(root.format, null)]] : []),
-    ];
+    const written = next.flatMap(({ id, text }) =>
+      text === null ? [] : [[prefix + id, text]],
+    );
     if (removed.length > 0) {
       await storage.removeMany(removed);
     }
     if (written.length > 0) {
       await storage.setMany(Object.fromEntries(written));
     }
-    rootIsOld = false;
     for (const { id, value, text } of next) {
       stored.set(id, { text, value });
       listed?.[text === null ? 'delete' : 'add'](id);
@@ -217,26 +171,29 @@ export function createShelf<Value>(
     const done = new Set(writable);
     pending = pending.filter(change => !done.has(change));
     publish([]);
-    writable.forEach(({ landed }) => landed?.());
+    writable.forEach(({ landed }) => landed());
   }
 
   async function attempt(): Promise<void> {
-    const opens = wanted.has('open');
-    if (wanted.size > 0 || !listed) {
+    const asked = [...wanted];
+    const opens = asked.includes('open') || asked.includes('unread');
+    if (asked.length > 0 || !listed) {
       await list();
     }
     const changes = [...pending];
-    const changed = changes.map(({ id }) => id);
+    const all = [...(listed ?? []), ...stored.keys()];
     const ids = [
-      ...new Set(
-        opens ? [...changed, ...(listed ?? []), ...stored.keys()] : changed,
-      ),
+      ...new Set([
+        ...changes.map(({ id }) => id),
+        ...asked.flatMap(reading =>
+          typeof reading === 'string' ? [] : reading.id,
+        ),
+        ...(asked.includes('open') ? all : []),
+        ...(opens ? all.filter(id => !stored.has(id)) : []),
+      ]),
     ];
     await read(ids);
-    wanted.delete('list');
-    if (opens) {
-      wanted.delete('open');
-    }
+    asked.forEach(reading => wanted.delete(reading));
     publish(ids, opens ? { isOpen: true } : {});
     await write(changes);
     retryMs = FIRST_RETRY_MS;
@@ -256,7 +213,7 @@ export function createShelf<Value>(
   }
 
   /** One at a time, so that writes never overtake each other. */
-  function sync(first?: 'list' | 'open'): Promise<void> {
+  function sync(first?: Look): Promise<void> {
     if (first) {
       wanted.add(first);
     }

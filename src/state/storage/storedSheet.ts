@@ -2,29 +2,38 @@
 import * as v from 'valibot';
 import { ENTRY_KEYS } from '../entry/entryKeys';
 import { Input } from '../forms/input';
-import { Sheet } from '../forms/sheet';
+import { MOST_ROWS, Sheet, TypedValue } from '../forms/sheet';
+import { LENGTH_UNITS } from '../math/units';
 import { SETTING_OPTIONS } from '../settings';
 import { pack, quantitySchema, unpack } from './storedQuantity';
 
-const MOST_ITEMS = 200;
-const USUAL_RESOLUTION = 16;
+const USUAL_DENOMINATOR = 16;
 
 const ENTRY_SCRIPT = new RegExp(
   `^( |${ENTRY_KEYS.map(key => (/[a-z]/.test(key) ? `${key}\\b` : `[${key}]`)).join('|')})*$`,
 );
 
-const keysSchema = v.pipe(v.string(), v.regex(ENTRY_SCRIPT));
+export const timeSchema = v.pipe(
+  v.string(),
+  v.check(text => !isNaN(Date.parse(text))),
+);
+
+const bareUnit = {
+  si: v.boolean(),
+  unit: v.optional(v.picklist(LENGTH_UNITS)),
+};
 
 export const fullInputSchema = v.union([
   v.object({
-    keys: keysSchema,
+    keys: v.pipe(v.string(), v.regex(ENTRY_SCRIPT)),
+    /** The denominator of a bare `3 /`. */
     per: v.picklist(SETTING_OPTIONS.fractionDenominator),
-    si: v.boolean(),
+    ...bareUnit,
   }),
-  v.object({ recalled: quantitySchema, si: v.boolean() }),
+  v.object({ recalled: quantitySchema, ...bareUnit }),
 ]);
 
-type StoredInput = string | v.InferOutput<typeof fullInputSchema>;
+export type StoredInput = string | v.InferOutput<typeof fullInputSchema>;
 
 /** Keys alone stand for keys typed in inch-pound units, at 1/16. Saved can hold 400,000 of them. */
 const isInput = (data: unknown): boolean =>
@@ -32,83 +41,118 @@ const isInput = (data: unknown): boolean =>
     ? ENTRY_SCRIPT.test(data)
     : v.is(fullInputSchema, data);
 
+export const inputSchema = v.custom<StoredInput>(isInput);
+
+export const cellsSchema = v.custom<(StoredInput | null)[]>(
+  data =>
+    Array.isArray(data) &&
+    data.length <= MOST_ROWS &&
+    data.every(cell => cell === null || isInput(cell)),
+);
+
+export const valueSchema = v.object({
+  input: inputSchema,
+  kept: v.boolean(),
+  from: v.optional(v.string()),
+});
+
 export const sheetSchema = v.object({
   form: v.string(),
-  /** Oldest first. */
-  typed: v.array(
+  /** In the order typed. */
+  values: v.array(v.object({ field: v.string(), ...valueSchema.entries })),
+  choices: v.record(v.string(), v.string()),
+  columns: v.array(
     v.object({
       field: v.string(),
-      input: v.custom<StoredInput>(isInput),
-      age: v.picklist(['new', 'old', 'carried']),
+      cells: cellsSchema,
+      newRows: v.array(v.number()),
     }),
   ),
-  choices: v.record(v.string(), v.string()),
-  items: v.custom<(StoredInput | null)[]>(
-    data =>
-      Array.isArray(data) &&
-      data.length <= MOST_ITEMS &&
-      data.every(item => item === null || isInput(item)),
+  texts: v.record(
+    v.string(),
+    v.pipe(v.array(v.string()), v.maxLength(MOST_ROWS)),
   ),
-  /** Those typed since the last Solve. */
-  newItems: v.array(v.number()),
+  measuredAt: v.nullable(timeSchema),
+  defaultsFor: v.nullable(v.picklist(SETTING_OPTIONS.airUnits)),
 });
 
 export type StoredSheet = v.InferOutput<typeof sheetSchema>;
+type StoredValue = v.InferOutput<typeof valueSchema>;
 
 export const shortened = (
   input: v.InferOutput<typeof fullInputSchema>,
 ): StoredInput =>
-  'keys' in input && !input.si && input.per === USUAL_RESOLUTION
+  'keys' in input && !input.si && !input.unit && input.per === USUAL_DENOMINATOR
     ? input.keys
     : input;
 
-const packInput = (input: Input): StoredInput =>
-  'keys' in input
-    ? shortened({ keys: input.keys, per: input.per as 16, si: input.si })
-    : { recalled: pack(input.recalled), si: input.si };
+function packInput(input: Input): StoredInput {
+  if ('recalled' in input) {
+    return { ...input, recalled: pack(input.recalled) };
+  }
+  const { defaultDenominator, ...rest } = input;
+  return shortened({ ...rest, per: defaultDenominator as 16 });
+}
 
 function unpackInput(stored: StoredInput): Input {
   if (typeof stored === 'string') {
-    return { keys: stored, per: USUAL_RESOLUTION, si: false };
+    return { keys: stored, defaultDenominator: USUAL_DENOMINATOR, si: false };
   }
-  return 'keys' in stored
-    ? stored
-    : { recalled: unpack(stored.recalled), si: stored.si };
+  if ('recalled' in stored) {
+    return { ...stored, recalled: unpack(stored.recalled) };
+  }
+  const { per, ...rest } = stored;
+  return { ...rest, defaultDenominator: per };
 }
 
-export const packSheet = (
-  form: string,
-  { typed, choices, items }: Sheet,
-): StoredSheet => ({
+export const packValue = (value: TypedValue): StoredValue => ({
+  ...value,
+  input: packInput(value.input),
+});
+
+export const unpackValue = (stored: StoredValue): TypedValue => ({
+  ...stored,
+  input: unpackInput(stored.input),
+});
+
+export const packSheet = (form: string, sheet: Sheet): StoredSheet => ({
+  ...sheet,
   form,
-  typed: typed.map(({ id, input, age }) => ({
-    field: id,
-    input: packInput(input),
-    age,
+  values: Object.entries(sheet.values).map(([field, value]) => ({
+    field,
+    ...packValue(value),
   })),
-  choices,
-  items: items.map(held => held && packInput(held.input)),
-  newItems: items.flatMap((held, index) => (held?.age === 'new' ? index : [])),
+  columns: Object.entries(sheet.columns).map(([field, cells]) => ({
+    field,
+    cells: cells.map(cell => cell && packInput(cell.input)),
+    newRows: cells.flatMap((cell, row) => (cell?.kept === false ? row : [])),
+  })),
+  texts: sheet.texts as StoredSheet['texts'],
 });
 
 export const unpackSheet = ({
-  typed,
+  values,
   choices,
-  items,
-  newItems,
+  columns,
+  texts,
+  measuredAt,
+  defaultsFor,
 }: StoredSheet): Sheet => ({
-  typed: typed.map(({ field, input, age }) => ({
-    id: field,
-    input: unpackInput(input),
-    age,
-  })),
-  choices,
-  items: items.map((input, index) =>
-    input === null
-      ? null
-      : {
-          input: unpackInput(input),
-          age: newItems.includes(index) ? 'new' : 'old',
-        },
+  values: Object.fromEntries(
+    values.map(({ field, ...value }) => [field, unpackValue(value)]),
   ),
+  choices,
+  columns: Object.fromEntries(
+    columns.map(({ field, cells, newRows }) => [
+      field,
+      cells.map((input, row) =>
+        input === null
+          ? null
+          : unpackValue({ input, kept: !newRows.includes(row) }),
+      ),
+    ]),
+  ),
+  texts,
+  measuredAt,
+  defaultsFor,
 });

@@ -1,41 +1,59 @@
-/** Work in progress: the calculation on the display, each job's forms, and the app's place among them. */
+/** Work in progress: the calculator, each job's forms, and the app's place among them. */
 import * as v from 'valibot';
-import { Format, validBy } from './format';
+import { MOST_ROWS } from '../forms/sheet';
 import { calculatorSchema } from './storedCalculator';
-import { sheetSchema } from './storedSheet';
+import { sheetSchema, timeSchema, valueSchema } from './storedSheet';
 
-const place = v.object({
-  field: v.string(),
-  index: v.nullable(
-    v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(200)),
+export const rowSchema = v.nullable(
+  v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(MOST_ROWS)),
+);
+
+const editorSchema = v.object({
+  sheet: sheetSchema,
+  solved: v.boolean(),
+  /** The sheet that the last Solve was pressed on, and the one that it left, while Backspace can reach them. */
+  solve: v.optional(
+    v.object({ submitted: sheetSchema, left: v.optional(sheetSchema) }),
+  ),
+  /** True where it is the sheet itself. */
+  lastProblem: v.union([v.boolean(), sheetSchema]),
+  isSameJob: v.boolean(),
+  focus: v.nullable(v.object({ field: v.string(), row: rowSchema })),
+  folds: v.array(v.string()),
+  /** The focused place before each key that Backspace can take back. */
+  undo: v.array(
+    v.object({
+      value: v.nullable(valueSchema),
+      measuredAt: v.nullable(timeSchema),
+      selected: v.boolean(),
+      signed: v.boolean(),
+      solved: v.boolean(),
+    }),
   ),
 });
 
-const workSchema = v.variant('kind', [
+const copy = { id: v.string(), signature: v.string() };
+
+export const otherWorkSchemas = [
   calculatorSchema,
-  v.object({
-    kind: v.literal('job'),
-    forms: v.array(
-      v.object({
-        sheet: sheetSchema,
-        solved: v.boolean(),
-        focus: v.nullable(place),
-        folds: v.array(v.string()),
-      }),
-    ),
-    before: v.array(sheetSchema),
-    saved: v.nullable(
-      v.object({ id: v.string(), name: v.string(), note: v.string() }),
-    ),
-  }),
   v.object({ kind: v.literal('tabs'), tabs: v.record(v.string(), v.string()) }),
   v.object({ kind: v.literal('told') }),
+] as const;
+
+export const workSchema = v.variant('kind', [
+  ...otherWorkSchemas,
+  v.object({
+    kind: v.literal('job'),
+    forms: v.array(editorSchema),
+    before: v.array(sheetSchema),
+    details: v.record(v.string(), v.string()),
+    name: v.string(),
+    note: v.string(),
+    saved: v.nullable(v.object({ ...copy, updatedAt: v.string() })),
+    inHistory: v.nullable(v.object(copy)),
+  }),
 ]);
 
 export type Work = v.InferOutput<typeof workSchema>;
 export type WorkOf<Kind extends Work['kind']> = Extract<Work, { kind: Kind }>;
-
-export const WORK: Format<Work> = {
-  version: 1,
-  readers: { 1: validBy(workSchema) },
-};
+export type StoredEditor = v.InferOutput<typeof editorSchema>;

@@ -43,6 +43,7 @@ const STORES = [
   database.history,
   database.saved,
   database.settings,
+  database.firm,
   database.memory,
   database.work,
 ].map(({ store }) => store);
@@ -104,6 +105,8 @@ const stringsIn = (app: App): Strings =>
       ? app.deviceLanguage
       : app.settings.language
   ];
+
+export const currentStrings = (): Strings => stringsIn(useApp.getState());
 
 export const useStrings = (): Strings => useApp(stringsIn);
 

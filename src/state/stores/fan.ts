@@ -1,34 +1,94 @@
 /** What the user does to the fan job as a whole. */
-import { submit } from '../forms/edit/editor';
+import { Form } from '../forms/define/form';
+import { focusOn } from '../forms/edit/editor';
+import { submit } from '../forms/edit/submit';
 import { Input } from '../forms/input';
-import { BLANK_JOB, editorIn, Job } from '../forms/job';
-import { isFilled } from '../forms/sheet';
-import { formById, jobIdOf } from '../panels';
+import {
+  BLANK_JOB,
+  editorIn,
+  Job,
+  sheetIn,
+  withEditor,
+} from '../forms/job/job';
+import { Solving, solveWithout } from '../forms/job/solveJob';
+import { mapValues } from '../forms/sheet';
+import { solutionOf } from '../forms/solve/solve';
 import { fanLaws } from '../panels/fan/fanLaws/form';
-import { NamedReport } from '../panels/fan/job/export';
-import { carry, formInError, measureAgain } from '../panels/fan/job/job';
-import { reportOf } from '../panels/fan/job/report';
+import { Source } from '../panels/fan/job/link';
+import {
+  clearReadings,
+  DriveSetting,
+  formInError,
+  isMeasured,
+  measureAgain,
+  readAgain,
+  take,
+  withFirstPass,
+} from '../panels/fan/job/steps';
+import { outlets } from '../panels/fan/outlets/form';
+import { stepsOf } from '../panels/fan/outlets/walk';
 import { traverse } from '../panels/fan/traverse/form';
 import { Settings } from '../settings';
-import { SavedRecord } from '../storage/rows';
-import type { Strings } from '../strings/types';
 import { currentSettings } from './data';
-import { edit, jobOf, replaceJob, setJob, showTab } from './jobs';
-import { unpackAll } from './storedJob';
+import { keptInHistory } from './jobHistory';
+import {
+  changeJob,
+  edit,
+  editorOf,
+  jobOf,
+  linked,
+  replaceJob,
+  setJob,
+  setTab,
+  showTab,
+  tabOf,
+} from './jobs';
 
-const REPORTS_AT_ONCE = 20;
+/** Where Balance keeps its step. */
+export const BALANCE = 'balance';
 
 export const fanJob = (): Job => jobOf(fanLaws);
 
-/** `asked` is the answer to whether it is the same fan, if there was anything to ask about. */
-export function carryToFanLaws(asked?: 'same' | 'other'): void {
-  const next = carry(fanJob(), asked !== 'other', currentSettings());
+/** For another fan, nothing is kept but what was typed in the source. */
+export function takeIntoFanLaws(source: Source, isSameFan = true): void {
+  const job = fanJob();
+  const editor = editorIn(job, source.form);
+  const sheet = mapValues(editor.sheet, value => (value.from ? null : value));
+  const start = isSameFan
+    ? job
+    : linked(
+        fanLaws,
+        withEditor(
+          BLANK_JOB,
+          source.form,
+          submit(source.form, { ...editor, sheet }, currentSettings()),
+        ),
+      );
+  const next = linked(fanLaws, take(start, source, currentSettings()), start);
   showTab('fan', fanLaws.id);
-  if (asked) {
-    replaceJob(fanLaws, 'formReplaced', next);
-  } else {
+  if (isSameFan) {
     setJob(fanLaws, next);
+  } else {
+    replaceJob(fanLaws, 'newFan', next);
   }
+}
+
+/** Outlets that were read again by typing over them keep their first pass too. */
+export function solveAsSameFan(
+  job: Job,
+  form: Form,
+  settings: Settings,
+): Solving {
+  const editor = editorIn(job, form);
+  const { sheet, lastProblem } = editor;
+  const next =
+    form === outlets && lastProblem
+      ? withEditor(job, form, {
+          ...editor,
+          sheet: withFirstPass(sheet, lastProblem, settings),
+        })
+      : job;
+  return solveWithout(next, form, [], settings);
 }
 
 /** Goes to the form that has an error, and says whether there was one. */
@@ -41,67 +101,64 @@ export function showAnyError(): boolean {
   return form !== undefined;
 }
 
+/** Goes to the first table that had readings, unless it is told which, or the setting is still to be typed. */
 export function startMeasuringAgain(
-  settingId: string,
+  setting: DriveSetting | null,
   set: Input | null | 'ask',
+  startAt = [traverse, outlets].find(form =>
+    isMeasured(sheetIn(fanJob(), form), form),
+  ),
 ): void {
-  const hadReadings = editorIn(fanJob(), traverse).sheet.items.some(isFilled);
-  showTab('fan', set !== 'ask' && hadReadings ? traverse.id : fanLaws.id);
-  replaceJob(fanLaws, 'measuringAgain', measureAgain(fanJob(), settingId, set));
-}
-
-export function startNewFan(): void {
-  showTab('fan', traverse.id);
-  replaceJob(fanLaws, 'newFan', BLANK_JOB);
-}
-
-export function reportFor(
-  { editors, before, saved }: Job,
-  settings: Settings,
-  strings: Strings,
-): NamedReport {
-  const sheets = Object.fromEntries(
-    Object.entries(editors).map(([id, { sheet }]) => [id, sheet]),
+  showTab('fan', (set !== 'ask' && startAt ? startAt : fanLaws).id);
+  setJob(fanLaws, keptInHistory(fanJob()));
+  changeJob(
+    fanLaws,
+    'measuringAgain',
+    measureAgain(fanJob(), setting, set, currentSettings()),
   );
-  return {
-    name: saved?.name ?? '',
-    note: saved?.note ?? '',
-    time: new Date().toISOString(),
-    report: reportOf(sheets, before, settings, strings),
-  };
 }
 
-export function isFanJob(
-  record: SavedRecord,
-): record is Extract<SavedRecord, { kind: 'inputs' }> {
-  const form = record.kind === 'inputs' && formById(record.form);
-  return Boolean(form && jobIdOf(form) === jobIdOf(fanLaws));
+export function startReadingAgain(): void {
+  setJob(outlets, keptInHistory(fanJob()));
+  changeJob(outlets, 'readingAgain', readAgain(fanJob(), currentSettings()));
 }
 
-/** A thousand long traverses take seconds, so it lets the screen draw between them. */
-export async function savedReports(
-  records: readonly SavedRecord[],
-  settings: Settings,
-  strings: Strings,
-  onProgress: (done: number, of: number) => void,
-): Promise<NamedReport[]> {
-  const fans = records.filter(isFanJob);
-  const reports = [];
-  for (const { name, note, updatedAt, sheets, before } of fans) {
-    const report = reportOf(
-      unpackAll(sheets) ?? {},
-      unpackAll(before),
-      settings,
-      strings,
-    );
-    if (
-      reports.push({ name, note, time: updatedAt, report }) %
-        REPORTS_AT_ONCE ===
-      0
-    ) {
-      onProgress(reports.length, fans.length);
-      await new Promise(resume => setTimeout(resume));
-    }
-  }
-  return reports;
+export function clearReadingsOf(form: Form): void {
+  setJob(form, keptInHistory(fanJob()));
+  changeJob(form, 'readingsCleared', clearReadings(fanJob(), form));
+}
+
+/** Balance is on for as long as the keypad is on the key's reading. */
+export function goToBalanceStep(step: number): void {
+  setTab(BALANCE, String(step));
+  edit(outlets, editor =>
+    focusOn({ ...editor, isSameJob: true }, { id: 'keyAgain' }),
+  );
+}
+
+/** A reading that is being typed is taken first, so that the target it gives is seen before the next damper. */
+export function advanceBalance(): void {
+  const { sheet, selected } = editorOf(outlets);
+  const solution = solutionOf(outlets, sheet, currentSettings());
+  const at = Number(tabOf(BALANCE) ?? 0);
+  const staysHere =
+    !solution || (!selected && stepsOf(solution)[at]?.does === 'set');
+  goToBalanceStep(staysHere ? at : at + 1);
+}
+
+export const stopBalancing = (): void =>
+  edit(outlets, editor => ({
+    ...submit(outlets, editor, currentSettings()),
+    isSameJob: true,
+  }));
+
+/** The next fan starts where this one did. */
+export function startNewFan(): void {
+  const job = fanJob();
+  const sheets = job.before ?? {};
+  const first = [traverse, outlets].find(form =>
+    isMeasured(sheets[form.id] ?? sheetIn(job, form), form),
+  );
+  showTab('fan', (first ?? fanLaws).id);
+  replaceJob(fanLaws, 'newFan', BLANK_JOB);
 }

@@ -1,95 +1,203 @@
 /** What the user does to a form. */
+import { Table } from '../forms/define/field';
 import { Form } from '../forms/define/form';
-import { variantOf } from '../forms/define/layout';
+import { columnsOf, variantOf } from '../forms/define/layout';
 import { choose } from '../forms/edit/choose';
 import {
-  BLANK_EDITOR,
-  editorFor,
-  shownOutcome,
-  submit,
+  Editor,
+  focusOf,
+  focusOn,
+  isSolved,
+  placeOf,
+  reselect,
 } from '../forms/edit/editor';
+import { rowsIn } from '../forms/edit/next';
 import { PadKey, pressPad } from '../forms/edit/pad';
 import { fill } from '../forms/edit/script';
-import { BLANK_JOB, isBlankJob, withEditor } from '../forms/job';
-import { isFilled, signatureOf } from '../forms/sheet';
-import { Failure } from '../forms/solve/failure';
-import { panelOf } from '../panels';
-import { DEFAULT_SETTINGS } from '../settings';
+import { editorFor } from '../forms/edit/submit';
+import { BLANK_JOB, Job, withEditor } from '../forms/job/job';
+import { Question, solveJob, Solving } from '../forms/job/solveJob';
+import { MOST_ROWS, withRowMoved, withText } from '../forms/sheet';
+import { jobKindOf, panelOf } from '../panels';
+import { DEFAULT_SETTINGS, Settings } from '../settings';
+import { ONLY } from '../storage/database';
 import { PanelId } from '../strings/catalogue';
+import type { Notice } from '../strings/types';
 import { displayValue } from './calculator';
-import { currentSettings } from './data';
-import { keepUnsolved, recordSolve } from './jobHistory';
-import { edit, editorOf, jobOf, replaceJob, showTab } from './jobs';
-import { notify } from './notices';
+import { currentSettings, database } from './data';
+import { keptInHistory, withSolveRecorded } from './jobHistory';
+import {
+  changeJob,
+  edit,
+  editorOf,
+  jobOf,
+  linked,
+  replaceJob,
+  setJob,
+  showTab,
+} from './jobs';
+import { notify, revertible, withdrawUndo } from './notices';
 
-export function pressPadKey(form: Form, key: PadKey): void {
-  const editor = editorOf(form);
-  const next = pressPad(
-    form,
-    editor,
-    key,
-    currentSettings(),
-    key === 'recall' ? displayValue() : null,
+const editWithUndo = (form: Form, notice: Notice, editor: Editor): void =>
+  changeJob(form, notice, withEditor(jobOf(form), form, editor));
+
+/** A job of several forms is reported, and keeps who measured it. */
+function stampFirm(form: Form): void {
+  const job = jobOf(form);
+  const firm = Object.entries(
+    database.firm.store.getState().values.get(ONLY) ?? {},
   );
-  if (typeof next === 'string') {
-    notify(next);
-  } else if (key === 'clear' && next.sheet.items !== editor.sheet.items) {
-    replaceJob(form, 'itemCleared', withEditor(jobOf(form), form, next));
-  } else {
-    edit(form, () => next);
+  const changed = firm.filter(([id, text]) => text && job.details[id] !== text);
+  if (jobKindOf(form).forms.length > 1 && changed.length > 0) {
+    setJob(form, {
+      ...job,
+      details: { ...job.details, ...Object.fromEntries(changed) },
+    });
   }
+}
+
+/** Gives the way to make it as if the key had never been touched. */
+export function pressPadKey(form: Form, key: PadKey): () => void {
+  const [job, before] = [jobOf(form), editorOf(form)];
+  const revert = revertible(() => setJob(form, job));
+  const { editor, refusal } = pressPad(form, before, key, {
+    settings: currentSettings(),
+    display: key === 'recall' ? displayValue() : null,
+    now: new Date().toISOString(),
+  });
+  const clearsCell =
+    key === 'clear' &&
+    editor.sheet !== before.sheet &&
+    typeof editor.focus !== 'string' &&
+    editor.focus.row !== undefined;
+  if (clearsCell) {
+    editWithUndo(form, 'cellCleared', editor);
+  } else {
+    edit(form, () => editor);
+  }
+  if (refusal) {
+    notify(refusal);
+  } else if (
+    key !== 'back' &&
+    editor.sheet.measuredAt !== before.sheet.measuredAt
+  ) {
+    stampFirm(form);
+  }
+  return revert;
 }
 
 export function chooseOption(form: Form, id: string, option: string): void {
   const editor = editorOf(form);
   const next = choose(form, editor, id, option, currentSettings());
-  if (
-    next.sheet.items !== editor.sheet.items &&
-    editor.sheet.items.some(isFilled)
-  ) {
-    replaceJob(form, 'itemsRelabelled', withEditor(jobOf(form), form, next));
+  const isRelabelled = Object.entries(editor.sheet.columns).some(
+    ([column, cells]) => next.sheet.columns[column] !== cells,
+  );
+  if (isRelabelled) {
+    editWithUndo(form, 'columnRelabelled', next);
   } else {
     edit(form, () => next);
   }
 }
 
-/** A Solve that asks what the last one asked adds nothing to History. */
-export function solveForm(panel: PanelId, form: Form): void {
-  const settings = currentSettings();
-  const last = editorOf(form).solve?.sheet;
-  edit(form, editor => submit(form, editor, settings));
-  const outcome = shownOutcome(form, editorOf(form), settings);
-  if (outcome && !(outcome instanceof Failure)) {
-    const isRepeat =
-      last &&
-      signatureOf(variantOf(form, last.choices), last) ===
-        signatureOf(outcome.variant, outcome.sheet);
-    if (!isRepeat) {
-      recordSolve(panel, jobOf(form), outcome);
-    }
+export type Solver = (job: Job, form: Form, settings: Settings) => Solving;
+
+/** Solves, by default with nothing yet answered. Gives what must be asked first, if anything. */
+export function solveForm(
+  panel: PanelId,
+  form: Form,
+  solve: Solver = solveJob,
+): Question | undefined {
+  const was = jobOf(form);
+  const solving = solve(was, form, currentSettings());
+  withdrawUndo();
+  if (solving.question) {
+    setJob(form, linked(form, solving.job, was, form));
+    return solving.question;
   }
+  const { job, ended } = solving;
+  if (ended) {
+    keptInHistory(linked(form, ended, was));
+  }
+  setJob(
+    form,
+    withSolveRecorded(
+      linked(form, job, ended ? BLANK_JOB : was, form),
+      form,
+      panel,
+    ),
+  );
+  if (ended) {
+    stampFirm(form);
+  }
+  return undefined;
 }
 
-export function clearForm(form: Form): void {
-  const next = withEditor(jobOf(form), form, BLANK_EDITOR);
-  // What is typed next may be another job, so it must not pass for the saved one.
-  replaceJob(
-    form,
-    'formCleared',
-    isBlankJob(next) ? BLANK_JOB : { ...next, saved: null },
-  );
-}
+export const startNewJob = (form: Form): void =>
+  replaceJob(form, 'newJob', BLANK_JOB);
 
 /** Gives the panel to show. */
 export function loadExample(form: Form, from?: PanelId): PanelId {
   const panel = panelOf(form, from);
   const sheet = fill(form, form.example.inputs, DEFAULT_SETTINGS);
-  showTab(panel, form.id);
-  keepUnsolved(jobOf(form));
-  replaceJob(
+  const job = withEditor(
+    BLANK_JOB,
     form,
-    'exampleLoaded',
-    withEditor(BLANK_JOB, form, editorFor(form, sheet, currentSettings())),
+    editorFor(form, sheet, currentSettings()),
   );
+  showTab(panel, form.id);
+  replaceJob(form, 'exampleLoaded', linked(form, job, BLANK_JOB));
   return panel;
+}
+
+/** A name changes no answer, so a solved form stays solved. */
+export const nameRow = (
+  form: Form,
+  id: string,
+  row: number,
+  name: string,
+): void =>
+  edit(form, editor => {
+    const sheet = withText(editor.sheet, id, row, name);
+    const solve =
+      editor.solve && isSolved(editor)
+        ? {
+            submitted: withText(editor.solve.submitted, id, row, name),
+            left: sheet,
+          }
+        : null;
+    return reselect({ ...editor, sheet, solve });
+  });
+
+/** The keypad goes to the new row, or to the first blank cell once one is removed. */
+export function moveRow(
+  form: Form,
+  table: Table,
+  row: number,
+  change: 'insert' | 'remove',
+): void {
+  const editor = editorOf(form);
+  const columns = columnsOf(variantOf(form, editor.sheet.choices), table);
+  if (change === 'insert' && rowsIn(form, editor.sheet, table) >= MOST_ROWS) {
+    notify('tableFull');
+    return;
+  }
+  const sheet = withRowMoved(
+    editor.sheet,
+    columns.map(({ id }) => id),
+    row,
+    change,
+  );
+  const first = columns.find(({ role }) => role === 'input');
+  const focus = focusOf(form, editor, currentSettings());
+  const field =
+    typeof focus !== 'string' && focus.field.table ? focus.field : first;
+  if (change === 'insert' && first) {
+    edit(form, () => focusOn({ ...editor, sheet }, { id: first.id, row }));
+  } else if (field) {
+    editWithUndo(
+      form,
+      'rowRemoved',
+      focusOn({ ...editor, sheet }, placeOf(field, sheet)),
+    );
+  }
 }

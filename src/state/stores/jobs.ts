@@ -1,19 +1,29 @@
 /** Every form's values, by job, and the tab that each panel is on. */
+import { useRef } from 'react';
 import { create } from 'zustand';
 import { Form } from '../forms/define/form';
 import { Editor } from '../forms/edit/editor';
-import { BLANK_JOB, editorIn, isBlankJob, Job, withEditor } from '../forms/job';
-import { formById, jobIdOf, panelOf } from '../panels';
-import { StoredInputs } from '../storage/rows';
+import {
+  BLANK_JOB,
+  editorIn,
+  isBlankJob,
+  Job,
+  signatureOf,
+  withEditor,
+} from '../forms/job/job';
+import { isEmpty } from '../forms/sheet';
+import { formById, jobKindOf, PANELS, panelOf } from '../panels';
+import { HistoryRecord, SavedJob } from '../storage/rows';
 import { PanelId } from '../strings/catalogue';
 import type { Notice } from '../strings/types';
 import { currentSettings, database, whenWorkIsRead } from './data';
-import { keepUnsolved } from './jobHistory';
-import { notify, withdrawUndo } from './notices';
-import { packWork, unpackInputs, unpackWork } from './storedJob';
+import { keptInHistory } from './jobHistory';
+import { leaveNotice, notify, withdrawUndo } from './notices';
+import { packWork, unpackJob, unpackWork } from './storedJob';
 
 interface Jobs {
   readonly jobs: Readonly<Record<string, Job>>;
+  /** By panel. A screen with steps of its own keeps its place here too. */
   readonly tabs: Readonly<Record<string, string>>;
 }
 
@@ -33,13 +43,14 @@ whenWorkIsRead(work => {
 });
 
 database.whenWorkIsDisplaced(work => {
-  if (work.kind === 'job' && keepUnsolved(unpackWork(work), 1)) {
+  const job = work.kind === 'job' && unpackWork(work);
+  if (job && keptInHistory(job) !== job) {
     notify('keptInHistory');
   }
 });
 
 const jobIn = ({ jobs }: Jobs, form: Form): Job =>
-  jobs[jobIdOf(form)] ?? BLANK_JOB;
+  jobs[jobKindOf(form).id] ?? BLANK_JOB;
 
 export const jobOf = (form: Form): Job => jobIn(useJobs.getState(), form);
 
@@ -48,61 +59,109 @@ export const editorOf = (form: Form): Editor => editorIn(jobOf(form), form);
 export const useJob = <Part>(form: Form, part: (job: Job) => Part): Part =>
   useJobs(state => part(jobIn(state, form)));
 
-export const useEditor = (form: Form): Editor =>
-  useJob(form, job => editorIn(job, form));
+/** Stays the same editor for as long as the current one `isAlike`. */
+export function useEditor(
+  form: Form,
+  isAlike?: (one: Editor, other: Editor) => boolean,
+): Editor {
+  const shown = useRef<Editor>(null);
+  return useJob(form, job => {
+    const editor = editorIn(job, form);
+    if (!shown.current || !isAlike?.(shown.current, editor)) {
+      shown.current = editor;
+    }
+    return shown.current;
+  });
+}
 
-export const useTab = (panel: PanelId): string | undefined =>
-  useJobs(({ tabs }) => tabs[panel]);
+export const useTab = (of: string): string | undefined =>
+  useJobs(({ tabs }) => tabs[of]);
 
-export function showTab(panel: PanelId, tab: string): void {
-  const tabs = { ...useJobs.getState().tabs, [panel]: tab };
-  withdrawUndo();
+export const tabOf = (of: string): string | undefined =>
+  useJobs.getState().tabs[of];
+
+export function setTab(of: string, tab: string): void {
+  const tabs = { ...useJobs.getState().tabs, [of]: tab };
   useJobs.setState({ tabs });
   database.keepWork(TABS_ID, () => ({ kind: 'tabs', tabs }));
 }
 
+/** Puts a job in place just as it is. */
 export function setJob(form: Form, job: Job): void {
-  const id = jobIdOf(form);
+  const { id } = jobKindOf(form);
   useJobs.setState(({ jobs }) => ({ jobs: { ...jobs, [id]: job } }));
   database.keepWork(id, () => packWork(job));
 }
 
+/** The job with its other forms brought into line with what has changed since it `was`. */
+export const linked = (form: Form, job: Job, was = job, typingIn?: Form): Job =>
+  jobKindOf(form).link?.(job, was, currentSettings(), typingIn) ?? job;
+
+export function showTab(panel: PanelId, tab: string): void {
+  const [form] = PANELS[panel];
+  const job = linked(form, jobOf(form));
+  leaveNotice();
+  if (job !== jobOf(form)) {
+    setJob(form, job);
+  }
+  setTab(panel, tab);
+}
+
 export function edit(form: Form, change: (editor: Editor) => Editor): void {
-  const editor = editorOf(form);
+  const [job, editor] = [jobOf(form), editorOf(form)];
   const next = change(editor);
   // Undo would also take back later typing, so the offer ends with the next edit.
   if (next.sheet !== editor.sheet) {
     withdrawUndo();
   }
   if (next !== editor) {
-    setJob(form, withEditor(jobOf(form), form, next));
+    setJob(form, linked(form, withEditor(job, form, next), job, form));
   }
 }
 
-/** Offers the job back, if it held anything. */
-export function replaceJob(form: Form, notice: Notice, next: Job): void {
+/** A change within the job, with Undo. */
+export function changeJob(form: Form, notice: Notice, next: Job): void {
   const job = jobOf(form);
+  setJob(form, linked(form, next, job, form));
+  notify(notice, () => setJob(form, job));
+}
+
+/** Leaving a job never destroys it: it goes to History, and is offered back. */
+export function replaceJob(form: Form, notice: Notice, next: Job): void {
+  const job = keptInHistory(jobOf(form));
   setJob(form, next);
   if (!isBlankJob(job)) {
     notify(notice, () => setJob(form, job));
   }
 }
 
+export type JobRecord = SavedJob | Extract<HistoryRecord, { kind: 'solve' }>;
+
 /** Brings back a whole job from History or Saved. Gives the panel to show. */
-export function openInputs(
-  inputs: StoredInputs,
-  saved: Job['saved'] = null,
-): PanelId | null {
-  const form = formById(inputs.form);
-  if (!form) {
+export function openJob(id: string, record: JobRecord): PanelId | null {
+  const stored = formById(record.form);
+  if (!stored) {
     return null;
   }
-  const panel = panelOf(form, inputs.panel);
-  showTab(panel, form.id);
-  keepUnsolved(jobOf(form));
-  replaceJob(form, 'formReplaced', {
-    ...unpackInputs(inputs, currentSettings()),
-    saved,
+  const { name, note } = record;
+  const job = linked(stored, {
+    ...unpackJob(record, currentSettings()),
+    name,
+    note,
   });
+  const form =
+    [stored, ...jobKindOf(stored).forms].find(
+      one => !isEmpty(editorIn(job, one).sheet),
+    ) ?? stored;
+  const panel = panelOf(form, record.panel);
+  const copy = { id, signature: signatureOf(job) };
+  showTab(panel, record.tab ?? form.id);
+  replaceJob(
+    form,
+    'jobOpened',
+    record.kind === 'inputs'
+      ? { ...job, saved: { ...copy, updatedAt: record.updatedAt } }
+      : { ...job, inHistory: copy },
+  );
   return panel;
 }

@@ -4,12 +4,12 @@ import type { Notice } from '../strings/types';
 const SHOWN_MS = 2500;
 const SHOWN_LONGER_MS = 7000;
 
+/** These are about storage, and not about the screen that happens to show them. */
 const NEED_READING: readonly Notice[] = [
   'couldNotSave',
   'couldNotRead',
   'unreadable',
   'newerData',
-  'savedForNow',
   'keptInHistory',
 ];
 
@@ -26,9 +26,20 @@ let timer: ReturnType<typeof setTimeout> | undefined;
 
 export const dismissNotice = (): void => useNotice.setState({ notice: null });
 
-/** An Undo makes sense only where it was offered, and until the next edit. */
-export function withdrawUndo(offered = useNotice.getState().notice): void {
-  if (offered?.undo && offered === useNotice.getState().notice) {
+/** An Undo makes sense only until the next edit. */
+export function withdrawUndo(): void {
+  if (useNotice.getState().notice?.undo) {
+    dismissNotice();
+  }
+}
+
+/** A notice ends with the screen or tab that showed it. */
+export function leaveNotice(shown = useNotice.getState().notice): void {
+  if (
+    shown &&
+    shown === useNotice.getState().notice &&
+    !NEED_READING.includes(shown.id)
+  ) {
     dismissNotice();
   }
 }

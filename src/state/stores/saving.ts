@@ -1,46 +1,51 @@
+/** Putting results and jobs in Saved, and keeping an open job's tie to its item true. */
 import { mainLine } from '../calculator/readout';
 import { Form } from '../forms/define/form';
-import { isBlankJob, Job } from '../forms/job';
-import { FORMS } from '../panels';
+import { isBlankJob, Job, signatureOf } from '../forms/job/job';
 import { Quantity } from '../math/quantity';
-import { askToKeepData } from '../storage/device';
-import { Naming, SavedContent } from '../storage/rows';
+import { isSameName, unusedName } from '../naming';
+import { FORMS } from '../panels';
+import { Naming, SavedContent, SavedRecord } from '../storage/rows';
 import { pack } from '../storage/storedQuantity';
-import { PanelId } from '../strings/catalogue';
 import { displayValue, useCalculator } from './calculator';
 import { currentSettings, database } from './data';
-import { jobOf, setJob } from './jobs';
+import { jobOf, linked, setJob } from './jobs';
 import { notify } from './notices';
-import { packInputs } from './storedJob';
+import { packJob } from './storedJob';
 
 /** What is waiting for its name. */
 export interface ToSave {
   readonly content: SavedContent;
-  /** The item that it may update. */
-  readonly earlier: Job['saved'];
+  /** For a job, one of its forms. */
   readonly form?: Form;
 }
 
-const TOLD_ID = 'homeScreen';
+export const savedItem = (id: string): SavedRecord | undefined =>
+  database.saved.store.getState().values.get(id);
 
-const isKept = askToKeepData();
+/** The item that a job may update. */
+export const itemOf = ({ form }: Pick<ToSave, 'form'>): Job['saved'] => {
+  const saved = form && jobOf(form).saved;
+  return saved && database.saved.ids().includes(saved.id) ? saved : null;
+};
 
 /** Refuses before the name is typed, not after. */
 function offer(toSave: ToSave | null): ToSave | null {
   const refusal = !toSave
     ? 'nothingToSave'
-    : database.isSavedFull() && !toSave.earlier && 'savedFull';
+    : database.isSavedFull() && !itemOf(toSave) && 'savedFull';
   if (refusal) {
     notify(refusal);
   }
   return refusal ? null : toSave;
 }
 
-export const resultToSave = (value: Quantity, text: string): ToSave | null =>
-  offer({
-    content: { kind: 'result', result: pack(value), text },
-    earlier: null,
-  });
+export const resultToSave = (
+  value: Quantity,
+  text: string,
+  source?: { form: string; field: string },
+): ToSave | null =>
+  offer({ content: { kind: 'result', result: pack(value), text, source } });
 
 export function displayToSave(): ToSave | null {
   const value = displayValue();
@@ -54,51 +59,113 @@ export function displayToSave(): ToSave | null {
     : offer(null);
 }
 
-export function inputsToSave(panel: PanelId, form: Form): ToSave | null {
-  const job = jobOf(form);
-  const earlier =
-    job.saved && database.saved.ids().includes(job.saved.id) ? job.saved : null;
+export function jobToSave(
+  panel: string,
+  form: Form,
+  tab?: string,
+): ToSave | null {
+  const job = linked(form, jobOf(form));
+  setJob(form, job);
   return offer(
     isBlankJob(job)
       ? null
       : {
-          content: { kind: 'inputs', ...packInputs(panel, form.id, job) },
-          earlier,
+          content: { kind: 'inputs', ...packJob(panel, form.id, job), tab },
           form,
         },
   );
 }
 
-/** Says "Saved" only once it is written. */
-export async function save(
-  { content, earlier, form }: ToSave,
-  naming: Naming,
-  updates: boolean,
-): Promise<void> {
-  const saving = database.save(
-    content,
-    naming,
-    updates ? earlier?.id : undefined,
+/** Whether something else, such as another browser tab, has changed the item since the job was opened. */
+export async function hasChangedElsewhere({
+  id,
+  updatedAt,
+}: NonNullable<Job['saved']>): Promise<boolean> {
+  await database.saved.sync({ id });
+  return (
+    updatedAt !== '' && (savedItem(id)?.updatedAt ?? updatedAt) !== updatedAt
   );
+}
+
+/** Starts early, so that the names are in by the time that one has been typed. */
+export const readSavedNames = (): Promise<void> =>
+  database.saved.sync('unread');
+
+export async function itemNamed(name: string): Promise<string | undefined> {
+  if (!database.saved.store.getState().isOpen) {
+    await readSavedNames();
+  }
+  const items = [...database.saved.store.getState().values];
+  return items.find(([, item]) => isSameName(item.name, name))?.[0];
+}
+
+export const freeName = (name: string): string =>
+  unusedName(
+    name,
+    [...database.saved.store.getState().values.values()].map(item => item.name),
+  );
+
+function changeJobsOf(id: string, change: (job: Job) => Job): void {
+  for (const form of FORMS) {
+    if (jobOf(form).saved?.id === id) {
+      setJob(form, change(jobOf(form)));
+    }
+  }
+}
+
+const untie = (job: Job): Job => ({ ...job, name: '', note: '', saved: null });
+
+/** With an `id`, it takes that item's place, with Undo. Says "Saved" only once it is written. */
+export async function save(
+  { content, form }: ToSave,
+  naming: Naming,
+  id?: string,
+): Promise<void> {
+  const old = id === undefined ? undefined : savedItem(id);
+  const saving = database.save(content, naming, id);
   if (!saving) {
     notify('savedFull');
     return;
   }
-  if (form) {
-    setJob(form, { ...jobOf(form), saved: { id: saving.id, ...naming } });
+  const job = form && jobOf(form);
+  changeJobsOf(saving.id, untie);
+  if (form && job) {
+    const saved = {
+      id: saving.id,
+      signature: signatureOf(job),
+      updatedAt: saving.updatedAt,
+    };
+    setJob(form, { ...job, ...naming, saved });
   }
+  const undo = (item: SavedRecord): void => {
+    database.putSaved(new Map([[saving.id, item]]));
+    changeJobsOf(saving.id, open => ({
+      ...open,
+      name: job?.name ?? '',
+      note: job?.note ?? '',
+      saved: job?.saved ?? null,
+    }));
+  };
   await saving.landed;
-  notify('saved');
-  if (!(await isKept) && !database.work.store.getState().values.has(TOLD_ID)) {
-    notify('savedForNow');
-    database.keepWork(TOLD_ID, () => ({ kind: 'told' }));
-  }
+  notify(old ? 'updated' : 'saved', old && (() => undo(old)));
 }
 
 /** A job that is open goes by the new name too. */
 export function rename(id: string, naming: Naming): void {
-  database.editSaved(id, naming);
-  FORMS.filter(form => jobOf(form).saved?.id === id).forEach(form =>
-    setJob(form, { ...jobOf(form), saved: { id, ...naming } }),
-  );
+  const was = savedItem(id)?.updatedAt;
+  const updatedAt = database.editSaved(id, naming);
+  changeJobsOf(id, job => ({
+    ...job,
+    ...naming,
+    saved:
+      job.saved && job.saved.updatedAt === was
+        ? { ...job.saved, updatedAt }
+        : job.saved,
+  }));
+}
+
+/** A job that is open keeps its values, and loses the name. */
+export function deleteItem(id: string): void {
+  database.deleteSaved(id);
+  changeJobsOf(id, untie);
 }

@@ -1,92 +1,164 @@
 /** A job, to and from what storage keeps of it. */
-import {
-  BLANK_EDITOR,
-  Editor,
-  editorFor,
-  isSolved,
-} from '../forms/edit/editor';
-import { Job } from '../forms/job';
-import { isEmpty, Sheet } from '../forms/sheet';
+import { BLANK_EDITOR, Editor, isSolved } from '../forms/edit/editor';
+import { editorFor } from '../forms/edit/submit';
+import { BLANK_JOB, Job, Sheets } from '../forms/job/job';
+import { allKept, isEmpty, Sheet, valueAt, withValue } from '../forms/sheet';
 import { formById } from '../panels';
 import { Settings } from '../settings';
-import { StoredInputs } from '../storage/rows';
-import { packSheet, StoredSheet, unpackSheet } from '../storage/storedSheet';
-import { WorkOf } from '../storage/work';
+import { StoredJob } from '../storage/rows';
+import {
+  packSheet,
+  packValue,
+  StoredSheet,
+  unpackSheet,
+  unpackValue,
+} from '../storage/storedSheet';
+import { StoredEditor, WorkOf } from '../storage/work';
 
-const packAll = (
-  sheets: Readonly<Record<string, Sheet>> | null,
-): StoredSheet[] =>
+const packAll = (sheets: Sheets | null): StoredSheet[] =>
   Object.entries(sheets ?? {}).map(([form, sheet]) => packSheet(form, sheet));
 
-export const unpackAll = (
-  sheets: readonly StoredSheet[],
-): Record<string, Sheet> | null =>
+export const unpackAll = (sheets: readonly StoredSheet[]): Sheets | null =>
   sheets.length > 0
     ? Object.fromEntries(sheets.map(sheet => [sheet.form, unpackSheet(sheet)]))
     : null;
 
-export const packWork = ({ editors, before, saved }: Job): WorkOf<'job'> => ({
+function packEditor(form: string, editor: Editor): StoredEditor {
+  const { sheet, focus, solve, lastProblem, undo } = editor;
+  const place = typeof focus === 'string' ? null : focus;
+  const solved = isSolved(editor);
+  return {
+    sheet: packSheet(form, sheet),
+    solved,
+    solve:
+      solve && (solved || undo.some(isSolved))
+        ? {
+            submitted: packSheet(form, solve.submitted),
+            left: solved ? undefined : packSheet(form, solve.left),
+          }
+        : undefined,
+    lastProblem:
+      lastProblem && lastProblem !== sheet
+        ? packSheet(form, lastProblem)
+        : lastProblem !== null,
+    isSameJob: editor.isSameJob,
+    focus: place && { field: place.id, row: place.row ?? null },
+    folds: [...editor.openFolds],
+    undo: undo.map(earlier => {
+      const value = place && valueAt(earlier.sheet, place);
+      return {
+        value: value && packValue(value),
+        measuredAt: earlier.sheet.measuredAt,
+        selected: earlier.selected,
+        signed: earlier.signed,
+        solved: isSolved(earlier),
+      };
+    }),
+  };
+}
+
+/** The focused value comes back selected, so that a digit never joins a number from before. */
+function unpackEditor(stored: StoredEditor): Editor {
+  const { solved, focus, lastProblem } = stored;
+  const sheet = unpackSheet(stored.sheet);
+  const orOwn = (other?: StoredSheet): Sheet =>
+    other ? unpackSheet(other) : sheet;
+  const solve =
+    solved || stored.solve
+      ? {
+          submitted: orOwn(stored.solve?.submitted),
+          left: orOwn(stored.solve?.left),
+        }
+      : null;
+  const place = focus && { id: focus.field, row: focus.row ?? undefined };
+  const editor: Editor = {
+    ...BLANK_EDITOR,
+    sheet,
+    focus: place ?? (solved ? 'away' : isEmpty(sheet) ? 'start' : 'end'),
+    openFolds: stored.folds,
+    solve,
+    lastProblem:
+      typeof lastProblem === 'object'
+        ? unpackSheet(lastProblem)
+        : lastProblem
+          ? sheet
+          : null,
+    isSameJob: stored.isSameJob,
+  };
+  return {
+    ...editor,
+    undo: stored.undo.flatMap(
+      ({ value, measuredAt, selected, signed, ...earlier }) =>
+        place
+          ? {
+              ...editor,
+              selected,
+              signed,
+              sheet:
+                earlier.solved && solve
+                  ? solve.left
+                  : {
+                      ...withValue(sheet, place, value && unpackValue(value)),
+                      measuredAt,
+                    },
+            }
+          : [],
+    ),
+  };
+}
+
+export const packWork = ({ editors, before, ...rest }: Job): WorkOf<'job'> => ({
+  ...rest,
   kind: 'job',
-  forms: Object.entries(editors).map(([form, editor]) => {
-    const { focus } = editor;
-    return {
-      sheet: packSheet(form, editor.sheet),
-      solved: isSolved(editor),
-      focus:
-        typeof focus === 'string'
-          ? null
-          : { field: focus.id, index: focus.index ?? null },
-      folds: [...editor.openFolds],
-    };
-  }),
+  forms: Object.entries(editors).map(([form, editor]) =>
+    packEditor(form, editor),
+  ),
   before: packAll(before),
-  saved,
 });
 
-export const unpackWork = ({ forms, before, saved }: WorkOf<'job'>): Job => ({
+export const unpackWork = ({
+  forms,
+  before,
+  details,
+  name,
+  note,
+  saved,
+  inHistory,
+}: WorkOf<'job'>): Job => ({
   editors: Object.fromEntries(
-    forms.map(({ sheet: stored, solved, focus, folds }): [string, Editor] => {
-      const sheet = unpackSheet(stored);
-      return [
-        stored.form,
-        {
-          ...BLANK_EDITOR,
-          sheet,
-          focus: focus
-            ? { id: focus.field, index: focus.index ?? undefined }
-            : solved
-              ? 'away'
-              : isEmpty(sheet)
-                ? 'start'
-                : 'end',
-          openFolds: folds,
-          solve: solved ? { sheet, before: sheet, replaced: [] } : null,
-        },
-      ];
-    }),
+    forms.map(stored => [stored.sheet.form, unpackEditor(stored)]),
   ),
   before: unpackAll(before),
+  details,
+  name,
+  note,
   saved,
+  inHistory,
 });
 
-export const packInputs = (
+/** Values are new in a row only where they were typed over a problem, and may be another's. */
+export const packJob = (
   panel: string,
   form: string,
-  { editors, before }: Job,
-): StoredInputs => ({
+  { editors, before, details }: Job,
+): StoredJob => ({
   panel,
   form,
-  sheets: Object.entries(editors).flatMap(([id, { sheet }]) =>
-    isEmpty(sheet) ? [] : packSheet(id, sheet),
+  sheets: Object.entries(editors).flatMap(([id, { sheet, lastProblem }]) =>
+    isEmpty(sheet) && Object.keys(sheet.values).length === 0
+      ? []
+      : packSheet(id, lastProblem ? sheet : allKept(sheet)),
   ),
   before: packAll(before),
+  details,
 });
 
 /** Each form is solved, if it solves. */
-export const unpackInputs = (
-  { sheets, before }: StoredInputs,
+export const unpackJob = (
+  { sheets, before, details }: StoredJob,
   settings: Settings,
 ): Job => ({
+  ...BLANK_JOB,
   editors: Object.fromEntries(
     sheets.flatMap(sheet => {
       const form = formById(sheet.form);
@@ -96,5 +168,5 @@ export const unpackInputs = (
     }),
   ),
   before: unpackAll(before),
-  saved: null,
+  details,
 });

@@ -1,114 +1,181 @@
-/** A row of History or Saved, in words. */
-import { Form, Note } from '../forms/define/form';
+/** A row of History or Saved, in at most four lines. */
+import { withLabel } from '../format/scales';
+import { Form } from '../forms/define/form';
 import { answersOf } from '../forms/present/answers';
-import { Message, noteMessage } from '../forms/present/messages';
-import { Figure, Line, linesOf, typedFigures } from '../forms/present/names';
+import { noteMessage, ownWarnings } from '../forms/present/messages';
+import { Figure, linesOf, nameOf, typedFigures } from '../forms/present/names';
 import { solutionOf } from '../forms/solve/solve';
 import { formById, panelOf } from '../panels';
+import { JOB_WORDS } from '../panels/fan/job/words';
+import { reportOf, sectionsOf } from '../panels/fan/report/report';
 import { Settings } from '../settings';
-import { HistoryRecord, StoredInputs } from '../storage/rows';
+import { HistoryRecord, SavedJob, SavedRecord } from '../storage/rows';
 import { unpackSheet } from '../storage/storedSheet';
+import { dayText, timeOf } from '../strings/describe';
 import type { Strings } from '../strings/types';
+import { isFan, savedFan } from './reports';
 
 export interface Summary {
   readonly title: string;
-  readonly lead: Line | undefined;
-  readonly typed: readonly Line[];
-  readonly results: readonly Line[];
-  readonly warnings: readonly Message[];
+  /** The title is a sum, and no name. */
+  readonly isExpression?: boolean;
+  readonly answer: string;
+  readonly warning?: { readonly tone: 'red' | 'amber'; readonly text: string };
+  /** For the last line, which shows as many as fit. */
+  readonly phrases: readonly string[];
 }
 
-/** In a Saved row, so that a whole fan job still fits a small screen. */
-const MOST_TYPED = 6;
-
-function summarise(
+const phrasesOf = (
   form: Form,
-  panel: string | null,
-  {
-    typed,
-    results,
-    notes,
-  }: {
-    typed: readonly Figure[];
-    results: readonly Figure[];
-    notes: readonly Note[];
-  },
+  figures: readonly Figure[],
+  strings: Strings,
+): string[] => linesOf(form, figures, strings).map(line => line.join(' '));
+
+const titleOf = (form: Form, panel: string | null, strings: Strings): string =>
+  `${strings.panels[panelOf(form, panel)]}: ${form.words[strings.language].name}`;
+
+const worst = <Warning extends { tone: string }>(
+  warnings: readonly Warning[],
+): Warning | undefined =>
+  warnings.find(({ tone }) => tone === 'red') ?? warnings[0];
+
+/** As it read when it was solved. */
+export function historySummary(
+  record: HistoryRecord,
   strings: Strings,
 ): Summary {
+  const time = timeOf(record.createdAt, strings);
+  if (record.kind === 'calculation') {
+    return {
+      title: `${record.expression} =`,
+      isExpression: true,
+      answer: record.text,
+      phrases: [time, record.radians ? 'RAD' : ''],
+    };
+  }
+  const form = formById(record.form);
+  if (!form) {
+    return { title: record.name || record.form, answer: '', phrases: [time] };
+  }
+  const [typed = [], results = []] = [record.typed, record.results].map(
+    stored => stored.map(({ field, text }): Figure => ({ id: field, text })),
+  );
   const textOf = (id: string): string | undefined =>
     [...typed, ...results].find(figure => figure.id === id)?.text;
   const main =
-    form.lead
-      .map(id => results.find(figure => figure.id === id))
-      .find(Boolean) ?? results[0];
+    form.lead.flatMap(
+      id => results.find(figure => figure.id === id) ?? [],
+    )[0] ?? results[0];
+  const note = worst(record.notes);
   return {
-    title: `${strings.panels[panelOf(form, panel)]}: ${form.words[strings.language].name}`,
-    lead: main && linesOf(form, [main], strings)[0],
-    typed: linesOf(form, typed, strings),
-    results: linesOf(
-      form,
-      results.filter(figure => figure !== main),
-      strings,
-    ),
-    warnings: notes.map(note => noteMessage(form, note, textOf, strings)),
+    title: [record.name, titleOf(form, record.panel, strings)]
+      .filter(Boolean)
+      .join(' · '),
+    answer:
+      record.unfinished || !main
+        ? strings.lists.unfinished
+        : phrasesOf(form, [main], strings).join(),
+    warning: note && {
+      tone: note.tone,
+      text: noteMessage(
+        form,
+        { id: note.note, tone: note.tone },
+        textOf,
+        strings,
+      ).headline,
+    },
+    phrases: [time, ...phrasesOf(form, typed, strings)],
   };
 }
 
-/** As it read when it was solved. */
-export function solveSummary(
-  record: Extract<HistoryRecord, { kind: 'solve' }>,
-  strings: Strings,
-): Summary[] {
-  const form = formById(record.form);
-  const figures = (stored: typeof record.typed): Figure[] =>
-    stored.map(({ field, text }) => ({ id: field, text }));
-  const notes = record.notes.map(({ note, tone }) => ({ id: note, tone }));
-  return form
-    ? [
-        summarise(
-          form,
-          record.panel,
-          {
-            typed: figures(record.typed),
-            results: figures(record.results),
-            notes,
-          },
-          strings,
-        ),
-      ]
-    : [];
-}
-
-/** Each form of the job, with its main answer as it would read now. */
-export const inputsSummary = (
-  { sheets, panel }: StoredInputs,
+/** As the fan was left, with no planned change. */
+function fanSummary(
+  item: SavedJob,
   settings: Settings,
   strings: Strings,
-): Summary[] =>
-  sheets.flatMap(stored => {
-    const form = formById(stored.form);
-    if (!form) {
-      return [];
-    }
-    const sheet = unpackSheet(stored);
-    const solution = solutionOf(form, sheet, settings);
-    const lead = solution && answersOf(solution).lead;
-    const results = lead ? [{ id: lead.nameId, text: lead.text }] : [];
-    const typed = typedFigures(form, solution?.sheet ?? sheet, settings);
-    const summary = summarise(
-      form,
-      panel,
-      { typed, results, notes: [] },
-      strings,
-    );
-    const lines = summary.typed;
-    return lines.length > MOST_TYPED + 1
-      ? {
-          ...summary,
-          typed: [
-            ...lines.slice(0, MOST_TYPED),
-            ['…', `+${lines.length - MOST_TYPED}`],
-          ],
-        }
-      : summary;
-  });
+): Omit<Summary, 'title'> {
+  const report = reportOf(savedFan(item), settings, strings);
+  const [section] = sectionsOf(report);
+  const [measured] = (section?.rows ?? []).flatMap(
+    ({ name, unit, figures }) => {
+      const figure = figures[figures.length - 1];
+      return figure && unit !== '%' ? `${name} ${withLabel(figure, unit)}` : [];
+    },
+  );
+  const isMeasured = report.figures.fan.rows.some(({ figures }) =>
+    figures.slice(1).some(Boolean),
+  );
+  return {
+    answer: report.ofDesign
+      ? JOB_WORDS[strings.language].ofDesign(report.ofDesign)
+      : (isMeasured && measured) || strings.panels.fan,
+    warning: report.findings[0],
+    phrases: [dayText(report.date, strings), report.details.project, item.note],
+  };
+}
+
+/** As it would read now. */
+function jobSummary(
+  item: SavedJob,
+  settings: Settings,
+  strings: Strings,
+): Omit<Summary, 'title'> {
+  const [stored] = item.sheets;
+  const form = formById(stored?.form);
+  if (!stored || !form) {
+    return { answer: '', phrases: [item.note] };
+  }
+  const sheet = unpackSheet(stored);
+  const solution = solutionOf(form, sheet, settings);
+  const answers = solution && answersOf(solution);
+  const note = solution && worst(ownWarnings(solution));
+  return {
+    answer: answers?.lead
+      ? `${nameOf(form, answers.lead.nameId, strings)} ${answers.lead.text}`
+      : strings.lists.unfinished,
+    warning:
+      note && answers
+        ? {
+            tone: note.tone,
+            text: noteMessage(form, note, answers.textOf, strings).headline,
+          }
+        : undefined,
+    phrases: [
+      form.words[strings.language].name,
+      item.note,
+      ...phrasesOf(
+        form,
+        typedFigures(form, solution?.sheet ?? sheet, settings),
+        strings,
+      ),
+    ],
+  };
+}
+
+export function savedSummary(
+  item: SavedRecord,
+  settings: Settings,
+  strings: Strings,
+): Summary {
+  if (item.kind === 'inputs') {
+    return {
+      title: item.name,
+      ...(isFan(item as SavedRecord) ? fanSummary : jobSummary)(
+        item,
+        settings,
+        strings,
+      ),
+    };
+  }
+  const form = formById(item.source?.form);
+  return {
+    title: item.name,
+    answer: item.text,
+    phrases: [
+      form && item.source
+        ? `${form.words[strings.language].name}: ${nameOf(form, item.source.field, strings)}`
+        : timeOf(item.createdAt, strings),
+      item.note,
+    ],
+  };
+}

@@ -29,3 +29,11 @@ export function timeOf(
   clocks.set(language + year, clock);
   return clock.format(time);
 }
+
+/** `day` is a date with no time, in ISO 8601. */
+export const dayText = (day: string, { language }: Strings): string =>
+  new Date(`${day}T12:00`).toLocaleDateString(language, {
+    year: 'numeric',
+    month: 'short',
+    day: 'numeric',
+  });

@@ -1,45 +1,127 @@
-import { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ReactElement, useMemo } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { TextButton } from '../../components/Button';
 import { Action, ButtonRow } from '../../components/ButtonRow';
+import { TextsDialog } from '../../components/dialogs/TextsDialog';
+import { ReportCards } from '../../components/fan/ReportCards';
+import { Fold } from '../../components/form/Fold';
 import { EmptyState } from '../../components/lists/EmptyState';
-import { ReportCards } from '../../components/lists/ReportCards';
 import { GUTTER } from '../../components/theme';
+import { MAX_NOTE } from '../../state/naming';
 import { fanLaws } from '../../state/panels/fan/fanLaws/form';
-import { reportsCsv, reportText } from '../../state/panels/fan/job/export';
-import { hasMeasurements } from '../../state/panels/fan/job/job';
+import { hasMeasurements } from '../../state/panels/fan/job/steps';
 import { JOB_WORDS } from '../../state/panels/fan/job/words';
-import { useSettings, useStrings } from '../../state/stores/data';
-import { reportFor } from '../../state/stores/fan';
+import { outlets } from '../../state/panels/fan/outlets/form';
+import { fanRows, outletRows } from '../../state/panels/fan/report/csv';
+import {
+  DETAILS,
+  Details,
+  reportOf,
+} from '../../state/panels/fan/report/report';
+import { reportText } from '../../state/panels/fan/report/text';
+import { REPORT_WORDS } from '../../state/panels/fan/report/words';
+import {
+  currentStrings,
+  useSettings,
+  useStrings,
+} from '../../state/stores/data';
 import { useJob } from '../../state/stores/jobs';
+import {
+  lastProject,
+  openFan,
+  setDetails,
+  useFirm,
+} from '../../state/stores/reports';
+import { dayText } from '../../state/strings/describe';
+import { closeDialog, showDialog } from '../DialogScreen';
 import { Notices } from '../Page';
-import { sendCsv, sendText } from '../sharing';
+import { sendText } from '../sharing';
+import { jobActions } from './buttons';
+import { shareCsv, sharePdf } from './shareReports';
 
-export function ReportPane({
-  measureAgain,
-  newFan,
-}: {
-  readonly measureAgain: Action;
-  readonly newFan: Action;
-}): ReactElement {
+const MOST_NAME = 80;
+
+function askForDetails(details: Details): void {
+  const { language } = currentStrings();
+  const words = JOB_WORDS[language];
+  showDialog(
+    <TextsDialog
+      testID="detail"
+      title={words.details}
+      questions={DETAILS.map(id => ({
+        id,
+        label: REPORT_WORDS[language].details[id],
+        most: id === 'equipment' || id === 'instruments' ? MAX_NOTE : MOST_NAME,
+        placeholder: id === 'equipment' ? words.equipmentHint : undefined,
+        suggestion: id === 'project' ? lastProject() : undefined,
+        remark: id === 'company' ? words.firmHint : undefined,
+      }))}
+      texts={details}
+      onSave={setDetails}
+      onClose={closeDialog}
+    />,
+  );
+}
+
+export function ReportPane(): ReactElement {
   const strings = useStrings();
-  const words = JOB_WORDS[strings.language];
+  const settings = useSettings();
+  const { language } = strings;
+  const words = JOB_WORDS[language];
   const job = useJob(fanLaws, whole => whole);
-  const named = reportFor(job, useSettings(), strings);
-  const title = named.name || words.untitled;
+  const firm = useFirm();
+  const report = useMemo(
+    () => reportOf(openFan(job, firm), settings, strings),
+    [job, firm, settings, strings],
+  );
+  const { newFan, measureAgain } = jobActions(language);
+  const { details, date } = report;
+  const fans = [() => openFan(job, firm)];
+  const title = job.name || REPORT_WORDS[language].untitled;
   const isEmpty = !hasMeasurements(job) && !job.before;
+  const more: (Action | false)[] = [
+    report.outlets.rows.length > 1 && {
+      testID: 'share-outlets',
+      label: words.outletsSpreadsheet,
+      onPress: () =>
+        shareCsv(`${title}, ${outlets.words[language].name}`, fans, outletRows),
+    },
+    hasMeasurements(job) && measureAgain,
+    newFan,
+  ];
   return (
     <>
       <ScrollView contentContainerStyle={styles.content}>
+        <Fold
+          id="details"
+          title={words.details}
+          summary={[details.project, !isEmpty && dayText(date, strings)]
+            .filter(Boolean)
+            .join(' · ')}
+          onToggle={() => askForDetails(details)}
+        />
         {isEmpty ? (
-          <EmptyState icon="fan" title={words.empty} hint={words.emptyHint} />
+          <EmptyState
+            icon="fan"
+            title={REPORT_WORDS[language].empty}
+            hint={words.emptyHint}
+          />
         ) : (
-          <ReportCards report={named.report} />
+          <ReportCards report={report} />
         )}
-        {hasMeasurements(job) && (
-          <TextButton {...measureAgain} filled={false} washed />
-        )}
-        <TextButton {...newFan} washed />
+        <View style={styles.more}>
+          {more.map(
+            action =>
+              action && (
+                <TextButton
+                  key={action.testID}
+                  {...action}
+                  washed
+                  style={styles.button}
+                />
+              ),
+          )}
+        </View>
       </ScrollView>
       <Notices />
       {!isEmpty && (
@@ -47,14 +129,19 @@ export function ReportPane({
           actions={[
             {
               testID: 'share-report',
-              label: strings.common.share,
-              filled: true,
-              onPress: () => sendText(title, reportText(named, strings)),
+              label: words.text,
+              onPress: () => sendText(title, reportText(report, strings)),
             },
             {
               testID: 'share-csv',
               label: words.spreadsheet,
-              onPress: () => sendCsv(title, reportsCsv([named], strings)),
+              onPress: () => shareCsv(title, fans, fanRows),
+            },
+            {
+              testID: 'share-pdf',
+              label: words.pdf,
+              filled: true,
+              onPress: () => sharePdf(title, fans, false),
             },
           ]}
         />
@@ -68,6 +155,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: 6,
     paddingHorizontal: GUTTER,
-    paddingVertical: 6,
+    paddingBottom: 6,
+    marginTop: -1,
   },
+  more: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  button: { flexGrow: 1 },
 });

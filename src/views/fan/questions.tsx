@@ -3,101 +3,142 @@ import { ReactElement } from 'react';
 import { OptionsDialog } from '../../components/dialogs/OptionsDialog';
 import { Phrases } from '../../components/Phrases';
 import { Words } from '../../components/Words';
-import { Figure, linesOf, wordsOf } from '../../state/forms/present/names';
+import { Form } from '../../state/forms/define/form';
+import { solveAsAnother } from '../../state/forms/job/solveJob';
+import { Line, linesOf, wordsOf } from '../../state/forms/present/names';
 import { fanLaws } from '../../state/panels/fan/fanLaws/form';
-import { ownValues, settingOf } from '../../state/panels/fan/job/job';
+import { Source } from '../../state/panels/fan/job/link';
+import {
+  driveSettingOf,
+  hasPlannedChange,
+  untiedValues,
+} from '../../state/panels/fan/job/steps';
 import { JOB_WORDS } from '../../state/panels/fan/job/words';
+import { outlets } from '../../state/panels/fan/outlets/form';
+import { currentSettings, currentStrings } from '../../state/stores/data';
 import {
-  currentSettings,
-  useSettings,
-  useStrings,
-} from '../../state/stores/data';
-import {
-  carryToFanLaws,
   fanJob,
   showAnyError,
+  solveAsSameFan,
   startMeasuringAgain,
+  startReadingAgain,
+  takeIntoFanLaws,
 } from '../../state/stores/fan';
 import { closeDialog, showDialog } from '../DialogScreen';
+import { AskStillUse } from '../panel/askAndSolve';
+import { afterUpdating } from '../saving/askToUpdate';
 
-function SameFanDialog({
-  held,
-}: {
-  readonly held: readonly Figure[];
-}): ReactElement {
-  const strings = useStrings();
-  const words = JOB_WORDS[strings.language];
+function sameFanDialog(
+  lines: readonly Line[],
+  onSame: () => void,
+  onOther: () => void,
+): ReactElement {
+  const words = JOB_WORDS[currentStrings().language];
   return (
     <OptionsDialog
       title={words.isSameFan}
       onClose={closeDialog}
       options={[
-        {
-          testID: 'same-fan',
-          label: words.sameFan,
-          onPress: () => carryToFanLaws('same'),
-        },
-        {
-          testID: 'other-fan',
-          label: words.otherFan,
-          onPress: () => carryToFanLaws('other'),
-        },
+        { testID: 'same-fan', label: words.sameFan, onPress: onSame },
+        { testID: 'other-fan', label: words.otherFan, onPress: onOther },
       ]}
     >
-      {held.length > 0 && (
-        <Phrases label={words.holds} lines={linesOf(fanLaws, held, strings)} />
-      )}
-      {fanJob().before && <Words size={14}>{words.holdsBefore}</Words>}
+      {lines.length > 0 && <Phrases label={words.holds} lines={lines} />}
+      <Words size={13} tone="muted">
+        {words.holdsMore}
+      </Words>
     </OptionsDialog>
   );
 }
 
-export function askAndCarry(): void {
-  const held = ownValues(fanJob(), currentSettings());
-  if (held.length > 0 || fanJob().before) {
-    showDialog(<SameFanDialog held={held} />);
-  } else {
-    carryToFanLaws();
+export const askIfSameFan: AskStillUse = (lines, solve) =>
+  sameFanDialog(
+    lines,
+    () => solve(solveAsSameFan),
+    () => solve(solveAsAnother),
+  );
+
+export function askAndTake(source: Source): void {
+  const held =
+    source.to === 'cfm1' ? untiedValues(fanJob(), currentSettings()) : [];
+  if (held.length === 0) {
+    takeIntoFanLaws(source);
+    return;
   }
+  showDialog(
+    sameFanDialog(
+      linesOf(fanLaws, held, currentStrings()),
+      () => takeIntoFanLaws(source),
+      () => afterUpdating([fanLaws], () => takeIntoFanLaws(source, false)),
+    ),
+  );
 }
 
-function SettingDialog(): ReactElement {
-  const strings = useStrings();
+export function askAndMeasureAgain(startAt?: Form): void {
+  if (showAnyError()) {
+    return;
+  }
+  const strings = currentStrings();
   const words = JOB_WORDS[strings.language];
   const job = fanJob();
-  const { id, options } = settingOf(job, useSettings());
-  return (
+  const setting = driveSettingOf(job, currentSettings());
+  const options = setting?.options ?? [];
+  showDialog(
     <OptionsDialog
-      title={words.whatWasSet}
+      title={setting ? words.whatWasSet : words.measureAgain}
       onClose={closeDialog}
       options={[
         ...options.map(({ is, input, text }) => ({
           testID: `set-${is}`,
           label: `${text}, ${words[is]}`,
-          onPress: () => startMeasuringAgain(id, input),
+          onPress: () => startMeasuringAgain(setting, input, startAt),
         })),
-        {
+        setting !== null && {
           testID: 'set-other',
           label: words.typeIt,
-          onPress: () => startMeasuringAgain(id, 'ask'),
+          onPress: () => startMeasuringAgain(setting, 'ask'),
         },
         options.length === 0 && {
           testID: 'set-none',
-          label: words.skipIt,
-          onPress: () => startMeasuringAgain(id, null),
+          label: setting ? words.skipIt : words.measureAgain,
+          onPress: () => startMeasuringAgain(setting, null, startAt),
         },
       ]}
     >
       <Words tone="muted">
         {job.before ? words.replacesAfter : words.keepsBefore}
       </Words>
-      <Words bold>{wordsOf(fanLaws, id, strings)[0]}</Words>
-    </OptionsDialog>
+      {setting && (
+        <Words bold>{wordsOf(fanLaws, setting.id, strings)[0]}</Words>
+      )}
+    </OptionsDialog>,
   );
 }
 
-export function askAndMeasureAgain(): void {
-  if (!showAnyError()) {
-    showDialog(<SettingDialog />);
+export function askAndReadAgain(): void {
+  if (!hasPlannedChange(fanJob())) {
+    startReadingAgain();
+    return;
   }
+  const words = JOB_WORDS[currentStrings().language];
+  showDialog(
+    <OptionsDialog
+      title={words.wasChangeMade}
+      onClose={closeDialog}
+      options={[
+        {
+          testID: 'change-made',
+          label: words.changeWasMade,
+          onPress: () => askAndMeasureAgain(outlets),
+        },
+        {
+          testID: 'change-not-made',
+          label: words.changeWasNotMade,
+          onPress: startReadingAgain,
+        },
+      ]}
+    >
+      <Words tone="muted">{words.changeIsPlanned}</Words>
+    </OptionsDialog>,
+  );
 }

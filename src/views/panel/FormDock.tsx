@@ -1,18 +1,14 @@
-import { ReactElement, useCallback } from 'react';
+import { ReactElement, ReactNode, useCallback } from 'react';
 import { View } from 'react-native';
 import { MessageCard } from '../../components/form/MessageCard';
-import { PlaceLine } from '../../components/form/PlaceLine';
+import { Revert } from '../../components/keypad/fingers';
 import { KeyName } from '../../components/keypad/keyLooks';
 import { Keypad } from '../../components/keypad/Keypad';
-import { formLayout } from '../../components/keypad/layouts';
+import { Layout } from '../../components/keypad/layouts';
 import { themed } from '../../components/theme';
 import { Key } from '../../state/calculator/keys';
 import { isEntryKey } from '../../state/entry/entryKeys';
-import { PadKey } from '../../state/forms/edit/pad';
 import { Message } from '../../state/forms/present/messages';
-import { FormView } from '../../state/forms/present/view';
-import { pressPadKey, solveForm } from '../../state/stores/forms';
-import { PanelId } from '../../state/strings/catalogue';
 import { useKeyboard } from '../useKeyboard';
 
 const FROM_KEYBOARD: Partial<Record<Key, KeyName>> = {
@@ -25,22 +21,21 @@ const FROM_KEYBOARD: Partial<Record<Key, KeyName>> = {
 };
 
 interface Props {
-  readonly panel: PanelId;
-  readonly view: FormView;
-  readonly message: Message | undefined;
+  readonly layout: Layout;
+  readonly message?: Message;
+  /** Must stay the same function, or every key is drawn again. */
+  readonly onKey: (key: KeyName) => Revert;
+  readonly children?: ReactNode;
 }
 
 /** The keypad, and above it what must be read before typing on, where scrolling can't hide it. */
-export function FormDock({ panel, view, message }: Props): ReactElement {
+export function FormDock({
+  layout,
+  message,
+  onKey,
+  children,
+}: Props): ReactElement {
   const styles = useStyles();
-  const { form, focus } = view;
-  const onKey = useCallback(
-    (key: KeyName) =>
-      key === 'solve'
-        ? solveForm(panel, form)
-        : pressPadKey(form, key as PadKey),
-    [panel, form],
-  );
   useKeyboard(
     useCallback(
       key => {
@@ -60,14 +55,8 @@ export function FormDock({ panel, view, message }: Props): ReactElement {
           <MessageCard message={message} />
         </View>
       )}
-      {focus?.place.index !== undefined && (
-        <PlaceLine view={view} field={focus.field} index={focus.place.index} />
-      )}
-      <Keypad
-        layout={formLayout(focus?.field.measure.kind ?? 'none')}
-        prefix="pad"
-        onKey={onKey}
-      />
+      {children}
+      <Keypad layout={layout} prefix="pad" onKey={onKey} />
     </View>
   );
 }

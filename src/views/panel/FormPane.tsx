@@ -1,141 +1,78 @@
-import { memo, ReactElement, ReactNode, useEffect, useMemo } from 'react';
+import {
+  ReactElement,
+  ReactNode,
+  useCallback,
+  useEffect,
+  useMemo,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextButton } from '../../components/Button';
 import { Action, ButtonRow } from '../../components/ButtonRow';
 import { Dialog } from '../../components/dialogs/Dialog';
-import { FormBody } from '../../components/form/FormBody';
+import { FormActions } from '../../components/form/actions';
+import { BodyParts, FormBody } from '../../components/form/FormBody';
+import { PlaceLine } from '../../components/form/PlaceLine';
 import {
   RevealingScroll,
   useScrollToTop,
 } from '../../components/form/RevealingScroll';
-import { Sketch } from '../../components/form/Sketch';
 import { Working } from '../../components/form/Working';
-import { GUTTER, usePageHeight, usePageWidth } from '../../components/theme';
+import { KeyName } from '../../components/keypad/keyLooks';
+import { formLayout } from '../../components/keypad/layouts';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import { Choices } from '../../state/forms/define/choice';
 import { Form } from '../../state/forms/define/form';
-import { focusOn, reselect } from '../../state/forms/edit/editor';
-import {
-  failureMessage,
-  inSpeech,
-  Message,
-  messagesOf,
-} from '../../state/forms/present/messages';
-import { FormView, viewOf } from '../../state/forms/present/view';
+import { reselect } from '../../state/forms/edit/editor';
+import { PadKey } from '../../state/forms/edit/pad';
+import { AnswerTexts } from '../../state/forms/present/answers';
+import { inSpeech, Message } from '../../state/forms/present/messages';
+import { placeName } from '../../state/forms/present/names';
+import { answersAsText } from '../../state/forms/present/tables';
+import { cellOf, FormView } from '../../state/forms/present/view';
 import { workingOf } from '../../state/forms/present/working';
-import { fieldSketch } from '../../state/forms/sketch/sketches';
-import { useSettings, useStrings } from '../../state/stores/data';
-import { clearForm } from '../../state/stores/forms';
-import { edit, useEditor } from '../../state/stores/jobs';
+import { useStrings } from '../../state/stores/data';
+import { pressPadKey, startNewJob } from '../../state/stores/forms';
+import { edit } from '../../state/stores/jobs';
 import { PanelId } from '../../state/strings/catalogue';
 import { closeDialog, showDialog } from '../DialogScreen';
 import { Notices } from '../Page';
+import { afterUpdating } from '../saving/askToUpdate';
+import { sendText } from '../sharing';
+import { askAndSolve, AskStillUse } from './askAndSolve';
 import { formActions } from './formActions';
 import { FormDock } from './FormDock';
+import { LiveSketch } from './LiveSketch';
+import { useFormView } from './useFormView';
 
-/** The height of the header, the tabs, the keypad and two fields. The small sketch has what is left. */
-const WITHOUT_SKETCH = 450;
-const MESSAGE_HEIGHT = 80;
+/** A solved form's buttons: those under the thumb, and those at the end of what scrolls. */
+export interface Buttons {
+  readonly main: readonly Action[];
+  readonly more: readonly Action[];
+}
 
-const FieldSketch = memo(
-  (props: {
-    readonly form: Form;
-    readonly choices: Choices;
-    readonly id: string;
-    readonly height: number;
-  }): ReactElement | null => {
-    const sketch = fieldSketch(
-      props.form,
-      props.choices,
-      props.id,
-      usePageWidth() - 2 * GUTTER,
-      props.height,
-      useStrings(),
-    );
-    return (
-      sketch && (
-        <View style={styles.sketch}>
-          <Sketch sketch={sketch} />
-        </View>
-      )
-    );
-  },
-);
-
-interface Props {
+/** A plain form needs only the first two. The rest are for a job of several forms. */
+export interface PaneProps extends BodyParts {
   readonly panel: PanelId;
   readonly form: Form;
+  /** Leaves out the small sketch, for a form that needs the room. */
+  readonly isLong?: boolean;
   /** About the job as a whole, above the form. */
-  readonly warning?: ReactNode;
-  /** What follows once it is solved, in place of Change inputs. */
-  readonly next?: Action;
-  /** Beside Clear form. */
-  readonly restart?: Action;
+  readonly banner?: ReactNode;
+  readonly askStillUse?: AskStillUse;
+  /** `working` is there once the form is solved. */
+  readonly buttons?: (view: FormView, working: Action | null) => Buttons;
+  readonly drawPlace?: (view: FormView, row: number) => ReactNode;
+  /** In place of the whole body. */
+  readonly drawAnswers?: (
+    answers: AnswerTexts,
+    messages: readonly Message[],
+    actions: FormActions,
+  ) => ReactNode;
 }
 
-function useFormView(form: Form): {
-  view: FormView;
-  messages: Message[];
-  docked: Message | undefined;
-} {
+function useButtons({ form, buttons }: PaneProps, view: FormView): Buttons {
   const strings = useStrings();
-  const settings = useSettings();
-  const editor = useEditor(form);
-  const view = viewOf(form, editor, settings);
-  const { answers, failure, answered } = view;
-  const messages = failure
-    ? [failureMessage(form, editor.sheet, failure, settings, strings)]
-    : answers
-      ? messagesOf(answers, editor, strings)
-      : [];
-  const docked = answered
-    ? undefined
-    : messages.find(({ id }) => id === 'error' || id === 'needsMore');
-  return { view, messages, docked };
-}
-
-function LiveSketch({ form }: Pick<Props, 'form'>): ReactNode {
-  const { view, docked } = useFormView(form);
-  const height = Math.min(
-    96,
-    usePageHeight() - WITHOUT_SKETCH - (docked ? MESSAGE_HEIGHT : 0),
-  );
-  return (
-    !view.answered &&
-    height >= 44 && (
-      <FieldSketch
-        form={form}
-        choices={view.variant.choices}
-        id={view.focus?.field.id ?? ''}
-        height={height}
-      />
-    )
-  );
-}
-
-function LiveBody({ form }: Pick<Props, 'form'>): ReactElement {
-  const strings = useStrings();
-  const { view, messages, docked } = useFormView(form);
-  const actions = useMemo(() => formActions(form, strings), [form, strings]);
-  useAnnouncement(inSpeech(messages, view.answers, strings), view.editor.solve);
-  useScrollToTop(view.answered && view.editor.solve);
-  return (
-    <FormBody
-      view={view}
-      actions={actions}
-      messages={messages.filter(message => message !== docked)}
-    />
-  );
-}
-
-function LiveFoot({ panel, form, next }: Props): ReactElement {
-  const strings = useStrings();
-  const { view, docked } = useFormView(form);
-  const { answers, answered } = view;
-  if (!answered || !answers) {
-    return <FormDock panel={panel} view={view} message={docked} />;
-  }
-  const working = {
+  const answers = view.answered ? view.answers : null;
+  const working = answers && {
     testID: 'working',
     label: strings.form.working,
     onPress: () =>
@@ -145,39 +82,119 @@ function LiveFoot({ panel, form, next }: Props): ReactElement {
         </Dialog>,
       ),
   };
-  const changeInputs = {
-    testID: 'change-inputs',
-    label: strings.form.changeInputs,
-    onPress: () => edit(form, current => focusOn(current, 'start')),
+  const newJob = {
+    testID: 'new-job',
+    label: strings.form.newJob,
+    onPress: () => afterUpdating([form], () => startNewJob(form)),
   };
-  return <ButtonRow actions={[working, next ?? changeInputs]} />;
+  const shares = [...(answers?.columns.keys() ?? [])].slice(0, 1).map(id => ({
+    testID: `share-${id}`,
+    label: strings.common.share,
+    onPress: () =>
+      answers &&
+      sendText(
+        form.words[strings.language].name,
+        answersAsText(answers, strings),
+      ),
+  }));
+  return (
+    buttons?.(view, working) ??
+    (working
+      ? { main: [working, ...shares, { ...newJob, filled: true }], more: [] }
+      : { main: [], more: [newJob] })
+  );
+}
+
+function LiveBody(props: PaneProps): ReactElement {
+  const { form, drawAnswers, drawTable, afterAnswers } = props;
+  const strings = useStrings();
+  const { view, messages, docked } = useFormView(form);
+  const { answers, answered, editor } = view;
+  const actions = useMemo(() => formActions(form, strings), [form, strings]);
+  const { more } = useButtons(props, view);
+  useAnnouncement(inSpeech(messages, answers, strings), editor.solve);
+  useScrollToTop(answered && editor.solve);
+  return (
+    <>
+      {drawAnswers && answered && answers ? (
+        drawAnswers(answers, messages, actions)
+      ) : (
+        <FormBody
+          view={view}
+          actions={actions}
+          messages={messages.filter(message => message !== docked)}
+          drawTable={drawTable}
+          afterAnswers={afterAnswers}
+        />
+      )}
+      <View style={styles.more}>
+        {more.map(action => (
+          <TextButton
+            key={action.testID}
+            {...action}
+            filled={false}
+            washed
+            style={styles.button}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+function LiveFoot(props: PaneProps): ReactElement {
+  const { panel, form, askStillUse, drawPlace } = props;
+  const strings = useStrings();
+  const { view, docked } = useFormView(form, true);
+  const { main } = useButtons(props, view);
+  const onKey = useCallback(
+    (key: KeyName) =>
+      key === 'solve'
+        ? askAndSolve(panel, form, askStillUse)
+        : pressPadKey(form, key as PadKey),
+    [panel, form, askStillUse],
+  );
+  if (view.answered) {
+    return <ButtonRow actions={main} />;
+  }
+  const { focus, editor } = view;
+  const row = focus?.place.row;
+  return (
+    <FormDock
+      layout={formLayout(focus?.field.measure.kind ?? 'none')}
+      message={docked}
+      onKey={onKey}
+    >
+      {focus &&
+        row !== undefined &&
+        (drawPlace?.(view, row) ?? (
+          <PlaceLine
+            place={placeName(form, editor.sheet, focus.place, strings)}
+            tally={cellOf(view, focus.field, row).placeholder}
+            warning=""
+          />
+        ))}
+    </FormDock>
+  );
 }
 
 /** One tab of a panel: the form above its keypad, or its answers above what to do next. A key redraws only the live parts. */
-export function FormPane(props: Props): ReactElement {
-  const { form, warning, restart } = props;
+export function FormPane(props: PaneProps): ReactElement {
+  const { form, banner, isLong } = props;
   // Coming back to a form, a digit starts a new number and never joins an old one.
   useEffect(
-    () => () => edit(form, left => (left.selected ? left : reselect(left))),
+    () => () =>
+      edit(form, left =>
+        left.selected && left.undo.length === 0 ? left : reselect(left),
+      ),
     [form],
   );
   return (
     <>
-      {form.layout.every(({ type }) => type !== 'fold') && (
-        <LiveSketch form={form} />
-      )}
+      {!isLong && <LiveSketch form={form} />}
       <RevealingScroll>
-        {warning}
-        <LiveBody form={form} />
-        <View style={styles.clear}>
-          <TextButton
-            testID="clear-form"
-            washed
-            label={useStrings().form.clearForm}
-            onPress={() => clearForm(form)}
-          />
-          {restart && <TextButton {...restart} washed />}
-        </View>
+        {banner}
+        <LiveBody {...props} />
       </RevealingScroll>
       <Notices />
       <LiveFoot {...props} />
@@ -186,6 +203,6 @@ export function FormPane(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  sketch: { paddingHorizontal: GUTTER, paddingTop: 4 },
-  clear: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingTop: 4 },
+  more: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingTop: 4 },
+  button: { flexGrow: 1 },
 });

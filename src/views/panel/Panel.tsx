@@ -1,13 +1,16 @@
 import { ReactElement, ReactNode } from 'react';
 import { IconButton } from '../../components/Button';
+import { UnitsButton } from '../../components/form/UnitsButton';
 import { Tabs } from '../../components/Tabs';
 import { Form } from '../../state/forms/define/form';
+import { isEdited } from '../../state/forms/job/job';
 import { PANELS } from '../../state/panels';
-import { useStrings } from '../../state/stores/data';
+import { SETTING_OPTIONS } from '../../state/settings';
+import { database, useSettings, useStrings } from '../../state/stores/data';
 import { showTab, useJob } from '../../state/stores/jobs';
-import { inputsToSave } from '../../state/stores/saving';
+import { jobToSave } from '../../state/stores/saving';
 import { PanelId } from '../../state/strings/catalogue';
-import { askToSave } from '../askToSave';
+import { askToSave } from '../saving/askToSave';
 import { Page } from '../Page';
 import { stack } from '../routes';
 
@@ -21,20 +24,23 @@ interface Props {
     readonly name: string;
     readonly chosen: boolean;
   };
-  readonly actions?: ReactNode[];
   readonly children: ReactNode;
 }
+
+const usesAirUnits = ({ fields }: Form): boolean =>
+  fields.some(({ measure }) => measure.converts);
 
 /** A panel's header and tabs. A job that has been saved goes by its name. */
 export function Panel({
   panel,
   form,
   extraTab,
-  actions = [],
   children,
 }: Props): ReactElement {
   const strings = useStrings();
-  const name = useJob(form, job => job.saved?.name);
+  const { airUnits } = useSettings();
+  const name = useJob(form, job => job.name);
+  const edited = useJob(form, isEdited);
   const tabs = [
     ...PANELS[panel].map(({ id, words }) => ({
       id,
@@ -44,15 +50,31 @@ export function Panel({
   ];
   return (
     <Page
-      title={name ?? strings.panels[panel]}
+      title={name || strings.panels[panel]}
+      subtitle={edited ? strings.saved.edited : undefined}
       actions={[
-        ...actions,
+        ...(usesAirUnits(form) ? SETTING_OPTIONS.airUnits : []).map(units => (
+          <UnitsButton
+            key={units}
+            units={units}
+            chosen={units === airUnits}
+            onChoose={chosen => database.setSettings({ airUnits: chosen })}
+          />
+        )),
         <IconButton
           key="save"
           testID="panel-save"
           icon="bookmark-plus-outline"
           label={strings.saved.saveInputs}
-          onPress={() => askToSave(inputsToSave(panel, form))}
+          onPress={() =>
+            askToSave(
+              jobToSave(
+                panel,
+                form,
+                extraTab?.chosen ? extraTab.id : undefined,
+              ),
+            )
+          }
         />,
         <IconButton
           key="help"

@@ -1,30 +1,65 @@
 import { StackActions } from '@react-navigation/native';
 import { ResultDialog } from '../../components/dialogs/ResultDialog';
+import { TextsDialog } from '../../components/dialogs/TextsDialog';
 import { FormActions } from '../../components/form/actions';
+import { Table } from '../../state/forms/define/field';
 import { Form } from '../../state/forms/define/form';
-import {
-  focusOn,
-  goTo,
-  toggleFold,
-  undoReplaced,
-} from '../../state/forms/edit/editor';
-import { nameOf } from '../../state/forms/present/names';
+import { focusOn, goTo, toggleFold } from '../../state/forms/edit/editor';
+import { rowsIn } from '../../state/forms/edit/next';
+import { undoReplaced } from '../../state/forms/edit/submit';
+import { nameOf, rowName } from '../../state/forms/present/names';
 import { FormView, viewOf } from '../../state/forms/present/view';
 import { Quantity } from '../../state/math/quantity';
+import { MAX_NAME } from '../../state/naming';
 import { sendToCalculator } from '../../state/stores/calculator';
 import { currentSettings } from '../../state/stores/data';
-import { chooseOption } from '../../state/stores/forms';
+import { chooseOption, moveRow, nameRow } from '../../state/stores/forms';
 import { edit, editorOf } from '../../state/stores/jobs';
 import { resultToSave } from '../../state/stores/saving';
 import type { Strings } from '../../state/strings/types';
-import { askToSave } from '../askToSave';
+import { askToSave } from '../saving/askToSave';
 import { closeDialog, showDialog } from '../DialogScreen';
 import { stack } from '../routes';
-import { sendText } from '../sharing';
 
 function send(value: Quantity): void {
   sendToCalculator(value);
   stack.dispatch(StackActions.popTo('Calculator'));
+}
+
+function openRow(
+  form: Form,
+  table: Table,
+  row: number,
+  strings: Strings,
+): void {
+  const { sheet } = editorOf(form);
+  const { rowTag, insertRow, removeRow } = strings.form;
+  const id =
+    form.fields.find(field => field.table === table && field.role === 'text')
+      ?.id ?? '';
+  const moves = [
+    {
+      testID: 'insert-row',
+      label: insertRow,
+      onPress: () => moveRow(form, table, row, 'insert'),
+    },
+    {
+      testID: 'remove-row',
+      label: removeRow,
+      onPress: () => moveRow(form, table, row, 'remove'),
+    },
+  ];
+  showDialog(
+    <TextsDialog
+      testID="row"
+      title={rowName(form, sheet, table, row, strings)}
+      questions={[{ id: 'name', label: rowTag, most: MAX_NAME }]}
+      texts={{ name: sheet.texts[id]?.[row] ?? '' }}
+      options={row < rowsIn(form, sheet, table) ? moves : []}
+      onSave={({ name }) => nameRow(form, id, row, name)}
+      onClose={closeDialog}
+    />,
+  );
 }
 
 /** Each reads the form as it stands, so that none changes from key to key. */
@@ -35,8 +70,9 @@ export function formActions(form: Form, strings: Strings): FormActions {
     focus: place => edit(form, editor => focusOn(editor, place)),
     choose: (id, option) => chooseOption(form, id, option),
     toggleFold: id => edit(form, editor => toggleFold(form, editor, id)),
-    undoReplaced: () => edit(form, editor => undoReplaced(form, editor)),
-    share: sendText,
+    undoReplaced: () =>
+      edit(form, editor => undoReplaced(form, editor, currentSettings())),
+    openRow: (table, row) => openRow(form, table, row, strings),
     openResult(id) {
       const { answers, variant } = current();
       const result = answers?.results.get(id);
@@ -58,7 +94,14 @@ export function formActions(form: Form, strings: Strings): FormActions {
     },
     saveResult(id) {
       const result = current().answers?.results.get(id);
-      askToSave(result ? resultToSave(result.quantity, result.text) : null);
+      askToSave(
+        result
+          ? resultToSave(result.quantity, result.text, {
+              form: form.id,
+              field: result.nameId,
+            })
+          : null,
+      );
     },
   };
 }

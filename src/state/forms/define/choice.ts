@@ -11,6 +11,8 @@ export interface Choice<
   /** The first is the default. */
   readonly options: readonly [Option, ...Option[]];
   readonly when?: Condition;
+  /** It only picks among answers, so a solved form stays solved. */
+  readonly picksAnswer?: boolean;
 }
 
 export const choice = <Id extends string, const Option extends string>(
@@ -18,6 +20,11 @@ export const choice = <Id extends string, const Option extends string>(
   options: readonly [Option, ...Option[]],
   when?: Condition,
 ): Choice<Id, Option> => ({ id, options, when });
+
+export const answerChoice = <Id extends string, const Option extends string>(
+  id: Id,
+  options: readonly [Option, ...Option[]],
+): Choice<Id, Option> => ({ id, options, picksAnswer: true });
 
 export const is =
   <Option extends string>(

@@ -1,9 +1,11 @@
 import { Numeric, Real, real } from '../../math/real';
 import { Settings } from '../../settings';
 import { Choices, Condition } from './choice';
-import { Measure } from './measure';
+import { Measure, NUMBER } from './measure';
 
-export type Values = ReadonlyMap<string, Real>;
+/** A table's column, with a gap for each blank cell. */
+export type Column = readonly (Real | undefined)[];
+export type ColumnOf = (id: string) => Column;
 
 export interface Range {
   readonly above?: Numeric;
@@ -22,31 +24,45 @@ export const NOT_NEGATIVE: Range = { from: 0 };
 export const ACUTE: Range = { above: 0, under: 90 };
 export const COUNTING: Range = { above: 0, whole: true };
 
+export interface Table {
+  readonly id: string;
+  /** The field that says how many rows are to be typed. */
+  readonly rowCount?: string;
+  /** What a row of results is called, if not by its number. */
+  readonly rowName?: (row: number, rows: number) => string;
+}
+
 export interface FieldSpec {
-  /** `items` is a list of inputs. A `step` shows only in the working, and a `constant` only as its value there. */
-  readonly role: 'input' | 'items' | 'result' | 'step' | 'constant';
+  /**
+   * `text` is a table's column of names, and a `given` value is put there by the job.
+   * A `step` shows only in the working, and a `constant` only as its value there.
+   */
+  readonly role: 'input' | 'text' | 'given' | 'result' | 'step' | 'constant';
   readonly measure: Measure;
+  /** For a value whose measure depends on the typed cells of a table. */
+  readonly measureBy?: (columnOf: ColumnOf, row: number) => Measure;
   readonly range: Range;
   /** Catches a slip in typing, and is not applied to a result. */
   readonly typedRange?: Range;
   /** What a blank means. */
-  readonly fallback?: (settings: Settings) => Real | undefined;
-  /** A measurement, which gives way only to another. */
+  readonly fallback?: (units: Settings['airUnits']) => Real | undefined;
+  /** A measurement, which gives way only to another, and dates the job. */
   readonly measured?: boolean;
-  /** Optional, and spoken for by the form's own notes, so that it is never asked for or called unused. */
-  readonly aside?: boolean;
-  readonly column?: 'now' | 'next';
-  /** A limit, which is rounded this way so that it can be typed back in. */
-  readonly rounds?: 'toZero' | 'up';
+  /** Never asked for, and never called unused. */
+  readonly optional?: boolean;
+  /** Typed on a screen of its own, and so no part of the layout. */
+  readonly offLayout?: boolean;
   /** Two values that differ by this much mean the same. */
   readonly period?: number;
   /** Under other choices it keeps its value, but is out of sight and has no say. */
   readonly when?: Condition;
   readonly varies?: (choices: Choices) => Partial<FieldSpec>;
-  /** One of the form's labels, which is said of a list. */
-  readonly remark?: string;
-  /** Another field whose words it takes, for these values. */
-  readonly namedAs?: (values: Values) => string | undefined;
+  /** Another field, whose words it takes. */
+  readonly wordsOf?: string;
+  /** The table that it is a column of. */
+  readonly table?: Table;
+  /** A column that every row needs. Next on a blank cell takes the value above it. */
+  readonly inEveryRow?: boolean;
 }
 
 export interface Field extends FieldSpec {
@@ -64,9 +80,10 @@ const withRole =
 
 /** Typed, or else solved. */
 export const input = withRole('input', POSITIVE);
-export const items = withRole('items', ANY);
+export const given = withRole('given', ANY);
 export const result = withRole('result', ANY);
 export const step = withRole('step', ANY);
+export const text = (): FieldSpec => withRole('text', ANY)(NUMBER);
 
 export const always =
   (value: Numeric): FieldSpec['fallback'] =>
@@ -76,5 +93,16 @@ export const always =
 export const constant = (measure: Measure, value: Numeric): FieldSpec =>
   withRole('constant', ANY)(measure, { fallback: always(value) });
 
-export const takesTyping = ({ role }: FieldSpec): boolean =>
-  role === 'input' || role === 'items';
+/** Makes these fields the columns of one table. */
+export const table = <Id extends string>(
+  of: Table,
+  columns: Readonly<Record<Id, FieldSpec>>,
+): Record<Id, FieldSpec> =>
+  Object.fromEntries(
+    Object.entries<FieldSpec>(columns).map(([id, spec]) => [
+      id,
+      { ...spec, table: of },
+    ]),
+  ) as Record<Id, FieldSpec>;
+
+export const takesTyping = ({ role }: FieldSpec): boolean => role === 'input';

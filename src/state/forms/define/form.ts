@@ -1,18 +1,18 @@
 /** A form is data: fields, the rules between them, and what is drawn and said of the result. */
 import { Real } from '../../math/real';
-import { Settings } from '../../settings';
 import type { Language } from '../../strings/types';
 import { Choice, Choices } from './choice';
-import { Field, FieldSpec, takesTyping } from './field';
+import { Column, Field, FieldSpec, takesTyping } from './field';
 import { Check, Rule } from './rule';
-import { Point, Shape } from './shapes';
+import { Shape } from './shapes';
 import { FormWords } from './words';
 
 export type Block<Id extends string = string, Label extends string = string> =
   | { readonly type: 'fields'; readonly ids: readonly Id[] }
   | {
-      readonly type: 'pairs';
-      readonly rows: readonly (readonly [now: Id, next: Id])[];
+      readonly type: 'grid';
+      readonly heads: readonly Label[];
+      readonly rows: readonly (readonly Id[])[];
     }
   | { readonly type: 'choice'; readonly choice: Choice<Label, Label> }
   | {
@@ -26,9 +26,10 @@ export interface Situation<Id extends string = string> {
   readonly typed: (id: Id) => boolean;
 }
 
-export interface Solved<Id extends string = string> extends Situation<Id> {
+/** What a form's notes and sketch are made from. A column's value is the number of its filled cells. */
+export interface KnownValues<Id extends string = string> extends Situation<Id> {
   readonly values: Readonly<Partial<Record<Id, Real>>>;
-  readonly items: readonly Real[];
+  readonly columns: Readonly<Partial<Record<Id, Column>>>;
 }
 
 export interface Note<
@@ -37,45 +38,18 @@ export interface Note<
 > {
   readonly id: NoteId;
   readonly tone: 'red' | 'amber' | 'good';
+  /** Another note, whose words it takes. */
+  readonly wordsOf?: NoteId;
   readonly names?: readonly Id[];
   /** The figure that it warns of, which reads finely enough to be seen to pass the limit. */
   readonly passes?: readonly [figure: Id, limit: Real];
   /** A share to draw as a bar. */
   readonly meter?: Id;
+  /** It says what the main answer still needs, in place of the usual note. */
+  readonly wants?: Id;
 }
 
-/** Values along a line, in the measure of their field. */
-type List<Id extends string> = (
-  solved: Solved<Id>,
-) => readonly Real[] | undefined;
-
-/** How a form's own list of inputs is laid out and judged. */
-export interface Listing<Id extends string = string> {
-  readonly most: number;
-  /** A table, with the lists that mark its rows and columns. */
-  readonly grid: (
-    solved: Solved<Id>,
-  ) => { rows: number; rowMarks: Id; columnMarks: Id } | undefined;
-  readonly marks: (
-    items: readonly Real[],
-    choices: Choices,
-  ) => readonly ('odd' | 'weak' | null)[];
-}
-
-export interface Chart<Id extends string = string> {
-  readonly xLabel: string;
-  readonly yLabel: string;
-  readonly curve: readonly Point[];
-  /** The most that is allowed at each point of the curve. */
-  readonly ceiling: readonly Point[] | null;
-  readonly now: Point;
-  readonly next: Point;
-  readonly isOver: boolean;
-  /** The values at each point, for its words. */
-  readonly figures: Readonly<Record<'now' | 'next' | 'limit', readonly Id[]>>;
-}
-
-/** By field or choice, in the order typed: keys, a choice's name, or a list of keys. */
+/** By field or choice, in the order typed: keys, a choice's name, or a column of keys. */
 export type Script<Id extends string = string> = Readonly<
   Partial<Record<Id, string | readonly string[]>>
 >;
@@ -89,7 +63,7 @@ interface Definition<
   NoteId extends string,
 > {
   readonly id: string;
-  /** By default, every input in order. A result shows where it is placed, or else among the answers. */
+  /** By default, every input in order. A table stands where its columns do. */
   readonly layout?: readonly Block<Id, Label>[];
   /** Where two rules give the same field, the earlier wins. */
   readonly rules: (
@@ -99,22 +73,20 @@ interface Definition<
   readonly impossible?: 'noTriangle';
   /** The form has its main answer once all of these are known. */
   readonly goal: readonly Id[];
+  /** For a form that answers more than one question. */
+  readonly otherGoals?: readonly (readonly Id[])[];
   /** The first of these to be solved is the main answer. */
   readonly lead: readonly Id[];
   /** Answers that stand with it. */
   readonly beside?: readonly Id[];
-  readonly lists?: Readonly<Partial<Record<Id, List<Id>>>>;
-  readonly listing?: Listing<Id>;
-  readonly notes?: (solved: Solved<Id>) => readonly Maybe<Note<Id, NoteId>>[];
+  readonly notes?: (
+    known: KnownValues<Id>,
+  ) => readonly Maybe<Note<Id, NoteId>>[];
   /** Nothing, for a shape that can't exist or is not yet fixed. */
   readonly sketch?: (
     values: Readonly<Partial<Record<Id, number>>>,
-    solved: Solved<Id>,
+    known: KnownValues<Id>,
   ) => readonly Maybe<Shape<Id>>[] | undefined;
-  readonly chart?: (
-    solved: Solved<Id>,
-    settings: Settings,
-  ) => Chart<Id> | undefined;
   readonly example: {
     readonly inputs: Script<Id | Label>;
     readonly results: Readonly<Partial<Record<Id, string>>>;
@@ -134,11 +106,23 @@ export const fields = <Id extends string>(...ids: Id[]): Block<Id, never> => ({
   ids,
 });
 
-export const pairs = <
-  const Rows extends readonly (readonly [string, string])[],
+/** Several fields to a row. Under heads, Next runs down each column, and with none, along each row. */
+export const grid = <
+  const Heads extends readonly string[],
+  const Rows extends readonly (readonly string[])[],
 >(
+  heads: Heads,
   ...rows: Rows
-): { readonly type: 'pairs'; readonly rows: Rows } => ({ type: 'pairs', rows });
+): { readonly type: 'grid'; readonly heads: Heads; readonly rows: Rows } => ({
+  type: 'grid',
+  heads,
+  rows,
+});
+
+export const goalsOf = (form: Form): (readonly string[])[] => [
+  form.goal,
+  ...(form.otherGoals ?? []),
+];
 
 export const pills = <Id extends string, Option extends string>(
   choice: Choice<Id, Option>,

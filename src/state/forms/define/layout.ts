@@ -1,6 +1,6 @@
 /** A form as it stands under its choices. */
 import { Choice, Choices } from './choice';
-import { Field, takesTyping } from './field';
+import { Field, Table, takesTyping } from './field';
 import { Block, Form } from './form';
 
 export const flatten = (blocks: readonly Block[]): Block[] =>
@@ -23,17 +23,26 @@ export const changedIn = (
       choices[id] !== options[0] && (when?.(choices) ?? true),
   );
 
-/** In the order that Next takes: down the Now column, then down the New. */
+/** In the order that Next takes. */
 export const idsIn = (blocks: readonly Block[]): string[] =>
   flatten(blocks).flatMap(block => {
-    if (block.type === 'pairs') {
-      return [
-        ...block.rows.map(([now]) => now),
-        ...block.rows.map(([, next]) => next),
-      ];
+    if (block.type === 'grid') {
+      return block.heads.length > 0
+        ? block.heads.flatMap((_, at) =>
+            block.rows.flatMap(row => row[at] ?? []),
+          )
+        : block.rows.flat();
     }
     return block.type === 'fields' ? block.ids : [];
   });
+
+/** Every fold, with those inside others. */
+export const foldsIn = (
+  blocks: readonly Block[],
+): Extract<Block, { type: 'fold' }>[] =>
+  blocks.flatMap(block =>
+    block.type === 'fold' ? [block, ...foldsIn(block.blocks)] : [],
+  );
 
 export interface Variant {
   /** Every choice, with the default where none was made. */
@@ -42,7 +51,6 @@ export interface Variant {
   readonly fields: ReadonlyMap<string, Field>;
   /** Those that take typing, in order. */
   readonly inputs: readonly Field[];
-  readonly list: Field | undefined;
 }
 
 function buildVariant(form: Form, made: Choices): Variant {
@@ -60,12 +68,7 @@ function buildVariant(form: Form, made: Choices): Variant {
   const inputs = idsIn(form.layout)
     .flatMap(id => fields.get(id) ?? [])
     .filter(takesTyping);
-  return {
-    choices,
-    fields,
-    inputs,
-    list: inputs.find(({ role }) => role === 'items'),
-  };
+  return { choices, fields, inputs };
 }
 
 const variants = new Map<string, Variant>();
@@ -77,3 +80,9 @@ export function variantOf(form: Form, made: Choices): Variant {
   variants.set(key, variant);
   return variant;
 }
+
+export const fieldIn = ({ fields }: Variant, id: string): Field =>
+  fields.get(id) as Field;
+
+export const columnsOf = ({ fields }: Variant, of: Table): Field[] =>
+  [...fields.values()].filter(({ table }) => table === of);

@@ -29,8 +29,10 @@ export interface Measure {
   readonly usesSi: (settings: Settings) => boolean;
   /** Whether typed values are shown converted when `usesSi` changes. */
   readonly converts?: boolean;
-  /** Whether a typed value counts toward the unit of the answers. */
-  readonly setsUnit?: boolean;
+  /** For a length, area or volume that follows, and counts toward, the unit of the form's other lengths. */
+  readonly scaleIn?: (unit: LengthUnit) => Scale;
+  /** The sign that a value has, whichever is typed. */
+  readonly sign?: 1 | -1;
   /** The value as the calculator receives it. */
   readonly quantity: (value: Real, context: Context) => Quantity;
   readonly text: (value: Real, context: Context) => string;
@@ -98,7 +100,7 @@ export function extentMeasure(
   return {
     ...asOnCalculator(kind, { ip: on('in'), si: on('mm') }, toQuantity),
     usesSi,
-    setsUnit: true,
+    scaleIn: on,
   };
 }
 

@@ -1,25 +1,34 @@
 /** A rule derives one field from others. Its type carries the names that it uses, so that `tsc` checks them. */
 import { evaluate, holds, Lookup, namesIn } from '../../math/formula';
 import { Real } from '../../math/real';
+import type { Column } from './field';
 
 type Names<Text> = Text extends `${string}{${infer Name}}${infer Rest}`
   ? Name | Names<Rest>
   : never;
 
 export interface Worked {
-  readonly value: Real;
-  /** The sum, with `{id}` for each value in it. */
+  readonly value: Real | Column;
+  /** The sum, with `{id}` for each value in it. For a column, it is that of one `row`. */
   readonly working?: string;
+  readonly row?: number;
 }
+
+/** Every column of the form, with no cells where it is blank. */
+export type Columns = ReadonlyMap<string, Column>;
 
 export interface Rule<Id extends string = string> {
   readonly gives: Id;
   readonly needs: readonly Id[];
   /** Null where the rule does not apply to these values. */
-  readonly work: (lookup: Lookup, items: readonly Real[]) => Worked | null;
+  readonly work: (lookup: Lookup, columns: Columns) => Worked | null;
   /** Used only once no other rule can be, and never a reason for a typed value to give way. */
   readonly lastResort?: boolean;
   readonly estimate?: boolean;
+  /** Its result comes from `approximately`, and has fewer sure digits than others. */
+  readonly inDoubles?: boolean;
+  /** Another field, whose words its result takes. */
+  readonly wordsOf?: Id;
   /** The result is the working's, rounded to a whole number. */
   readonly rounded?: boolean;
 }
@@ -53,7 +62,7 @@ type Reals<Needs> = { -readonly [At in keyof Needs]: Real };
 export function computes<
   Id extends string,
   const Needs extends readonly string[],
-  Work extends (...values: Reals<Needs>) => Real,
+  Work extends (...values: Reals<Needs>) => Real | Column,
   Working extends string = never,
 >(
   id: Id,
@@ -72,16 +81,48 @@ export function computes<
   };
 }
 
-/** A figure for the whole of a form's list. */
-export const totals = <Id extends string, List extends string>(
+export const filledIn = (column: Column | undefined = []): Real[] =>
+  column.filter(cell => cell !== undefined);
+
+/** A figure for the filled cells of a column. */
+export const totals = <Id extends string, Of extends string>(
   id: Id,
-  list: List,
-  work: (items: readonly Real[]) => Real,
+  column: Of,
+  work: (cells: readonly Real[]) => Real,
   working?: string,
-): Rule<Id | List> => ({
+): Rule<Id | Of> => ({
   gives: id,
-  needs: [list],
-  work: (_, items) => ({ value: work(items), working }),
+  needs: [column],
+  work: (_, columns) => ({
+    value: work(filledIn(columns.get(column))),
+    working,
+  }),
+});
+
+/** Fills a column. In each row, `preferred` is used where its cells are there, and otherwise `rule`. */
+export const eachRow = <Id extends string, More extends string = never>(
+  rule: Rule<Id>,
+  preferred?: Rule<More>,
+): Rule<Id | More> => ({
+  ...rule,
+  work(lookup, columns) {
+    const rows = Math.max(
+      ...rule.needs.map(id => columns.get(id)?.length ?? 0),
+    );
+    const cells = Array.from({ length: rows }, (_, row) => {
+      const inRow = (id: string): Real | undefined =>
+        columns.has(id) ? columns.get(id)?.[row] : lookup(id);
+      return [preferred, rule]
+        .find(one => one?.needs.every(inRow))
+        ?.work(inRow as Lookup, columns);
+    });
+    const row = cells.findIndex(Boolean);
+    return {
+      value: cells.map(cell => cell?.value as Real | undefined),
+      working: cells[row]?.working,
+      row,
+    };
+  },
 });
 
 /** The working is that of whichever formula wins. */
@@ -111,8 +152,8 @@ export const onlyIf = <Comparison extends string, Id extends string>(
 ): Rule<Id | Names<Comparison>> => ({
   ...rule,
   needs: [...rule.needs, ...(namesIn(comparison) as Names<Comparison>[])],
-  work: (lookup, items) =>
-    holds(comparison, lookup) ? rule.work(lookup, items) : null,
+  work: (lookup, columns) =>
+    holds(comparison, lookup) ? rule.work(lookup, columns) : null,
 });
 
 export const lastResort = <Id extends string>(rule: Rule<Id>): Rule<Id> => ({
@@ -125,15 +166,20 @@ export const estimate = <Id extends string>(rule: Rule<Id>): Rule<Id> => ({
   estimate: true,
 });
 
+export const inDoubles = <Id extends string>(rule: Rule<Id>): Rule<Id> => ({
+  ...rule,
+  inDoubles: true,
+});
+
 export const roundedTo = <Id extends string>(
   round: (value: Real) => Real,
   rule: Rule<Id>,
 ): Rule<Id> => ({
   ...rule,
   rounded: true,
-  work(lookup, items) {
-    const worked = rule.work(lookup, items);
-    return worked && { ...worked, value: round(worked.value) };
+  work(lookup, columns) {
+    const worked = rule.work(lookup, columns);
+    return worked && { ...worked, value: round(worked.value as Real) };
   },
 });
 

@@ -7,7 +7,11 @@ export interface Stroke<Id extends string = string> {
   readonly style: 'solid' | 'filled' | 'centre' | 'dashed' | 'dots';
   /** The fields that it stands for: an area, or a curved length. */
   readonly ids: readonly Id[];
+  /** The rows of results that it stands for, each as a `rowKey`. */
+  readonly rows?: readonly string[];
 }
+
+export const rowKey = (table: string, row: number): string => `${table} ${row}`;
 
 export interface Dimension<Id extends string = string> {
   readonly type: 'dimension';
@@ -30,8 +34,20 @@ export interface Corner<Id extends string = string> {
   readonly minor?: boolean;
 }
 
+/** Words beside a point, on the side that the unit vector `side` points to. */
+export interface Callout<Id extends string = string> {
+  readonly type: 'callout';
+  readonly at: Point;
+  readonly side: Point;
+  /** One of the form's labels, or else a text that is the same in every language. */
+  readonly text?: string;
+  /** The field whose value follows the text. Without that value, it is left out. */
+  readonly id?: Id;
+  readonly rows?: readonly string[];
+}
+
 export type Shape<Id extends string = string> =
-  Stroke<Id> | Dimension<Id> | Corner<Id>;
+  Stroke<Id> | Dimension<Id> | Corner<Id> | Callout<Id>;
 
 export const stroke = <Id extends string = never>(
   style: Stroke['style'],
@@ -64,6 +80,15 @@ export const corner = <Id extends string>(
   from,
   to,
 });
+
+export const callout = <Id extends string = never>(
+  at: Point,
+  side: Point,
+  says: Pick<Callout<Id>, 'text' | 'id' | 'rows'>,
+): Callout<Id> => ({ type: 'callout', at, side, ...says });
+
+export const UP: Point = [0, 1];
+export const DOWN: Point = [0, -1];
 
 export const minor = <Marked extends Dimension | Corner>(
   shape: Marked,

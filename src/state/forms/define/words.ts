@@ -1,7 +1,11 @@
 import type { Language } from '../../strings/types';
 
-/** A field's name, and the small line under it. */
-export type FieldWords = readonly [name: string, hint?: string];
+/** A field's name, the small line under it, and a remark that is added beside an answer or a row of fields, where `{id}` is a value. */
+export type FieldWords = readonly [
+  name: string,
+  hint?: string,
+  remark?: string,
+];
 
 /**
  * `{id}` is a value, `{a,b}` those of several that are known, and `{names}` the fields that the note names.
@@ -24,7 +28,7 @@ export interface FormWords<
     readonly formula: readonly string[];
   };
   readonly fields: Readonly<Record<Id, FieldWords>>;
-  /** Choices, their options, folds, and the like. */
+  /** Choices, their options, folds and tables. `<table>Row` names a typed row, with `{n}` for its number. */
   readonly labels?: Readonly<Record<Label, string>>;
   readonly problems?: Readonly<Record<Problem, string>>;
   readonly notes?: Readonly<Record<Note, NoteWords>>;

@@ -2,11 +2,15 @@ import { readingOn } from '../../format/scales';
 import { Fault } from '../../math/fault';
 import { quantity } from '../../math/quantity';
 import { Settings } from '../../settings';
+import { Choices } from '../define/choice';
 import { Form } from '../define/form';
-import { flatten, idsIn, variantOf } from '../define/layout';
+import { choicesIn, flatten, idsIn, variantOf } from '../define/layout';
 import { Measure, scaleNow } from '../define/measure';
 import { hasValue, Input, isConverted, valueIn } from '../input';
-import { Editor, focusOn, placeOf, reachable } from './editor';
+import { cellsOf, Sheet, withColumn } from '../sheet';
+import { Editor, focusOf, focusOn, reachable } from './editor';
+import { entryTo } from './next';
+import { submit } from './submit';
 
 /** The number that is showing, with no tie to the measure that it was read in. */
 function bareNumber(input: Input, measure: Measure, settings: Settings): Input {
@@ -22,7 +26,36 @@ function bareNumber(input: Input, measure: Measure, settings: Settings): Input {
       };
 }
 
-/** Typing goes on at the first field after the choice. A list whose measure changes keeps its numbers. */
+/** A column whose measure changes keeps its numbers. */
+function withChoices(
+  form: Form,
+  sheet: Sheet,
+  choices: Choices,
+  settings: Settings,
+): Sheet {
+  const { fields } = variantOf(form, choices);
+  return variantOf(form, sheet.choices)
+    .inputs.filter(
+      ({ id, table, measure }) => table && measure !== fields.get(id)?.measure,
+    )
+    .reduce(
+      (next, { id, measure }) =>
+        withColumn(
+          next,
+          id,
+          cellsOf(sheet, id).map(
+            cell =>
+              cell && {
+                ...cell,
+                input: bareNumber(cell.input, measure, settings),
+              },
+          ),
+        ),
+      { ...sheet, choices },
+    );
+}
+
+/** Typing goes on at the first field after the choice, unless that only picks among the answers. */
 export function choose(
   form: Form,
   editor: Editor,
@@ -30,23 +63,17 @@ export function choose(
   option: string,
   settings: Settings,
 ): Editor {
-  const was = variantOf(form, editor.sheet.choices);
-  const choices = { ...editor.sheet.choices, [id]: option };
-  const measure = was.list?.measure;
-  const items =
-    measure && measure !== variantOf(form, choices).list?.measure
-      ? editor.sheet.items.map(
-          held =>
-            held && {
-              ...held,
-              input: bareNumber(held.input, measure, settings),
-            },
-        )
-      : editor.sheet.items;
+  const { sheet } = editor;
+  const choices = { ...sheet.choices, [id]: option };
   const chosen =
-    was.choices[id] === option
+    variantOf(form, sheet.choices).choices[id] === option
       ? editor
-      : { ...editor, sheet: { ...editor.sheet, choices, items } };
+      : { ...editor, sheet: withChoices(form, sheet, choices, settings) };
+  const { picksAnswer } =
+    choicesIn(form.layout).find(one => one.id === id) ?? {};
+  if (picksAnswer && focusOf(form, editor, settings) === 'away') {
+    return submit(form, chosen, settings);
+  }
   const blocks = flatten(form.layout);
   const after = idsIn(
     blocks.slice(
@@ -56,5 +83,8 @@ export function choose(
     ),
   );
   const first = reachable(form, chosen).find(field => after.includes(field.id));
-  return focusOn(chosen, first ? placeOf(first, chosen.sheet) : 'end');
+  return focusOn(
+    chosen,
+    first ? entryTo(form, chosen.sheet, first, settings) : 'end',
+  );
 }

@@ -1,67 +1,122 @@
 import { Settings } from '../../settings';
-import { Field } from '../define/field';
+import { Field, Table } from '../define/field';
 import { Form } from '../define/form';
-import { isFilled, typedIn } from '../sheet';
-import { gridOf } from '../solve/grid';
+import { columnsOf, variantOf } from '../define/layout';
+import {
+  cellsOf,
+  filledFields,
+  inputAt,
+  isFilled,
+  MOST_ROWS,
+  Place,
+  rowCount,
+  Sheet,
+  withInput,
+} from '../sheet';
 import { frameOf, isSurplus } from '../solve/reach';
-import { Editor, Focus, focusOn, placeOf, reachable } from './editor';
+import { solutionWithoutTables } from '../solve/solve';
+import { Editor, Focus, focusOn, reachable } from './editor';
 
-const pointsIn = (form: Form, { sheet }: Editor, settings: Settings): number =>
-  gridOf(form, sheet, settings)?.points ?? 0;
-
-/** The next point, typed or not. Past the list's end, a blank place is not left behind. */
-function nextItem(
+/** How many rows the form's other values call for. Zero where they don't say. */
+export function rowsExpected(
   form: Form,
-  editor: Editor,
-  { id, index = 0 }: Focus['place'],
+  sheet: Sheet,
+  { rowCount: id }: Table,
   settings: Settings,
-): Editor {
-  const { items } = editor.sheet;
-  const places = Math.max(items.length, pointsIn(form, editor, settings));
-  const goesOn = isFilled(items[index]) || index + 1 < places;
-  return focusOn(editor, { id, index: goesOn ? index + 1 : index });
+): number {
+  const count =
+    id && solutionWithoutTables(form, sheet, settings)?.values.get(id);
+  return count ? Number(count.round()) : 0;
 }
 
-/** The next field that is worth typing. It wraps round only to a blank one that the form can't do without. */
+export const rowsIn = (form: Form, sheet: Sheet, table: Table): number =>
+  rowCount(
+    sheet,
+    columnsOf(variantOf(form, sheet.choices), table).map(({ id }) => id),
+  );
+
+/** A column is typed over from its first cell that is not new. One that is full of new cells is not added to. */
+export function entryTo(
+  form: Form,
+  sheet: Sheet,
+  { id, table }: Field,
+  settings: Settings,
+): Place | 'end' {
+  if (!table) {
+    return { id };
+  }
+  const cells = cellsOf(sheet, id);
+  const open = cells.findIndex(cell => !isFilled(cell) || cell.kept);
+  const row = open < 0 ? cells.length : open;
+  const expected = rowsExpected(form, sheet, table, settings);
+  return expected > 0 && row >= expected ? 'end' : { id, row };
+}
+
+/** The next field that the new values don't determine. It wraps round only to a blank one that the form can't do without. */
+function nextField(
+  form: Form,
+  editor: Editor,
+  field: Field,
+  settings: Settings,
+): Editor {
+  const { sheet } = editor;
+  const frame = frameOf(form, sheet, settings);
+  const fields = reachable(form, editor);
+  const typed = filledFields(frame.variant, sheet);
+  const fresh = typed.filter(id => !sheet.values[id]?.kept);
+  const isWorthTyping = ({ id }: Field): boolean =>
+    fresh.includes(id) || !isSurplus(frame, fresh, id);
+  const isWanted = ({ id, optional, table }: Field): boolean =>
+    id !== field.id &&
+    !optional &&
+    !(table && cellsOf(sheet, id).length > 0) &&
+    !frame.defaults.has(id) &&
+    !typed.includes(id) &&
+    !isSurplus(frame, typed, id);
+  const following =
+    fields.slice(fields.indexOf(field) + 1).find(isWorthTyping) ??
+    fields.find(isWanted);
+  return focusOn(
+    editor,
+    following ? entryTo(form, sheet, following, settings) : 'end',
+  );
+}
+
+/** Down a column. The table grows by the column that every row needs, or by any while that is blank. */
 export function next(
   form: Form,
   editor: Editor,
   { field, place }: Focus,
   settings: Settings,
-): Editor {
-  if (field.role === 'items') {
-    return nextItem(form, editor, place, settings);
+): Editor | 'tableFull' {
+  const { id, table, inEveryRow } = field;
+  const { row = 0 } = place;
+  if (!table) {
+    return nextField(form, editor, field, settings);
   }
-  const { sheet } = editor;
-  const frame = frameOf(form, sheet, settings);
-  const fields = reachable(form, editor);
-  const ahead = fields.slice(fields.indexOf(field) + 1);
-  const typed = typedIn(frame.variant, sheet);
-  // An old value further on may be about to be typed over, so it settles nothing.
-  const settled = typed
-    .filter(
-      ({ id, age }) => age === 'new' || !ahead.some(other => other.id === id),
-    )
-    .map(({ id }) => id);
-  const isWorthTyping = ({ id }: Field): boolean =>
-    !isSurplus(
-      frame,
-      settled.filter(other => other !== id),
-      id,
-    ) || typed.some(held => held.id === id && held.age === 'new');
-  const isWanted = ({ id, aside }: Field): boolean =>
-    id !== field.id &&
-    !aside &&
-    !frame.defaults.has(id) &&
-    !typed.some(held => held.id === id);
-  const following =
-    ahead.find(isWorthTyping) ?? fields.filter(isWanted).find(isWorthTyping);
-  const to = following && placeOf(following, sheet);
-  const points = to?.index ? pointsIn(form, editor, settings) : 0;
-  // A full grid is typed over if it is left from the last Solve, and is never added to.
-  if (points > 0 && (to?.index ?? 0) >= points) {
-    const isLeft = sheet.items[0]?.age === 'old';
-    return focusOn(editor, to && isLeft ? { ...to, index: 0 } : 'end');
+  const isBlank = !isFilled(cellsOf(editor.sheet, id)[row]);
+  const offered =
+    inEveryRow && isBlank && inputAt(editor.sheet, { id, row: row - 1 });
+  if (offered && row >= MOST_ROWS) {
+    return 'tableFull';
   }
-  return focusOn(editor, to ?? 'end');
+  const sheet = offered
+    ? withInput(editor.sheet, place, offered)
+    : editor.sheet;
+  const rows = Math.max(
+    rowsIn(form, sheet, table),
+    rowsExpected(form, sheet, table, settings),
+  );
+  const isFixed = columnsOf(variantOf(form, sheet.choices), table).some(
+    other =>
+      other.inEveryRow &&
+      other !== field &&
+      cellsOf(sheet, other.id).length > 0,
+  );
+  if (row + 1 < rows || (!isFixed && (offered || !isBlank))) {
+    return focusOn({ ...editor, sheet }, { id, row: row + 1 });
+  }
+  return isFixed
+    ? nextField(form, editor, field, settings)
+    : focusOn(editor, place);
 }

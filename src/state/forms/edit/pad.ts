@@ -1,88 +1,132 @@
 /** What each key of the docked keypad does to the editor. */
 import { Refusal } from '../../entry/entry';
 import { EntryKey, isUnitKey } from '../../entry/entryKeys';
+import { afterKey, takeBack } from '../../entry/undo';
 import { Quantity } from '../../math/quantity';
 import { Settings } from '../../settings';
 import { Form } from '../define/form';
 import { hasValue, Input } from '../input';
-import { inputAt, Place, withInput } from '../sheet';
+import { inputAt, MOST_ROWS, withInput } from '../sheet';
 import { Editor, Focus, focusOf, focusOn } from './editor';
 import { next } from './next';
-import { recalledInput, typeInto } from './typing';
+import { recalledInput, typeInto, Typing, typingAt } from './typing';
 
 export type PadKey = EntryKey | 'back' | 'clear' | 'next' | 'recall';
 
-type PadRefusal = Refusal | 'listFull' | 'nothingToRecall' | 'noField';
+export type PadRefusal = Refusal | 'tableFull' | 'nothingToRecall' | 'noField';
 
-const put = (
+/** What a key needs of the world outside the form. */
+export interface Surroundings {
+  readonly settings: Settings;
+  /** The calculator's, for Recall. */
+  readonly display: Quantity | null;
+  /** In ISO 8601. */
+  readonly now: string;
+}
+
+function put(
   editor: Editor,
-  place: Place,
-  input: Input | Refusal,
-): Editor | Refusal =>
-  typeof input === 'string'
-    ? input
-    : {
-        ...editor,
-        sheet: withInput(editor.sheet, place, input),
-        focus: place,
-        selected: 'recalled' in input,
-        signed: false,
-      };
+  { field, place }: Focus,
+  input: Input | null,
+  now: string,
+): Editor {
+  const typed = input && 'keys' in input && input.keys === '' ? null : input;
+  const sheet = withInput(editor.sheet, place, typed);
+  return {
+    ...editor,
+    sheet: field.measured && typed ? { ...sheet, measuredAt: now } : sheet,
+    focus: place,
+    selected: typed === null || 'recalled' in typed,
+    signed: false,
+  };
+}
 
 function type(
   editor: Editor,
-  { field: { measure }, place }: Focus,
+  focus: Focus,
   key: EntryKey | 'back',
-  settings: Settings,
+  typing: Typing,
+  now: string,
 ): Editor | Refusal {
-  const current = inputAt(editor.sheet, place);
+  const current = inputAt(editor.sheet, focus.place);
   const selected = editor.selected && current !== null && hasValue(current);
-  if (selected && key !== 'back' && key !== 'neg' && !isUnitKey(key)) {
-    const sign = editor.signed
-      ? typeInto(null, 'neg', measure, settings)
-      : null;
-    return typeof sign === 'string'
-      ? sign
-      : put(editor, place, typeInto(sign, key, measure, settings));
+  const replaces =
+    selected && key !== 'back' && key !== 'neg' && !isUnitKey(key);
+  const start = replaces
+    ? editor.signed
+      ? (typeInto(null, 'neg', typing) as Input)
+      : null
+    : current;
+  const input = typeInto(start, key, typing);
+  if (typeof input === 'string') {
+    return input;
   }
-  const typed = put(editor, place, typeInto(current, key, measure, settings));
-  return selected && key === 'neg' && typeof typed !== 'string'
+  if (input === current) {
+    return editor;
+  }
+  const typed = put(editor, focus, input, now);
+  return selected && key === 'neg'
     ? { ...typed, selected, signed: !editor.signed }
     : typed;
 }
 
+function enter(
+  editor: Editor,
+  focus: Focus,
+  key: EntryKey | 'recall',
+  typing: Typing,
+  { display, now }: Surroundings,
+): Editor | PadRefusal {
+  if (focus.place.row === MOST_ROWS) {
+    return 'tableFull';
+  }
+  if (key !== 'recall') {
+    return type(editor, focus, key, typing, now);
+  }
+  return display
+    ? put(editor, focus, recalledInput(display, typing), now)
+    : 'nothingToRecall';
+}
+
+/** A key that is refused still counts as pressed, for Backspace. */
 export function pressPad(
   form: Form,
   editor: Editor,
   key: PadKey,
-  settings: Settings,
-  display: Quantity | null,
-): Editor | PadRefusal {
+  around: Surroundings,
+): { editor: Editor; refusal?: PadRefusal } {
+  const { settings, now } = around;
+  const orRefusal = (
+    outcome: Editor | PadRefusal,
+  ): ReturnType<typeof pressPad> =>
+    typeof outcome === 'string'
+      ? { editor, refusal: outcome }
+      : { editor: outcome };
   const focus = focusOf(form, editor, settings);
   if (typeof focus === 'string') {
-    return focus === 'away' || key === 'next' ? editor : 'noField';
+    return orRefusal(focus === 'away' || key === 'next' ? editor : 'noField');
   }
-  const { place, field } = focus;
-  const current = inputAt(editor.sheet, place);
-  if (key === 'next') {
-    return next(form, editor, focus, settings);
+  const { place } = focus;
+  const isBlank = inputAt(editor.sheet, place) === null;
+  const typing = typingAt(form, editor.sheet, place, settings);
+  switch (key) {
+    case 'next':
+      return orRefusal(next(form, editor, focus, settings));
+    case 'clear':
+      return orRefusal(
+        focusOn(isBlank ? editor : put(editor, focus, null, now), place),
+      );
+    case 'back':
+      return orRefusal(
+        takeBack(editor) ??
+          (isBlank ? editor : type(editor, focus, key, typing, now)),
+      );
+    default: {
+      const pressed = orRefusal(enter(editor, focus, key, typing, around));
+      return {
+        ...pressed,
+        editor: afterKey(editor, { ...pressed.editor, focus: place }),
+      };
+    }
   }
-  if (current === null && (key === 'clear' || key === 'back')) {
-    return editor;
-  }
-  if (key === 'clear') {
-    return focusOn(
-      { ...editor, sheet: withInput(editor.sheet, place, null) },
-      place,
-    );
-  }
-  if (form.listing && place.index === form.listing.most) {
-    return 'listFull';
-  }
-  if (key === 'recall') {
-    return display
-      ? put(editor, place, recalledInput(display, field.measure, settings))
-      : 'nothingToRecall';
-  }
-  return type(editor, focus, key, settings);
 }

@@ -3,66 +3,105 @@ import { Refusal, typeKey } from '../../entry/entry';
 import { EntryKey, joinKeys, splitKeys } from '../../entry/entryKeys';
 import { Fault } from '../../math/fault';
 import { negate, Quantity } from '../../math/quantity';
+import { isImperial, LengthUnit } from '../../math/units';
 import { Settings } from '../../settings';
+import { measureAt } from '../cells';
+import { Form } from '../define/form';
+import { fieldIn, variantOf } from '../define/layout';
 import { Measure } from '../define/measure';
-import { entryIn, hasValue, Input, isConverted, valueIn } from '../input';
+import {
+  BareUnit,
+  entryIn,
+  hasValue,
+  Input,
+  isConverted,
+  valueIn,
+} from '../input';
+import { Place, Sheet } from '../sheet';
+import { unitsIn } from '../solve/solve';
 
 const MAX_FIELD_KEYS = 60;
 
-export const recalledInput = (
-  recalled: Quantity,
-  measure: Measure,
+/** How keys are taken in one place. */
+export interface Typing {
+  readonly measure: Measure;
+  readonly settings: Settings;
+  /** That of the form's last typed length, where it was metric. */
+  readonly unit?: LengthUnit;
+}
+
+export function typingAt(
+  form: Form,
+  sheet: Sheet,
+  { id, row }: Place,
   settings: Settings,
-): Input => ({
-  recalled,
+): Typing {
+  const variant = variantOf(form, sheet.choices);
+  const measure = measureAt(variant, sheet, fieldIn(variant, id), row);
+  const last = measure.scaleIn && unitsIn(variant, sheet, settings).pop();
+  return {
+    measure,
+    settings,
+    unit: last && !isImperial(last) ? last : undefined,
+  };
+}
+
+export const bareUnitOf = ({ measure, settings, unit }: Typing): BareUnit => ({
   si: measure.usesSi(settings),
+  ...(unit && { unit }),
+});
+
+export const recalledInput = (recalled: Quantity, typing: Typing): Input => ({
+  recalled,
+  ...bareUnitOf(typing),
 });
 
 /** Flips the value as it reads, which for a temperature depends on the scale. */
-function negated(input: Input, measure: Measure, settings: Settings): Input {
+function negated(input: Input, typing: Typing): Input {
+  const { measure, settings } = typing;
   const value = valueIn(input, measure);
   if (value instanceof Fault) {
     return input;
   }
-  const shown =
-    'recalled' in input && !measure.converts
-      ? input.recalled
-      : measure.quantity(value, { settings, unit: null });
-  return {
-    recalled: negate(shown),
-    si: measure.converts ? measure.usesSi(settings) : input.si,
-  };
+  return 'recalled' in input && !measure.converts
+    ? { ...input, recalled: negate(input.recalled) }
+    : recalledInput(
+        negate(measure.quantity(value, { settings, unit: null })),
+        typing,
+      );
 }
 
 /** A recalled or converted value has no keys on show to edit, so but for ± it gives way whole. */
 export function typeInto(
   current: Input | null,
   key: EntryKey | 'back',
-  measure: Measure,
-  settings: Settings,
+  typing: Typing,
 ): Input | Refusal {
+  const { measure, settings } = typing;
   const editable =
     current &&
     'keys' in current &&
     current.keys !== '' &&
     !isConverted(current, measure, settings);
   if (key === 'neg' && current && !editable && hasValue(current)) {
-    return negated(current, measure, settings);
+    return negated(current, typing);
   }
   const start = editable
     ? current
     : {
         keys: '',
-        per: settings.fractionDenominator,
-        si: measure.usesSi(settings),
+        defaultDenominator: settings.fractionDenominator,
+        ...bareUnitOf(typing),
       };
   const keys = splitKeys(start.keys);
   if (key === 'back') {
     return { ...start, keys: joinKeys(keys.slice(0, -1)) };
   }
-  const per = keys.includes('/') ? start.per : settings.fractionDenominator;
+  const defaultDenominator = keys.includes('/')
+    ? start.defaultDenominator
+    : settings.fractionDenominator;
   const entry = entryIn(start);
-  const next = typeKey(entry, key, per);
+  const next = typeKey(entry, key, defaultDenominator);
   if (typeof next === 'string') {
     return next;
   }
@@ -70,6 +109,6 @@ export function typeInto(
     return start;
   }
   return keys.length < MAX_FIELD_KEYS
-    ? { ...start, per, keys: joinKeys([...keys, key]) }
+    ? { ...start, defaultDenominator, keys: joinKeys([...keys, key]) }
     : 'entryTooLong';
 }

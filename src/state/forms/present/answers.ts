@@ -1,11 +1,18 @@
 /** A solved form's values as they read, and which of them leads. */
-import { formatOn, readingOn, valueOn } from '../../format/scales';
+import {
+  formatOn,
+  MOST_DECIMALS,
+  readingOn,
+  valueOn,
+} from '../../format/scales';
 import { Quantity } from '../../math/quantity';
 import { powerOfTen, Real } from '../../math/real';
+import { measureAt } from '../cells';
 import { Field } from '../define/field';
-import { Context, scaleNow } from '../define/measure';
+import { fieldIn } from '../define/layout';
+import { Context, Measure, scaleNow } from '../define/measure';
 import { inputText } from '../input';
-import { typedIn } from '../sheet';
+import { isFilled, valueAt } from '../sheet';
 import { Solution } from '../solve/solve';
 
 export interface Result {
@@ -17,45 +24,22 @@ export interface Result {
   readonly estimated: boolean;
 }
 
-export interface Answers {
+export interface AnswerTexts {
   readonly solution: Solution;
   /** By field id, in the form's order. */
   readonly results: ReadonlyMap<string, Result>;
   readonly lead: Result | undefined;
-  readonly lists: ReadonlyMap<string, readonly string[]>;
-  /** Any value, typed or derived, as it reads. */
-  readonly textOf: (id: string) => string | undefined;
-}
-
-const MOST_DECIMALS = 15;
-
-/** A limit, cut to the digits that show, on its safe side. */
-export function safely(
-  value: Real,
-  { measure, rounds }: Pick<Field, 'measure' | 'rounds'>,
-  { settings }: Context,
-): Real {
-  if (!rounds) {
-    return value;
-  }
-  const on = scaleNow(measure, settings);
-  const reading = readingOn(on, value);
-  const goesUp = rounds === 'up' || reading.sign() < 0;
-  for (let decimals = on.decimals; decimals < MOST_DECIMALS; decimals += 3) {
-    const count = reading.times(powerOfTen(decimals));
-    const cut = goesUp ? count.ceil() : count.floor();
-    if (cut.sign() !== 0) {
-      return valueOn(on, cut.times(powerOfTen(-decimals)));
-    }
-  }
-  return value;
+  /** The columns of results, with an empty text for a blank cell. */
+  readonly columns: ReadonlyMap<string, readonly string[]>;
+  /** Any value or cell, typed or derived, as it reads. A column reads as the number of its filled cells. */
+  readonly textOf: (id: string, row?: number) => string | undefined;
 }
 
 /** With as many decimals as it takes to show on which side of the limit the value lies. */
-function textPast(
+export function textPast(
   limit: Real,
   value: Real,
-  { measure }: Field,
+  measure: Measure,
   { settings }: Context,
 ): string {
   const on = scaleNow(measure, settings);
@@ -72,67 +56,76 @@ function textPast(
   return formatOn({ ...on, decimals }, value);
 }
 
-function build(solution: Solution): Answers {
+function build(solution: Solution): AnswerTexts {
   const { form, variant, context, values, steps, notes, sheet } = solution;
-  const typed = new Map(
-    typedIn(variant, sheet).map(({ id, input }) => [id, input]),
-  );
 
-  function derivedText(field: Field, value: Real): string {
+  function derivedText(field: Field, value: Real, row?: number): string {
+    const measure = measureAt(variant, sheet, field, row);
     const limit = notes.find(({ passes }) => passes?.[0] === field.id)
       ?.passes?.[1];
     return limit
-      ? textPast(limit, value, field, context)
-      : field.measure.text(safely(value, field, context), context);
+      ? textPast(limit, value, measure, context)
+      : measure.text(value, context);
   }
 
   const results = new Map<string, Result>();
+  const columns = new Map<string, string[]>();
   variant.fields.forEach((field, id) => {
-    const value = values.get(id);
-    if (value && steps.has(id) && field.role !== 'step' && !typed.has(id)) {
-      results.set(id, {
-        id,
-        nameId: field.namedAs?.(values) ?? id,
-        text: derivedText(field, value),
-        quantity: field.measure.quantity(
-          safely(value, field, context),
-          context,
-        ),
-        estimated: Boolean(steps.get(id)?.rule.estimate),
-      });
+    const [value, step] = [values.get(id), steps.get(id)];
+    if (!value || !step || field.role === 'step') {
+      return;
     }
+    if (field.table) {
+      const cells = solution.columns.get(id) ?? [];
+      columns.set(
+        id,
+        cells.map((cell, row) => (cell ? derivedText(field, cell, row) : '')),
+      );
+      return;
+    }
+    results.set(id, {
+      id,
+      nameId: step.rule.wordsOf ?? field.wordsOf ?? id,
+      text: derivedText(field, value),
+      quantity: field.measure.quantity(
+        step.inDoubles ? value.shortened() : value,
+        context,
+      ),
+      estimated: Boolean(step.rule.estimate),
+    });
   });
 
-  function textOf(id: string): string | undefined {
-    const [field, value, input] = [
-      variant.fields.get(id),
-      values.get(id),
-      typed.get(id),
-    ];
-    if (field && input) {
-      return inputText(input, field.measure, context.settings);
+  function textOf(id: string, row?: number): string | undefined {
+    if (!values.has(id)) {
+      return undefined;
     }
-    return field?.role === 'items'
-      ? value && String(value.round())
-      : (results.get(id)?.text ??
-          (field && value && derivedText(field, value)));
+    const field = fieldIn(variant, id);
+    if (field.table && row === undefined) {
+      return String(values.get(id)?.round());
+    }
+    const typed = valueAt(sheet, field.table ? { id, row } : { id });
+    if (isFilled(typed) && !steps.has(id)) {
+      return inputText(
+        typed.input,
+        measureAt(variant, sheet, field, row),
+        context.settings,
+      );
+    }
+    const value = field.table
+      ? solution.columns.get(id)?.[row ?? 0]
+      : values.get(id);
+    return results.get(id)?.text ?? (value && derivedText(field, value, row));
   }
 
-  const lists = new Map(
-    [...solution.lists].map(([id, marks]) => {
-      const { measure } = variant.fields.get(id) as Field;
-      return [id, marks.map(mark => measure.text(mark, context))];
-    }),
-  );
   const lead = [...form.lead, ...results.keys()]
     .map(id => results.get(id))
     .find(Boolean);
-  return { solution, results, lead, lists, textOf };
+  return { solution, results, lead, columns, textOf };
 }
 
-const built = new WeakMap<Solution, Answers>();
+const built = new WeakMap<Solution, AnswerTexts>();
 
-export function answersOf(solution: Solution): Answers {
+export function answersOf(solution: Solution): AnswerTexts {
   const answers = built.get(solution) ?? build(solution);
   built.set(solution, answers);
   return answers;

@@ -1,37 +1,33 @@
 /** A form's notes and errors, in words. */
+import { roundedToSafeSide } from '../../format/scales';
 import { Settings } from '../../settings';
 import { causeOf } from '../../strings/describe';
 import { spoken } from '../../strings/spoken';
 import type { Strings } from '../../strings/types';
-import { Field } from '../define/field';
+import { measureAt } from '../cells';
 import { Form, Note } from '../define/form';
-import { variantOf } from '../define/layout';
+import { fieldIn, variantOf } from '../define/layout';
+import { scaleNow } from '../define/measure';
 import { NoteWords } from '../define/words';
-import { Editor, isSolved } from '../edit/editor';
-import { inputText } from '../input';
-import { isFilled, Sheet, typedIn } from '../sheet';
+import { cellsOf, isFilled, Sheet } from '../sheet';
 import { Failure } from '../solve/failure';
 import { contextOf, Solution } from '../solve/solve';
-import { Answers, safely } from './answers';
-import { inOneLine, itemName, nameOf } from './names';
+import { AnswerTexts } from './answers';
+import {
+  inOneLine,
+  linesOf,
+  nameOf,
+  placeName,
+  typedFigures,
+  withValues,
+} from './names';
 
-export interface Message extends Pick<Note, 'id' | 'tone' | 'meter'> {
+export interface Message extends Pick<Note, 'id' | 'tone' | 'meter' | 'wants'> {
   readonly headline: string;
   readonly advice: string;
 }
 
 type TextOf = (id: string) => string | undefined;
-
-/** Null if a value in it is not known. */
-function filled(sentence: string, textOf: TextOf): string | null {
-  let isWhole = true;
-  const text = sentence.replace(/{([\w,]+)}/g, (_, ids: string) => {
-    const known = ids.split(',').flatMap(id => textOf(id) ?? []);
-    isWhole &&= known.length > 0;
-    return known.join(', ');
-  });
-  return isWhole ? text : null;
-}
 
 export function noteMessage(
   form: Form,
@@ -40,15 +36,17 @@ export function noteMessage(
   strings: Strings,
 ): Message {
   const shared: Partial<Record<string, NoteWords>> = strings.form.notes;
-  const [headline, ...advice] = form.words[strings.language].notes?.[note.id] ??
-    shared[note.id] ?? [note.id];
-  const names = note.names?.map(id => nameOf(form, id, strings)).join(', ');
-  const lookup: TextOf = id => (id === 'names' ? names : textOf(id));
+  const id = note.wordsOf ?? note.id;
+  const [headline, ...advice] = form.words[strings.language].notes?.[id] ??
+    shared[id] ?? [id];
+  const names = note.names?.map(name => nameOf(form, name, strings)).join(', ');
+  const lookup: TextOf = name => (name === 'names' ? names : textOf(name));
   return {
     ...note,
-    headline: filled(headline, lookup) ?? headline.replace(/:? ?{\w+}/g, ''),
+    headline:
+      withValues(headline, lookup) ?? headline.replace(/:? ?{\w+}/g, ''),
     advice: advice
-      .flatMap(sentence => filled(sentence, lookup) ?? [])
+      .flatMap(sentence => withValues(sentence, lookup) ?? [])
       .join(' '),
   };
 }
@@ -64,45 +62,42 @@ export const ownWarnings = ({
       : [],
   );
 
-/** What the last Solve made of the values that were left from the one before. */
-function leftOverMessages(
-  { solution }: Answers,
-  editor: Editor,
+/** What the Solve made of the values that were kept from the one before. */
+function keptMessages(
+  { solution }: AnswerTexts,
+  submitted: Sheet,
   strings: Strings,
 ): Message[] {
-  const { form, variant, context } = solution;
-  const { replaced = [], before } = (isSolved(editor) && editor.solve) || {};
-  const were = inOneLine(
-    replaced.map(({ id, input }) => [
-      nameOf(form, id, strings),
-      inputText(
-        input,
-        (variant.fields.get(id) as Field).measure,
-        context.settings,
-      ),
-    ]),
+  const { form, variant, context, replaced } = solution;
+  const gone = typedFigures(form, submitted, context.settings).filter(
+    ({ id }) => replaced.includes(id),
   );
-  const items = before?.items.filter(isFilled) ?? [];
-  const kept = items.filter(({ age }) => age === 'old').length;
-  const facts: Partial<Record<string, string>> = {
-    were,
-    kept: String(kept),
-    count: String(items.length),
-  };
-  // One new item is a correction. More may be a new job that was left half done.
+  const message = (id: string, facts: Record<string, unknown>): Message =>
+    noteMessage(
+      form,
+      { id, tone: 'amber' },
+      name => String(facts[name]),
+      strings,
+    );
+  const mixed = variant.inputs.flatMap(({ id, measured }) => {
+    const cells = cellsOf(submitted, id).filter(isFilled);
+    const kept = cells.filter(cell => cell.kept).length;
+    // One new reading is a correction. More may be a new job that was left half done.
+    return measured && kept > 0 && cells.length - kept > 1
+      ? message('keptRows', { kept, count: cells.length })
+      : [];
+  });
   return [
-    were && 'replaced',
-    kept > 0 && items.length - kept > 1 && 'keptItems',
-  ].flatMap(id =>
-    id
-      ? noteMessage(form, { id, tone: 'amber' }, name => facts[name], strings)
-      : [],
-  );
+    ...(gone.length > 0
+      ? [message('replaced', { were: inOneLine(linesOf(form, gone, strings)) })]
+      : []),
+    ...mixed,
+  ];
 }
 
 /** While a value is still needed the keypad stays, so what is known so far is said with it. */
 function solvedMessage(
-  { solution: { form }, textOf, lead }: Answers,
+  { solution: { form }, textOf, lead }: AnswerTexts,
   note: Note,
   strings: Strings,
 ): Message {
@@ -115,14 +110,20 @@ function solvedMessage(
     : message;
 }
 
+const TONES = ['red', 'amber', 'good'];
+
+/** Red comes first, and a tick last. */
 export const messagesOf = (
-  answers: Answers,
-  editor: Editor,
+  answers: AnswerTexts,
+  submitted: Sheet,
   strings: Strings,
-): Message[] => [
-  ...answers.solution.notes.map(note => solvedMessage(answers, note, strings)),
-  ...leftOverMessages(answers, editor, strings),
-];
+): Message[] =>
+  [
+    ...answers.solution.notes.map(note =>
+      solvedMessage(answers, note, strings),
+    ),
+    ...keptMessages(answers, submitted, strings),
+  ].sort((a, b) => TONES.indexOf(a.tone) - TONES.indexOf(b.tone));
 
 export function failureMessage(
   form: Form,
@@ -134,21 +135,24 @@ export function failureMessage(
   const { fault, place, more } = failure;
   const words = form.words[strings.language];
   const variant = variantOf(form, sheet.choices);
-  const { measure } = variant.fields.get(place.id) as Field;
-  const context = contextOf(variant, typedIn(variant, sheet), settings);
-  const [first = '', second = ''] = (more.figures ?? []).map(
-    (figure, index) => {
-      const inward =
-        fault.reason === 'notBetween' && measure.converts
-          ? index === 0
-            ? 'up'
-            : 'toZero'
-          : undefined;
-      return measure.text(
-        safely(figure, { measure, rounds: inward }, context),
-        context,
-      );
-    },
+  const measure = measureAt(
+    variant,
+    sheet,
+    fieldIn(variant, place.id),
+    place.row,
+  );
+  const context = contextOf(variant, sheet, settings);
+  const [first = '', second = ''] = (more.figures ?? []).map((figure, index) =>
+    measure.text(
+      fault.reason === 'notBetween' && measure.converts
+        ? roundedToSafeSide(
+            scaleNow(measure, settings),
+            figure,
+            index === 0 ? 'up' : 'toZero',
+          )
+        : figure,
+      context,
+    ),
   );
   const others =
     more.others?.map(id => nameOf(form, id, strings)).join(', ') ||
@@ -159,10 +163,7 @@ export function failureMessage(
     .replace('{first}', first)
     .replace('{second}', second)
     .replace('{others}', others);
-  const name =
-    place.index === undefined
-      ? nameOf(form, place.id, strings)
-      : itemName(form, place.index, strings);
+  const name = placeName(form, sheet, place, strings);
   const ending =
     fault.reason === 'blank'
       ? `. ${words.needs}`
@@ -180,7 +181,7 @@ export function failureMessage(
 /** What a screen reader says after Solve: the messages, and then the main answers. */
 export function inSpeech(
   messages: readonly Message[],
-  answers: Answers | null,
+  answers: AnswerTexts | null,
   strings: Strings,
 ): string {
   const { form } = answers?.solution ?? {};

@@ -1,11 +1,18 @@
 /** A form's fields, choices and values, by name. */
 import { Settings } from '../../settings';
 import type { Strings } from '../../strings/types';
+import { Table, takesTyping } from '../define/field';
 import { Form } from '../define/form';
-import { changedIn, choicesIn, variantOf } from '../define/layout';
+import {
+  changedIn,
+  choicesIn,
+  columnsOf,
+  fieldIn,
+  variantOf,
+} from '../define/layout';
 import { FieldWords } from '../define/words';
 import { inputText } from '../input';
-import { isFilled, Sheet, typedIn } from '../sheet';
+import { cellsOf, isFilled, Place, Sheet } from '../sheet';
 
 /** A value as it read, by field or choice. A choice's text is its option's id. */
 export interface Figure {
@@ -27,43 +34,93 @@ export const labelOf = (
   { language }: Strings,
 ): string => form.words[language].labels?.[id] ?? id;
 
-export const itemName = (form: Form, index: number, strings: Strings): string =>
-  labelOf(form, 'item', strings).replace('{n}', String(index + 1));
-
 /** Tells the field from the others in its form, away from its row. */
 export function nameOf(form: Form, id: string, strings: Strings): string {
   const [name, hint] = wordsOf(form, id, strings);
-  const column = form.fields.find(field => field.id === id)?.column;
-  if (column) {
-    return `${name} (${strings.form[column]})`;
-  }
   const isShared = form.fields.some(
     other => other.id !== id && wordsOf(form, other.id, strings)[0] === name,
   );
   return isShared && hint ? `${name} (${hint})` : name;
 }
 
-/** What was typed, and any choice that is not the default. A list gives its count. */
+/** The name that the user gave the row, if any. */
+export const tagOf = (
+  form: Form,
+  sheet: Sheet,
+  table: Table,
+  row: number,
+): string =>
+  form.fields
+    .filter(field => field.table === table)
+    .map(({ id }) => sheet.texts[id]?.[row])
+    .find(Boolean) ?? '';
+
+export const rowName = (
+  form: Form,
+  sheet: Sheet,
+  table: Table,
+  row: number,
+  strings: Strings,
+): string =>
+  labelOf(form, `${table.id}Row`, strings).replace(
+    '{n}',
+    () => tagOf(form, sheet, table, row) || String(row + 1),
+  );
+
+/** A field's name, or a cell's row and, where the table has several to type, its column. */
+export function placeName(
+  form: Form,
+  sheet: Sheet,
+  { id, row }: Place,
+  strings: Strings,
+): string {
+  const variant = variantOf(form, sheet.choices);
+  const { table, wordsOf: nameId = id } = fieldIn(variant, id);
+  const name = nameOf(form, nameId, strings);
+  if (!table || row === undefined) {
+    return name;
+  }
+  const own = rowName(form, sheet, table, row, strings);
+  return columnsOf(variant, table).filter(takesTyping).length > 1
+    ? `${own}, ${name}`
+    : own;
+}
+
+/** What was typed, and any choice that is not the default. A column gives its count. */
 export function typedFigures(
   form: Form,
   sheet: Sheet,
   settings: Settings,
 ): Figure[] {
-  const variant = variantOf(form, sheet.choices);
-  const { choices, inputs, list } = variant;
-  const typed = typedIn(variant, sheet);
-  const count = sheet.items.filter(isFilled).length;
+  const { choices, inputs } = variantOf(form, sheet.choices);
   return [
     ...changedIn(form.layout, choices).map(({ id }) => ({
       id,
       text: choices[id] ?? '',
     })),
     ...inputs.flatMap(({ id, measure }) => {
-      const input = typed.find(held => held.id === id)?.input;
-      return input ? { id, text: inputText(input, measure, settings) } : [];
+      const value = sheet.values[id];
+      const count = cellsOf(sheet, id).filter(isFilled).length;
+      if (isFilled(value)) {
+        return { id, text: inputText(value.input, measure, settings) };
+      }
+      return count > 0 ? { id, text: String(count) } : [];
     }),
-    ...(list && count > 0 ? [{ id: list.id, text: String(count) }] : []),
   ];
+}
+
+/** Null if a value in it is not known. */
+export function withValues(
+  sentence: string,
+  textOf: (id: string) => string | undefined,
+): string | null {
+  let isWhole = true;
+  const text = sentence.replace(/{([\w,]+)}/g, (_, ids: string) => {
+    const known = ids.split(',').flatMap(id => textOf(id) ?? []);
+    isWhole &&= known.length > 0;
+    return known.join(', ');
+  });
+  return isWhole ? text : null;
 }
 
 export const linesOf = (
@@ -79,3 +136,7 @@ export const linesOf = (
 
 export const inOneLine = (lines: readonly Line[]): string =>
   lines.map(line => line.join(' ')).join(' · ');
+
+/** A value without its unit, for where a heading gives that once. */
+export const figureIn = (text: string): string =>
+  text.replace(/ FT ?(?=\d)/, '′').replace(/ (?!FT$)[A-Z][A-Z/ ]*$/, '');

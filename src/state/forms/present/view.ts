@@ -3,21 +3,23 @@ import { Settings } from '../../settings';
 import { Field } from '../define/field';
 import { Block, Form } from '../define/form';
 import { changedIn, idsIn, Variant, variantOf } from '../define/layout';
-import { scaleNow } from '../define/measure';
 import { Editor, Focus, focusOf, shownOutcome } from '../edit/editor';
-import { inputText } from '../input';
-import { inputAt, Place } from '../sheet';
+import { bareUnitOf, typingAt } from '../edit/typing';
+import { bareScale, inputText } from '../input';
+import { inputAt, Place, valueAt } from '../sheet';
 import { Failure } from '../solve/failure';
-import { Answers, answersOf } from './answers';
+import { answersOf, AnswerTexts } from './answers';
 
 export interface Cell {
   readonly text: string;
-  /** The value that a blank stands for, or else the unit of a bare number. */
+  /** The value that a blank stands for or offers, or else the unit of a bare number. */
   readonly placeholder: string;
+  /** It is left from the last Solve. */
+  readonly kept: boolean;
   readonly solved: boolean;
   readonly estimated: boolean;
   readonly focus: 'none' | 'typing' | 'selected';
-  readonly mark: 'invalid' | 'odd' | 'weak' | null;
+  readonly invalid: boolean;
 }
 
 export interface FormView {
@@ -29,7 +31,7 @@ export interface FormView {
   /** The keypad is away, and the answers lead. */
   readonly answered: boolean;
   readonly failure: Failure | null;
-  readonly answers: Answers | null;
+  readonly answers: AnswerTexts | null;
 }
 
 function build(form: Form, editor: Editor, settings: Settings): FormView {
@@ -65,31 +67,54 @@ export function viewOf(
   return view;
 }
 
-const isAt = (place: Place | undefined, id: string): boolean =>
-  place?.id === id;
-
 export function cellOf(
-  { editor, settings, focus, failure, answers }: FormView,
+  { form, editor, settings, focus, failure, answers }: FormView,
   field: Field,
+  row?: number,
 ): Cell {
-  const { id, measure, fallback } = field;
-  const input = inputAt(editor.sheet, { id });
-  const focused = isAt(focus?.place, id);
-  const typing = focused && !editor.selected;
+  const { id, fallback, inEveryRow } = field;
+  const { sheet } = editor;
+  const isHere = (place?: Place): boolean =>
+    place?.id === id && place.row === row;
+  const value = valueAt(sheet, { id, row });
+  const typing = typingAt(form, sheet, { id, row }, settings);
+  const { measure, unit = null } = typing;
+  const focused = isHere(focus?.place);
+  const isTyping = focused && !editor.selected;
   const result = focused ? undefined : answers?.results.get(id);
-  const assumed = fallback?.(settings);
+  const assumed = fallback?.(sheet.defaultsFor ?? settings.airUnits);
+  const offered =
+    focused && inEveryRow && row && inputAt(sheet, { id, row: row - 1 });
   return {
     text:
       result?.text ??
-      (input ? inputText(input, measure, settings, typing) : ''),
+      (value ? inputText(value.input, measure, settings, isTyping) : ''),
     placeholder: assumed
-      ? measure.text(assumed, { settings, unit: null })
-      : scaleNow(measure, settings).label,
+      ? measure.text(assumed, { settings, unit })
+      : offered
+        ? inputText(offered, measure, settings)
+        : bareScale(measure, bareUnitOf(typing)).label,
+    kept: value?.kept ?? false,
     solved: result !== undefined,
     estimated: result?.estimated ?? false,
-    focus: typing ? 'typing' : focused ? 'selected' : 'none',
-    mark: isAt(failure?.place, id) ? 'invalid' : null,
+    focus: isTyping ? 'typing' : focused ? 'selected' : 'none',
+    invalid: isHere(failure?.place),
   };
+}
+
+/** Whether the two differ only in a table's cells, and in which of those has the focus. */
+export function isSameOutsideTables(one: Editor, other: Editor): boolean {
+  const parts = ({ sheet, focus, openFolds, solve }: Editor): unknown[] => [
+    typeof focus !== 'string' && focus.row !== undefined,
+    sheet.values,
+    sheet.choices,
+    openFolds,
+    solve?.left === sheet && solve,
+  ];
+  const [mine, others] = [parts(one), parts(other)];
+  return (
+    mine[0] === true && mine.every((part, index) => part === others[index])
+  );
 }
 
 /** The options chosen in a fold, where not the default, and the values typed there. */
@@ -108,15 +133,20 @@ export function foldContents(
   };
 }
 
-/** Where each result stands: with the lead, among the other answers, or else in its own place in the form. */
+/** A form that leads with a grid shows its answers there too, so that grid stays near the top. */
+export const leadingGrid = ({ layout }: Form): readonly Block[] =>
+  layout.slice(
+    0,
+    layout[0]?.type === 'grid' && layout[0].heads.length > 0 ? 1 : 0,
+  );
+
+/** Where each result stands: with the lead, or among the other answers. While typing, an input's stays in its field. */
 export function placementOf({ form, answers, answered }: FormView): {
   top: string[];
   rest: string[];
 } {
   const results = [...(answers?.results.keys() ?? [])];
-  const placed = idsIn(
-    form.layout.filter(block => !answered || block.type !== 'fields'),
-  );
+  const placed = idsIn(answered ? leadingGrid(form) : form.layout);
   const meters =
     answers?.solution.notes.flatMap(({ meter }) => meter ?? []) ?? [];
   const top = answered

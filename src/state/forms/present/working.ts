@@ -1,22 +1,22 @@
 /** How each answer came about, and what went into it. */
 import { namesIn } from '../../math/formula';
 import type { Strings } from '../../strings/types';
-import { Field } from '../define/field';
-import { choicesIn, idsIn } from '../define/layout';
-import { typedIn } from '../sheet';
-import { Answers } from './answers';
-import { Figure, Line, linesOf, nameOf } from './names';
+import { changedIn, fieldIn, foldsIn, idsIn } from '../define/layout';
+import { AnswerTexts } from './answers';
+import { Line, linesOf, nameOf } from './names';
 
-/** Each step with the user's own numbers, in the order worked. */
+/** Each step with the user's own numbers, in the order worked. A column shows one of its rows. */
 export function workingOf(
-  { solution, textOf, results }: Answers,
+  { solution, textOf, results }: AnswerTexts,
   strings: Strings,
 ): Line[] {
   const { form, variant, values, steps, context } = solution;
-  function termOf(id: string): string {
+  function termOf(id: string, row?: number): string {
     const value = values.get(id);
-    const { inWorking } = (variant.fields.get(id) as Field).measure;
-    return (value && inWorking?.(value, context)) ?? textOf(id) ?? '';
+    const { measure, table } = fieldIn(variant, id);
+    const own =
+      value && !table ? measure.inWorking?.(value, context) : undefined;
+    return own ?? textOf(id, row) ?? '';
   }
   const isShown = (id: string): boolean =>
     variant.fields.get(id)?.role !== 'step' ||
@@ -24,7 +24,7 @@ export function workingOf(
       ([other, { rule }]) => rule.needs.includes(id) && isShown(other),
     );
 
-  return [...steps].flatMap(([id, { rule, working }]): Line[] => {
+  return [...steps].flatMap(([id, { rule, working, row }]): Line[] => {
     // A step that only copies a value, or states one, has nothing to show.
     if (!working || !isShown(id) || /^({\w+}|[\d%]+)$/.test(working)) {
       return [];
@@ -32,54 +32,55 @@ export function workingOf(
     const sum = working.replace(
       /{(\w+)}([²³]?)/g,
       (_, name: string, power: string, at: number) => {
-        const term = termOf(name);
+        const term = termOf(name, row);
         const needsBrackets = power
           ? /[^\d.]/.test(term)
           : term.startsWith('-') && at > 0;
         return (needsBrackets ? `(${term})` : term) + power;
       },
     );
-    const isCut = rule.rounded || variant.fields.get(id)?.rounds;
     const name = nameOf(form, results.get(id)?.nameId ?? id, strings);
     return [
       [
-        rule.estimate ? `${name}, ${strings.form.estimated}` : name,
-        `${sum} ${isCut ? '≈' : '='} ${textOf(id)}`,
+        [
+          name,
+          rule.estimate && strings.form.estimated,
+          row !== undefined && strings.form.inRow(row + 1),
+        ]
+          .filter(Boolean)
+          .join(', '),
+        `${sum} ${rule.rounded ? '≈' : '='} ${textOf(id, row)}`,
       ],
     ];
   });
 }
 
-/** What the answers used that is not beside them: values and choices further down or in a fold, and defaults. */
+/** What changed the answers and is not in view: values and choices in a closed fold, and defaults other than zero. */
 export function usedOutOfSight(
-  { solution, textOf }: Answers,
+  { solution, textOf }: AnswerTexts,
+  openFolds: readonly string[],
   strings: Strings,
 ): Line[] {
-  const { form, variant, sheet, steps, values } = solution;
-  const { choices } = variant;
-  const [first] = form.layout;
-  const inSight = idsIn(first?.type === 'pairs' ? [first] : []);
-  const typed = typedIn(variant, sheet).map(({ id }) => id);
-  const assumed = [...steps.values()].flatMap(({ rule, working = '' }) => [
-    ...rule.needs,
-    ...namesIn(working),
-  ]);
-  const figures: Figure[] = [
-    ...variant.inputs
-      .filter(({ id }) => !inSight.includes(id) && values.has(id))
-      .filter(
-        ({ id, role, aside }) =>
-          typed.includes(id) ||
-          role === 'items' ||
-          (!steps.has(id) && (aside || assumed.includes(id))),
-      )
-      .map(({ id }) => ({ id, text: textOf(id) ?? '' })),
-    ...choicesIn(form.layout)
-      .filter(({ when }) => when?.(choices) ?? true)
-      .filter(
-        ({ id, options }, index) => index === 0 || choices[id] !== options[0],
-      )
-      .map(({ id }) => ({ id, text: choices[id] ?? '' })),
-  ];
-  return linesOf(form, figures, strings);
+  const { form, variant, known, steps, values, used } = solution;
+  const closed = foldsIn(form.layout).filter(
+    ({ id }) => !openFolds.includes(id),
+  );
+  const folded = idsIn(closed);
+  const inWorking = [...steps.values()].flatMap(({ working = '' }) =>
+    namesIn(working),
+  );
+  const isAssumed = (id: string): boolean =>
+    !steps.has(id) && inWorking.includes(id) && values.get(id)?.sign() !== 0;
+  const options = [...new Set(changedIn(closed, variant.choices))].map(
+    ({ id }) => ({
+      id,
+      text: variant.choices[id] ?? '',
+    }),
+  );
+  const figures = variant.inputs
+    .filter(({ id }) =>
+      known.typed(id) ? folded.includes(id) && used.has(id) : isAssumed(id),
+    )
+    .map(({ id, wordsOf = id }) => ({ id: wordsOf, text: textOf(id) ?? '' }));
+  return linesOf(form, [...options, ...figures], strings);
 }

@@ -1,5 +1,5 @@
 /** Fits a sketch to its frame, with its dimension lines and labels. */
-import { Dimension, Point, Shape } from '../define/shapes';
+import { Callout, Dimension, Point, Shape } from '../define/shapes';
 import { boxAround, cornersOf, Drawing, Label, Path } from './drawing';
 import { labelAt, spread } from './labels';
 
@@ -21,6 +21,9 @@ export interface Options {
     id: string,
     isMinor: boolean,
   ) => readonly string[] | undefined;
+  /** Nothing, for a callout that is left out. */
+  readonly textFor: (callout: Callout) => string | undefined;
+  /** A field, or the `rowKey` of a row of results. */
   readonly strong: string | undefined;
   readonly outOfScale: string;
   /** Takes no more of its height than it needs. */
@@ -114,11 +117,13 @@ function cornerParts(
 function partsOf(
   shape: Shape,
   place: (point: Point) => Point,
-  { wordsFor, strong, width }: Options,
+  { wordsFor, textFor, strong, width }: Options,
 ): Parts {
   const room = width - 2 * MARGIN;
   if (shape.type === 'stroke') {
-    const isStrong = shape.ids.some(id => id === strong);
+    const isStrong = [...shape.ids, ...(shape.rows ?? [])].some(
+      id => id === strong,
+    );
     return {
       paths: [
         {
@@ -128,6 +133,17 @@ function partsOf(
         },
       ],
       labels: [],
+    };
+  }
+  if (shape.type === 'callout') {
+    const { at, side, id, rows = [] } = shape;
+    const text = textFor(shape);
+    const isStrong = [id, ...rows].some(one => one && one === strong);
+    return {
+      paths: [],
+      labels: text
+        ? [labelAt(place(at), [side[0], -side[1]], [text], isStrong, room)]
+        : [],
     };
   }
   const words = wordsFor(shape.id, Boolean(shape.minor));

@@ -6,8 +6,8 @@ import { Choices } from '../define/choice';
 import { Form } from '../define/form';
 import { Shape } from '../define/shapes';
 import { fill } from '../edit/script';
-import { Answers } from '../present/answers';
-import { nameOf, wordsOf } from '../present/names';
+import { AnswerTexts } from '../present/answers';
+import { figureIn, labelOf, nameOf, wordsOf } from '../present/names';
 import { EMPTY_SHEET } from '../sheet';
 import { Solution, solutionOf } from '../solve/solve';
 import { draw } from './draw';
@@ -18,22 +18,24 @@ export interface Sketch extends Drawing {
   readonly description: string;
 }
 
-export function shapesOf({ form, values, solved }: Solution): Shape[] {
+export function shapesOf({ form, values, known }: Solution): Shape[] {
   const numbers = Object.fromEntries(
     [...values].map(([id, value]) => [id, value.toNumber()]),
   );
-  return (form.sketch?.(numbers, solved) ?? []).flatMap(shape => shape || []);
+  return (form.sketch?.(numbers, known) ?? []).flatMap(shape => shape || []);
 }
 
 export function solvedSketch(
-  answers: Answers,
+  answers: AnswerTexts,
   width: number,
   height: number,
   strings: Strings,
+  row?: string,
 ): Sketch | null {
   const { form } = answers.solution;
   const shapes = shapesOf(answers.solution);
-  const strong = answers.solution.wanted ? undefined : answers.lead?.id;
+  const strong =
+    row ?? (answers.solution.wanted ? undefined : answers.lead?.id);
   const shows = (id: string, isMinor: boolean): boolean =>
     !isMinor && answers.textOf(id) !== undefined;
   const drawing =
@@ -43,6 +45,14 @@ export function solvedSketch(
       height,
       strong,
       trims: true,
+      textFor: ({ text, id }) => {
+        const value = id && answers.textOf(id);
+        return id && !value
+          ? undefined
+          : [text && labelOf(form, text, strings), value && figureIn(value)]
+              .filter(Boolean)
+              .join(' ');
+      },
       outOfScale: strings.form.outOfScale,
       wordsFor: (id, isMinor) =>
         shows(id, isMinor)
@@ -50,7 +60,7 @@ export function solvedSketch(
           : undefined,
     });
   const figures = shapes.flatMap(shape =>
-    shape.type !== 'stroke' && shows(shape.id, Boolean(shape.minor))
+    shape.type !== 'stroke' && shape.id && shows(shape.id, 'minor' in shape)
       ? `${nameOf(form, shape.id, strings)} ${answers.textOf(shape.id)}`
       : [],
   );
@@ -95,6 +105,7 @@ export function fieldSketch(
       height,
       strong: id,
       outOfScale: '',
+      textFor: () => undefined,
       wordsFor: other => (other === id ? [] : undefined),
     });
   return drawing

@@ -1,18 +1,25 @@
 /** Runs a form's rules on a set of values that has none too many. */
 import { attempt, Fault } from '../../math/fault';
-import { Real } from '../../math/real';
-import { Rule } from '../define/rule';
+import { Real, real } from '../../math/real';
+import { Column } from '../define/field';
+import { fieldIn } from '../define/layout';
+import { Columns, filledIn, Rule, Worked } from '../define/rule';
 import { Failure, outOfRange } from './failure';
 import { Frame, rulesFor } from './reach';
 
-export interface Derivation {
-  readonly values: Map<string, Real>;
-  /** The rule behind each result, in the order worked. */
-  readonly steps: ReadonlyMap<
-    string,
-    { readonly rule: Rule; readonly working?: string }
-  >;
-  /** For each value, the typed fields that it rests on, oldest first. */
+export interface Step extends Omit<Worked, 'value'> {
+  readonly rule: Rule;
+  /** It was worked in doubles, or from something that was. */
+  readonly inDoubles: boolean;
+}
+
+export interface RuleResults {
+  /** A column's value is the number of its filled cells. */
+  readonly values: ReadonlyMap<string, Real>;
+  readonly columns: Columns;
+  /** How each result came about, in the order worked. */
+  readonly steps: ReadonlyMap<string, Step>;
+  /** For each value, the typed fields that it rests on, in the order typed. */
   readonly behind: ReadonlyMap<string, readonly string[]>;
   /** Every field that a rule or a check took. */
   readonly used: ReadonlySet<string>;
@@ -22,16 +29,21 @@ export interface Derivation {
 const isOfSize = ({ reason }: Fault): boolean =>
   reason === 'tooLarge' || reason === 'tooSmall' || reason === 'precisionLost';
 
-/** `given` is oldest first. Throws a `Failure`. */
+/** `given` is in the order typed. Throws a `Failure`. */
 export function derive(
   frame: Frame,
   given: ReadonlyMap<string, Real>,
-  items: readonly Real[],
-): Derivation {
-  const typed = [...given.keys()];
-  const values = new Map([...frame.defaults, ...given]);
+  typedColumns: Columns,
+): RuleResults {
+  const columns = new Map(typedColumns);
+  const countOf = (column: Column): Real => real(filledIn(column).length);
+  const counts = [...columns].flatMap(([id, column]) =>
+    column.some(Boolean) ? [[id, countOf(column)] as const] : [],
+  );
+  const typed = [...counts.map(([id]) => id), ...given.keys()];
+  const values = new Map([...frame.defaults, ...given, ...counts]);
   const behind = new Map(typed.map(id => [id, [id]]));
-  const steps = new Map<string, { rule: Rule; working?: string }>();
+  const steps = new Map<string, Step>();
   const used = new Set<string>();
   const misfit = new Fault(frame.form.impossible ?? 'doesNotFit');
   const lookup = (id: string): Real => values.get(id) as Real;
@@ -78,12 +90,16 @@ export function derive(
       ({ gives, needs }) => !values.has(gives) && needs.every(isKnown),
     );
     if (!rule) {
-      return { values, steps, behind, used };
+      return { values, columns, steps, behind, used };
     }
     const { gives, needs } = rule;
+    const inDoubles =
+      Boolean(rule.inDoubles) || needs.some(id => steps.get(id)?.inDoubles);
     const worked = attempt(() => {
-      const outcome = rule.work(lookup, items);
-      return outcome && { ...outcome, value: outcome.value.checked() };
+      const outcome = rule.work(lookup, columns);
+      return outcome?.value instanceof Real && !inDoubles
+        ? { ...outcome, value: outcome.value.checked() }
+        : outcome;
     }, undefined);
     needs.forEach(id => used.add(id));
     if (worked instanceof Fault) {
@@ -93,15 +109,19 @@ export function derive(
       rules = rules.filter(other => other !== rule);
       continue;
     }
-    if (
-      outOfRange(worked.value, frame.variant.fields.get(gives)?.range ?? {}, {
-        id: gives,
-      })
-    ) {
-      fail(misfit, needs);
+    const { value, ...working } = worked;
+    if (value instanceof Real) {
+      if (
+        outOfRange(value, fieldIn(frame.variant, gives).range, { id: gives })
+      ) {
+        fail(misfit, needs);
+      }
+      values.set(gives, value);
+    } else {
+      columns.set(gives, value);
+      values.set(gives, countOf(value));
     }
-    values.set(gives, worked.value);
-    steps.set(gives, { rule, working: worked.working });
+    steps.set(gives, { ...working, rule, inDoubles });
     behind.set(gives, sourcesOf(needs));
   }
 }

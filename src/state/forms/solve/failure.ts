@@ -13,7 +13,7 @@ export class Failure {
       readonly problem?: string;
       /** The bounds that the value passed, or what the other values make it. */
       readonly figures?: readonly Real[];
-      /** The other fields that have a part in it. */
+      /** The other fields that have a part in it. With one too many, those that could give way. */
       readonly others?: readonly string[];
     } = {},
   ) {}

@@ -1,7 +1,7 @@
 /** What follows from what, decided from the names of the known fields alone. */
 import { Real } from '../../math/real';
 import { Settings } from '../../settings';
-import { Form } from '../define/form';
+import { Form, goalsOf } from '../define/form';
 import { Variant, variantOf } from '../define/layout';
 import { Check, Rule } from '../define/rule';
 import { Sheet } from '../sheet';
@@ -16,13 +16,13 @@ export interface Frame {
 
 export function frameOf(
   form: Form,
-  { choices }: Sheet,
+  { choices, defaultsFor }: Sheet,
   settings: Settings,
 ): Frame {
   const variant = variantOf(form, choices);
   const defaults = new Map<string, Real>();
   variant.fields.forEach(({ id, fallback }) => {
-    const value = fallback?.(settings);
+    const value = fallback?.(defaultsFor ?? settings.airUnits);
     if (value) {
       defaults.set(id, value);
     }
@@ -71,6 +71,19 @@ function closure(
 export const reach = (frame: Frame, typed: readonly string[]): Set<string> =>
   closure(frame, rulesFor(frame, typed).rules, typed);
 
+/** The form's goals that these typed fields reach. Unless it may `assume`, no estimate or last resort counts. */
+export function goalsReached(
+  frame: Frame,
+  typed: readonly string[],
+  assume = true,
+): (readonly string[])[] {
+  const rules = rulesFor(frame, typed).rules.filter(
+    rule => assume || !(rule.estimate || rule.lastResort),
+  );
+  const known = closure(frame, rules, typed);
+  return goalsOf(frame.form).filter(goal => goal.every(id => known.has(id)));
+}
+
 /** The typed fields that the others already determine. */
 export function determined(frame: Frame, typed: readonly string[]): string[] {
   const rules = rulesFor(frame, typed).rules.filter(rule => !rule.lastResort);
@@ -104,7 +117,7 @@ export function missingFor(
 ): string | undefined {
   const known = reach(frame, typed);
   const blanks = frame.variant.inputs
-    .filter(({ id, aside }) => !aside && !known.has(id))
+    .filter(({ id, optional }) => !optional && !known.has(id))
     .map(({ id }) => id);
   const gives = (...more: string[]): boolean =>
     isEnough([...typed, ...more]) &&

@@ -1,115 +1,143 @@
-/** Too many values: which give way, and whether those that can't agree. */
+/** Too many values: which only repeat the others, and which give way. */
 import { Fault } from '../../math/fault';
 import { Real } from '../../math/real';
-import { Typed } from '../sheet';
-import { Derivation } from './derive';
+import { fieldIn } from '../define/layout';
+import { RuleResults } from './derive';
 import { Failure, orFailure } from './failure';
-import { determined, Frame, isSurplus, reach } from './reach';
+import { determined, Frame, goalsReached, isSurplus, reach } from './reach';
+
+type Ids = readonly string[];
 
 export interface Trial {
+  readonly frame: Frame;
   /** Derives all that follows from these fields. Throws a `Failure`. */
-  readonly from: (ids: readonly string[]) => Derivation;
-  /** Whether the value reads as the one typed there does. */
-  readonly agrees: (id: string, value: Real | undefined) => boolean;
+  readonly from: (ids: Ids) => RuleResults;
+  /** The value typed, and what one in its last place is worth. Throws a `Failure`. */
+  readonly typedAt: (id: string) => { value: Real; fineness: Real };
 }
 
-/** Sets aside values that only repeat the others, each time the first in `order` that agrees. */
-function withoutRepeats(
-  frame: Frame,
-  order: readonly string[],
-  trial: Trial,
-): readonly string[] {
-  const clashing = determined(frame, order);
-  const [first] = clashing;
-  if (first === undefined) {
-    return order;
-  }
-  const rest = (id: string): string[] => order.filter(other => other !== id);
-  const repeat = clashing.find(id => {
-    const outcome = orFailure(() => trial.from(rest(id)));
-    return (
-      !(outcome instanceof Failure) && trial.agrees(id, outcome.values.get(id))
-    );
-  });
+/** With fewer figures than three, a value could hide a real disagreement in its own rounding. */
+const FINE_SHARE = 0.01;
+
+const except = (ids: Ids, ...gone: Ids): string[] =>
+  ids.filter(id => !gone.includes(id));
+
+const isMeasured = ({ variant }: Frame, id: string): boolean =>
+  Boolean(fieldIn(variant, id).measured);
+
+/** How far the typed value is from what the others make it. */
+function gapAt(
+  { frame, from, typedAt }: Trial,
+  ids: Ids,
+  id: string,
+): Real | null {
+  const outcome = orFailure(() => from(except(ids, id)));
+  const worked = outcome instanceof Failure ? null : outcome.values.get(id);
+  const gap = worked?.minus(typedAt(id).value);
+  const { period } = fieldIn(frame.variant, id);
+  const turns =
+    gap && period && new Real(gap.over(period).round()).times(period);
+  return gap ? gap.minus(turns || 0).abs() : null;
+}
+
+/** The value that only repeats the others, to its own last digit. Throws a `Failure` if they disagree. */
+function repeatIn(trial: Trial, ids: Ids): string {
+  const { frame, typedAt } = trial;
+  const clashing = determined(frame, ids).reverse();
+  const planned = clashing.filter(id => !isMeasured(frame, id));
+  const suspects = planned.length > 0 ? planned : clashing;
+  const coarseness = (id: string): number => {
+    const { value, fineness } = typedAt(id);
+    return value.sign() ? fineness.over(value.abs()).toNumber() : 0;
+  };
+  const repeat = [...suspects]
+    .sort((a, b) => coarseness(a) - coarseness(b))
+    .find((id, rank) => {
+      const mayBeRounded = rank === 0 || coarseness(id) <= FINE_SHARE;
+      const slack = mayBeRounded ? typedAt(id).fineness.over(2) : 0;
+      return gapAt(trial, ids, id)?.exceeds(slack) === false;
+    });
   if (repeat) {
-    return withoutRepeats(frame, rest(repeat), trial);
+    return repeat;
   }
-  const { values, behind } = trial.from(rest(first));
-  const figure = values.get(first);
+  const [last = ''] = suspects;
+  const { values, behind } = trial.from(except(ids, last));
+  const figure = values.get(last);
   throw new Failure(
     new Fault(figure ? 'disagrees' : 'doesNotFit'),
-    { id: first },
+    { id: last },
     {
       figures: figure && [figure],
-      others: behind.get(first) ?? clashing.slice(1),
+      others: behind.get(last) ?? except(clashing, last),
     },
   );
 }
 
-/** How many of the form's goals a basis reaches, and how many of the newer values it needs. The share of all that it needs breaks a tie. */
-function worth(
-  frame: Frame,
-  basis: readonly string[],
-  newer: readonly string[],
-): number {
-  const reached = reach(frame, basis);
-  const isNeeded = (id: string): boolean =>
-    reach(
-      frame,
-      basis.filter(other => other !== id),
-    ).size <
-    reached.size - 1;
-  return (
-    frame.form.goal.filter(id => reached.has(id)).length +
-    newer.filter(isNeeded).length +
-    basis.filter(isNeeded).length / basis.length
+/** Whether the clash among these values is any smaller without this one. */
+const isInClash = (frame: Frame, ids: Ids, id: string): boolean =>
+  determined(frame, except(ids, id)).length < determined(frame, ids).length;
+
+/** The kept values that give way: one that can, or all that must. Throws a `Failure` if that takes a choice. */
+function givingWay(frame: Frame, ids: Ids, kept: Ids): Ids {
+  const fresh = except(ids, ...kept);
+  const mayGoFrom = (among: Ids, id: string): boolean =>
+    !isMeasured(frame, id) ||
+    fresh.some(
+      other => isMeasured(frame, other) && isInClash(frame, among, other),
+    );
+  const forced = kept.filter(
+    id => isSurplus(frame, fresh, id) && mayGoFrom([...fresh, id], id),
   );
+  if (forced.length > 0 || !fresh.some(id => isInClash(frame, ids, id))) {
+    return forced;
+  }
+  const suspects = kept.filter(
+    id => isInClash(frame, ids, id) && mayGoFrom(ids, id),
+  );
+  const known = [...reach(frame, ids)];
+  const losesNothing = (...gone: Ids): boolean => {
+    const left = reach(frame, except(ids, ...gone));
+    return known.every(id => left.has(id) || gone.includes(id));
+  };
+  const keepsGoals = (id: string): boolean =>
+    goalsReached(frame, except(ids, id)).length ===
+    goalsReached(frame, ids).length;
+  const harmless = suspects.filter(id => losesNothing(id));
+  const able = harmless.length > 0 ? harmless : suspects.filter(keepsGoals);
+  const [first, second] = able;
+  const areApart = able.every(id => reach(frame, except(ids, ...able)).has(id));
+  if (first && second && !areApart) {
+    throw new Failure(new Fault('oneTooMany'), { id: first }, { others: able });
+  }
+  return able;
 }
 
-/** The fields to solve from. `typed` is oldest first. Throws a `Failure`. */
-export function basisOf(
-  frame: Frame,
-  typed: readonly Typed[],
+/** The fields to solve from, and the kept ones that gave way. Throws a `Failure`. */
+export function reconcile(
   trial: Trial,
-): readonly string[] {
-  const all = typed.map(({ id }) => id);
-  if (determined(frame, all).length === 0) {
-    return all;
+  ids: Ids,
+  kept: Ids,
+): { basis: Ids; replaced: Ids } {
+  const { frame } = trial;
+  const clashing = determined(frame, ids);
+  if (clashing.length === 0) {
+    return { basis: ids, replaced: [] };
   }
-  const newestFirst = (isNew: boolean, measured: boolean): string[] =>
-    typed
-      .filter(({ age }) => (age === 'new') === isNew)
-      .filter(
-        ({ id }) =>
-          Boolean(frame.variant.fields.get(id)?.measured) === measured,
-      )
-      .map(({ id }) => id)
-      .reverse();
-  const admit = (kept: readonly string[], id: string): readonly string[] =>
-    isSurplus(frame, kept, id) ? kept : [...kept, id];
-
-  const measurements = newestFirst(false, true).reduce(
-    admit,
-    newestFirst(true, true),
-  );
-  const fixed = withoutRepeats(
-    frame,
-    [...newestFirst(true, false), ...measurements],
-    trial,
-  );
-  const leftovers = newestFirst(false, false);
-  // The oldest gives way, unless the newer values are of no use without it.
-  let basis = fixed;
-  let best = -1;
-  for (const yielding of [...leftovers].reverse()) {
-    const kept = [...leftovers.filter(id => id !== yielding), yielding].reduce(
-      admit,
-      fixed,
-    );
-    const score = worth(frame, kept, fixed);
-    if (score > best) {
-      [basis, best] = [kept, score];
-    }
+  const going = (gone: Ids): ReturnType<typeof reconcile> =>
+    reconcile(trial, except(ids, ...gone), except(kept, ...gone));
+  const fresh = except(ids, ...kept);
+  if (determined(frame, fresh).length > 0) {
+    return going([repeatIn(trial, fresh)]);
   }
-  return all.filter(id => basis.includes(id));
+  const same = clashing.filter(
+    id =>
+      kept.includes(id) &&
+      !isMeasured(frame, id) &&
+      orFailure(() => gapAt(trial, ids, id)?.sign()) === 0,
+  );
+  const replaced = same.length > 0 ? [] : givingWay(frame, ids, kept);
+  const rest = going(
+    replaced.length > 0 ? replaced : [same.pop() ?? repeatIn(trial, ids)],
+  );
+  return { ...rest, replaced: [...replaced, ...rest.replaced] };
 }

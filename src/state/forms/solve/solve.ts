@@ -1,189 +1,208 @@
 import { Fault } from '../../math/fault';
-import { Real, real } from '../../math/real';
+import { Real } from '../../math/real';
 import { leadingUnit, LengthUnit } from '../../math/units';
 import { Settings } from '../../settings';
-import { Field } from '../define/field';
-import { Form, Note, Solved } from '../define/form';
-import { Variant } from '../define/layout';
+import { measureAt } from '../cells';
+import { Column } from '../define/field';
+import { Form, goalsOf, KnownValues, Note } from '../define/form';
+import { columnsOf, fieldIn, Variant } from '../define/layout';
 import { Context } from '../define/measure';
-import { Input, unitSetBy, valueIn } from '../input';
-import { aged, isFilled, Place, Sheet, Typed, typedIn } from '../sheet';
-import { Derivation, derive } from './derive';
+import { Columns } from '../define/rule';
+import { finenessOf, Input, unitSetBy, valueIn } from '../input';
+import {
+  allKept,
+  cellsOf,
+  filledColumns,
+  filledFields,
+  inputAt,
+  isFilled,
+  Place,
+  rowCount,
+  Sheet,
+  without,
+} from '../sheet';
+import { derive, RuleResults } from './derive';
 import { Failure, orFailure, outOfRange } from './failure';
-import { Frame, frameOf, missingFor, reach } from './reach';
-import { basisOf } from './reconcile';
+import { Frame, frameOf, goalsReached, missingFor } from './reach';
+import { reconcile } from './reconcile';
 
-export interface Solution extends Derivation {
+export interface Solution extends RuleResults {
   readonly form: Form;
   readonly variant: Variant;
   readonly context: Context;
   /** The sheet as the Solve leaves it. */
   readonly sheet: Sheet;
-  readonly solved: Solved;
-  readonly lists: ReadonlyMap<string, readonly Real[]>;
+  readonly known: KnownValues;
   readonly notes: readonly Note[];
-  /** Values that stay as typed, though the others give the same. */
-  readonly confirmed: readonly string[];
-  readonly replaced: readonly Typed[];
+  /** The kept values that gave way. */
+  readonly replaced: readonly string[];
   /** The field that would give the main answer, while that is missing. */
   readonly wanted: string | null;
 }
 
-function read(
-  { measure, range, typedRange = {} }: Field,
-  input: Input,
-  place: Place,
-): Real {
-  const value = valueIn(input, measure);
+function read(variant: Variant, sheet: Sheet, place: Place): Real {
+  const field = fieldIn(variant, place.id);
+  const value = valueIn(
+    inputAt(sheet, place) as Input,
+    measureAt(variant, sheet, field, place.row),
+  );
   if (value instanceof Fault) {
     throw new Failure(value, place);
   }
   const failure =
-    outOfRange(value, range, place) ?? outOfRange(value, typedRange, place);
+    outOfRange(value, field.range, place) ??
+    outOfRange(value, field.typedRange ?? {}, place);
   if (failure) {
     throw failure;
   }
   return value;
 }
 
-export function contextOf(
-  { fields }: Variant,
-  typed: readonly Typed[],
-  settings: Settings,
-): Context {
-  const unit = typed
-    .map(({ id, input }) =>
-      unitSetBy(input, (fields.get(id) as Field).measure, settings),
-    )
-    .reduce<LengthUnit | null>(leadingUnit, null);
-  return { settings, unit };
+function readColumns(variant: Variant, sheet: Sheet): Columns {
+  const columns = new Map<string, Column>();
+  variant.fields.forEach(({ table, inEveryRow }, id) => {
+    if (!table) {
+      return;
+    }
+    const cells = cellsOf(sheet, id);
+    const all = columnsOf(variant, table).map(column => column.id);
+    const rows = inEveryRow ? rowCount(sheet, all) : cells.length;
+    const cellAt = (_: unknown, row: number): Real | undefined => {
+      if (inEveryRow && !isFilled(cells[row])) {
+        throw new Failure(new Fault('blank'), { id, row });
+      }
+      return isFilled(cells[row])
+        ? read(variant, sheet, { id, row })
+        : undefined;
+    };
+    columns.set(id, Array.from({ length: rows }, cellAt));
+  });
+  return columns;
 }
 
-function readsTheSame(
-  { measure, period }: Field,
-  typed: Real,
-  value: Real,
-  context: Context,
-): boolean {
-  const turns =
-    period && new Real(typed.minus(value).over(period).round()).times(period);
-  return (
-    measure.text(turns ? value.plus(turns) : value, context) ===
-    measure.text(typed, context)
+/** The unit that each typed length gives the form's answers, in the order typed. */
+export const unitsIn = (
+  variant: Variant,
+  sheet: Sheet,
+  settings: Settings,
+): LengthUnit[] =>
+  filledFields(variant, sheet).flatMap(
+    id =>
+      unitSetBy(
+        inputAt(sheet, { id }) as Input,
+        fieldIn(variant, id).measure,
+        settings,
+      ) ?? [],
   );
-}
+
+export const contextOf = (
+  variant: Variant,
+  sheet: Sheet,
+  settings: Settings,
+): Context => ({
+  settings,
+  unit: unitsIn(variant, sheet, settings).reduce<LengthUnit | null>(
+    leadingUnit,
+    null,
+  ),
+});
 
 /** Names the typed values that gave nothing. */
 function unusedNote(
-  frame: Frame,
+  { variant }: Frame,
   basis: readonly string[],
-  { used }: Derivation,
+  { used }: RuleResults,
 ): Note | false {
-  const names = basis.filter(
-    id => !used.has(id) && !frame.variant.fields.get(id)?.aside,
-  );
+  const names = basis.filter(id => {
+    const { optional, role } = fieldIn(variant, id);
+    return !used.has(id) && !optional && role === 'input';
+  });
   return names.length > 0 && { id: 'notUsed', tone: 'amber', names };
 }
+
+const hasDefaultByUnits = ({ fields }: Variant): boolean =>
+  [...fields.values()].some(
+    ({ fallback }) => fallback && !fallback('ip') !== !fallback('si'),
+  );
 
 function run(form: Form, sheet: Sheet, settings: Settings): Solution {
   const frame = frameOf(form, sheet, settings);
   const { variant } = frame;
-  const { choices, fields, list } = variant;
-  const fieldOf = (id: string): Field => fields.get(id) as Field;
-  const typed = typedIn(variant, sheet);
-  const given = new Map(
-    typed.map(({ id, input }) => [id, read(fieldOf(id), input, { id })]),
-  );
-  const items = sheet.items.flatMap((held, index) =>
-    list && isFilled(held)
-      ? read(list, held.input, { id: list.id, index })
-      : [],
-  );
-  const counted: [string, Real][] =
-    list && items.length > 0 ? [[list.id, real(items.length)]] : [];
+  const typed = filledFields(variant, sheet);
+  const kept = typed.filter(id => sheet.values[id]?.kept);
+  const valueOf = (id: string): Real => read(variant, sheet, { id });
+  // A kept value is read only if it stays, so that one which was refused can give way.
+  typed.filter(id => !kept.includes(id)).forEach(valueOf);
+  const typedColumns = readColumns(variant, sheet);
 
-  const from = (ids: readonly string[]): Derivation =>
-    derive(
-      frame,
-      new Map([...[...given].filter(([id]) => ids.includes(id)), ...counted]),
-      items,
-    );
-  const asTyped = contextOf(variant, typed, settings);
-  const agrees = (id: string, value: Real | undefined): boolean =>
-    value !== undefined &&
-    readsTheSame(fieldOf(id), given.get(id) as Real, value, asTyped);
+  const from = (ids: readonly string[]): RuleResults =>
+    derive(frame, new Map(ids.map(id => [id, valueOf(id)])), typedColumns);
+  const typedAt = (id: string): { value: Real; fineness: Real } => ({
+    value: valueOf(id),
+    fineness: finenessOf(
+      inputAt(sheet, { id }) as Input,
+      fieldIn(variant, id).measure,
+    ),
+  });
+  const { basis, replaced } = reconcile({ frame, from, typedAt }, typed, kept);
+  const results = from(basis);
+  const { values, columns, steps, behind } = results;
 
-  const basis = basisOf(frame, typed, { from, agrees });
-  const derivation = from(basis);
-  const { values, steps, behind } = derivation;
-  const spare = typed.filter(({ id }) => !basis.includes(id));
-  const confirmed = spare.filter(
-    ({ id, age }) =>
-      age === 'new' || (steps.has(id) && agrees(id, values.get(id))),
+  const given = [...basis, ...filledColumns(variant, sheet)];
+  const isComplete = goalsOf(form).some(goal =>
+    goal.every(id => values.has(id)),
   );
-  confirmed.forEach(
-    ({ id }) => fieldOf(id).period && values.set(id, given.get(id) as Real),
-  );
-
-  const known = [...basis, ...counted.map(([id]) => id)];
-  const isComplete = form.goal.every(id => values.has(id));
-  const reachesGoal = (ids: readonly string[]): boolean => {
-    const reached = reach(frame, ids);
-    return form.goal.every(id => reached.has(id));
-  };
-  const wanted = isComplete
+  const missing = isComplete
     ? null
-    : (missingFor(frame, known, reachesGoal) ??
-      variant.inputs.find(({ id, aside }) => !aside && !values.has(id))?.id ??
+    : (missingFor(frame, given, ids => goalsReached(frame, ids).length > 0) ??
+      variant.inputs.find(({ id, optional }) => !optional && !values.has(id))
+        ?.id ??
       null);
   const hasResult = [...steps.keys()].some(
-    id => fieldOf(id).role !== 'step' && behind.get(id)?.length,
+    id => fieldIn(variant, id).role !== 'step' && behind.get(id)?.length,
   );
   if (!hasResult) {
-    const id = wanted ?? variant.inputs[0]?.id ?? '';
+    const id = missing ?? variant.inputs[0]?.id ?? '';
     throw new Failure(new Fault('blank'), {
       id,
-      index: id === list?.id ? 0 : undefined,
+      row: fieldIn(variant, id).table && 0,
     });
   }
 
-  const solved: Solved = {
-    choices,
-    typed: id => known.includes(id),
+  const known: KnownValues = {
+    choices: variant.choices,
+    typed: id => given.includes(id),
     values: Object.fromEntries(values),
-    items,
+    columns: Object.fromEntries(columns),
   };
-  // A value that only repeats the others goes first, so that it is the one set aside next time too.
-  const staying = [
-    ...confirmed,
-    ...sheet.typed.filter(held => !spare.includes(held)),
-  ];
+  const ownNotes = (form.notes?.(known) ?? []).flatMap(note => note || []);
+  const asked = ownNotes.find(({ wants }) => wants)?.wants;
+  const lastNote: Note | false = missing
+    ? !asked && {
+        id: 'needsMore',
+        tone: 'amber',
+        names: [missing],
+        wants: missing,
+      }
+    : unusedNote(frame, basis, results);
+  const left = allKept(
+    without(
+      sheet,
+      typed.filter(id => !basis.includes(id)),
+    ),
+  );
   return {
-    ...derivation,
+    ...results,
     form,
     variant,
-    context: contextOf(
-      variant,
-      typed.filter(({ id }) => basis.includes(id)),
-      settings,
-    ),
-    sheet: aged({ ...sheet, typed: staying }),
-    solved,
-    lists: new Map(
-      Object.entries(form.lists ?? {}).flatMap(([id, listOf]) => {
-        const marks = fields.has(id) && listOf?.(solved);
-        return marks ? [[id, marks] as const] : [];
-      }),
-    ),
-    notes: [
-      ...(form.notes?.(solved) ?? []),
-      wanted
-        ? { id: 'needsMore', tone: 'amber' as const, names: [wanted] }
-        : unusedNote(frame, basis, derivation),
-    ].filter(note => note !== false && note !== undefined),
-    confirmed: confirmed.map(({ id }) => id),
-    replaced: spare.filter(held => !confirmed.includes(held)),
-    wanted,
+    context: contextOf(variant, left, settings),
+    sheet: hasDefaultByUnits(variant)
+      ? { ...left, defaultsFor: left.defaultsFor ?? settings.airUnits }
+      : left,
+    known,
+    notes: lastNote ? [...ownNotes, lastNote] : ownNotes,
+    replaced,
+    wanted: asked ?? missing,
   };
 }
 
@@ -211,7 +230,8 @@ export function outcomeOf(
   const outcome = solve(form, sheet, settings);
   outcomes.set(sheet, { form, settings, outcome });
   if (!(outcome instanceof Failure)) {
-    outcomes.set(outcome.sheet, { form, settings, outcome });
+    const again = { ...outcome, replaced: [] };
+    outcomes.set(outcome.sheet, { form, settings, outcome: again });
   }
   return outcome;
 }
@@ -224,4 +244,20 @@ export function solutionOf(
 ): Solution | null {
   const outcome = outcomeOf(form, sheet, settings);
   return outcome instanceof Failure ? null : outcome;
+}
+
+let latest: { of: readonly unknown[]; solution: Solution | null } | undefined;
+
+/** What the form's other fields give with its tables blank. Typing in a table leaves it as it is. */
+export function solutionWithoutTables(
+  form: Form,
+  sheet: Sheet,
+  settings: Settings,
+): Solution | null {
+  const of = [form, sheet.values, sheet.choices, settings];
+  if (!latest?.of.every((part, index) => part === of[index])) {
+    const solution = solutionOf(form, { ...sheet, columns: {} }, settings);
+    latest = { of, solution };
+  }
+  return latest.solution;
 }

@@ -1,13 +1,6 @@
 /** The air, and the velocity that a pitot reading means in it. */
-import { formatNumber } from '../../format/number';
-import { Check, Rule } from '../../forms/define/rule';
-import {
-  CRITICAL_TEMPERATURE,
-  LAPSE_PER_METRE,
-  PRESSURE_EXPONENT,
-  pressureRatio,
-  saturationPressure,
-} from '../../math/air';
+import { CRITICAL_TEMPERATURE, saturationPressure } from '../../math/air';
+import { real } from '../../math/real';
 import {
   always,
   ANY,
@@ -17,7 +10,7 @@ import {
   step,
 } from '../../forms/define/field';
 import { fields, fold } from '../../forms/define/form';
-import { computes, gives, must } from '../../forms/define/rule';
+import { Check, computes, gives, must, Rule } from '../../forms/define/rule';
 import {
   fahrenheit,
   FPM,
@@ -45,7 +38,7 @@ export const STANDARD_TEMPERATURE = fahrenheit(70);
 
 export const AIR_CONSTANTS = {
   SEA_LEVEL: constant(BAROMETER, INCH_OF_MERCURY.times(29.921)),
-  LAPSE: constant(LAPSE, LAPSE_PER_METRE),
+  LAPSE: constant(LAPSE, real(0.0000068754).over(METRES.ft)),
   STANDARD_TEMP: constant(TEMPERATURE, STANDARD_TEMPERATURE),
   CRITICAL_TEMP: constant(TEMPERATURE, CRITICAL_TEMPERATURE),
   STANDARD_DENSITY: constant(DENSITY, POUND_PER_CUBIC_FOOT.times(0.075)),
@@ -112,17 +105,14 @@ export const AIR_FOLD = fold(
 
 type Id = keyof typeof AIR_FIELDS | keyof typeof AIR_CONSTANTS;
 
+/** The standard atmosphere. */
 export const barometerRule = <Gives extends string, Altitude extends string>(
   id: Gives,
   altitude: Altitude,
-): Rule<Gives | Altitude | 'SEA_LEVEL'> => ({
-  gives: id,
-  needs: ['SEA_LEVEL', altitude],
-  work: lookup => ({
-    value: lookup('SEA_LEVEL').times(pressureRatio(lookup(altitude))),
-    working: `{SEA_LEVEL} × (1 − {LAPSE} × {${altitude}})^${formatNumber(PRESSURE_EXPONENT, 4)}`,
-  }),
-});
+): Rule<Gives | Altitude | 'SEA_LEVEL' | 'LAPSE'> =>
+  gives(id, `{SEA_LEVEL} × (1 − {LAPSE} × {${altitude}})^5.2559`) as Rule<
+    Gives | Altitude
+  >;
 
 const CONDITIONS = [
   'altitude',

@@ -1,9 +1,8 @@
 /** The duct, which Velocity and Traverse each have one of. */
-import { Rule } from '../../forms/define/rule';
 import { choice, Choices, is } from '../../forms/define/choice';
 import { input } from '../../forms/define/field';
 import { fields, pills } from '../../forms/define/form';
-import { gives, onlyIf } from '../../forms/define/rule';
+import { gives, onlyIf, Rule } from '../../forms/define/rule';
 import {
   arc,
   dimension,

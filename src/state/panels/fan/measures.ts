@@ -4,6 +4,7 @@ import { formatQuantity } from '../../format/quantity';
 import {
   AIR_SCALES,
   formatOn,
+  roundedToSafeSide,
   scale,
   Scales,
   VELOCITY_PRESSURE_SCALES,
@@ -22,17 +23,19 @@ import {
 } from '../../math/units';
 import {
   both,
+  Context,
   extentMeasure,
   HUNDREDTHS,
   isMetric,
   labelled,
   Measure,
+  scaleNow,
 } from '../../forms/define/measure';
-import { ONE, real } from '../../math/real';
-
+import { ONE, Real, real } from '../../math/real';
 import { Settings } from '../../settings';
 
-const airIsSi = (settings: Settings): boolean => settings.airUnits === 'si';
+export const airIsSi = (settings: Settings): boolean =>
+  settings.airUnits === 'si';
 
 const TAPE = extentMeasure('length', airIsSi);
 
@@ -58,7 +61,7 @@ interface Sent {
   readonly si?: LengthUnit;
 }
 
-const air = (kind: Kind, scales: Scales, sent: Sent = {}): Measure => ({
+export const air = (kind: Kind, scales: Scales, sent: Sent = {}): Measure => ({
   kind,
   scales,
   usesSi: airIsSi,
@@ -144,3 +147,26 @@ export const LAPSE = air('none', {
   ip: scale('/FT', ONE.over(METRES.ft), 10),
   si: scale('/M', ONE, 10),
 });
+
+// An outlet, a unit and a report are read to what an instrument can tell.
+export const WHOLE_AIRFLOW = air('flow', {
+  ip: { ...AIR_SCALES.flow.ip, decimals: 0 },
+  si: { ...AIR_SCALES.flow.si, decimals: 0, finerUnder: 100 },
+});
+export const WHOLE_VELOCITY = air('speed', {
+  ...AIR_SCALES.speed,
+  ip: { ...AIR_SCALES.speed.ip, decimals: 0 },
+});
+export const WHOLE_RPM = plain('RPM', 0);
+
+/** A limit, which is rounded on its safe side so that it can be typed back in. */
+export function limitIn(measure: Measure, direction: 'toZero' | 'up'): Measure {
+  const cut = (value: Real, { settings }: Context): Real =>
+    roundedToSafeSide(scaleNow(measure, settings), value, direction);
+  return {
+    ...measure,
+    text: (value, context) => measure.text(cut(value, context), context),
+    quantity: (value, context) =>
+      measure.quantity(cut(value, context), context),
+  };
+}

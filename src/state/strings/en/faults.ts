@@ -48,6 +48,7 @@ const reasons: Record<Reason, string> = {
   doesNotFit: "Doesn't fit with {others}",
   disagrees:
     'Disagrees with {others}, by which it is {first}. Clear one of them',
+  oneTooMany: 'One of {others} must give way. Press Solve to pick it',
   noTriangle: 'Makes no triangle with {others}',
   wrongUnit: 'The value recalled is in another unit',
   subtractKinds: "Can't take {given} from {wanted}",

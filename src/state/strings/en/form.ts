@@ -1,7 +1,7 @@
 type NoteWords = readonly [headline: string, ...advice: string[]];
 
 const notes: Record<
-  'needsMore' | 'notUsed' | 'replaced' | 'keptItems',
+  'needsMore' | 'notUsed' | 'replaced' | 'keptRows',
   NoteWords
 > = {
   needsMore: ['Still needed: {names}'],
@@ -10,27 +10,36 @@ const notes: Record<
     'It needs another value, or one takes its place.',
   ],
   replaced: ['An earlier value gave way', 'It was {were}.'],
-  keptItems: [
+  keptRows: [
     '{kept} of the {count} are from the last Solve',
-    'For a new job, clear the form first.',
+    'If this is another job, start a new one first.',
   ],
 };
 
 /** The words that every form uses. */
 export const form = {
-  now: 'Now',
-  next: 'New',
   blank: 'blank',
   solved: 'solved',
   estimated: 'estimated',
-  was: 'was',
+  kept: 'kept',
   using: 'Using:',
   inputs: 'Inputs',
   working: 'Working',
   workingNote:
     'The figures shown are rounded. The sums are worked from unrounded ones.',
-  changeInputs: 'Change inputs',
-  clearForm: 'Clear form',
+  newJob: 'New',
+  stillUse: 'Still use these?',
+  fromLastProblem: 'They are from the last problem.',
+  useTicked: 'Use the ticked ones',
+  useKept: 'Use them',
+  dropKept: 'Leave them out',
+  whichGivesWay: 'Which should change?',
+  oneTooMany:
+    'There is one value too many. The one you pick is worked out from the rest.',
+  rowTag: 'Name (optional)',
+  insertRow: 'Insert a row above',
+  removeRow: 'Remove this row',
+  inRow: (number: number) => `row ${number}`,
   send: 'Send to calculator',
   typeOver: 'Type over it',
   sketch: 'Sketch',

@@ -44,6 +44,7 @@ export const faults: typeof english = {
     over: 'No puede pasar de {first}',
     doesNotFit: 'No concuerda con {others}',
     disagrees: 'No concuerda con {others}: sería {first}. Borre uno de ellos',
+    oneTooMany: 'Sobra uno entre {others}. Pulse Resolver para elegirlo',
     noTriangle: 'No forma un triángulo con {others}',
     wrongUnit: 'El valor traído está en otra unidad',
     subtractKinds: 'No se puede restar {given} de {wanted}',

@@ -1,19 +1,27 @@
 import type { form as english } from '../en/form';
 
 export const form: typeof english = {
-  now: 'Actual',
-  next: 'Nuevo',
   blank: 'vacío',
   solved: 'calculado',
   estimated: 'estimado',
-  was: 'era',
+  kept: 'de antes',
   using: 'Con:',
   inputs: 'Datos',
   working: 'Cálculo',
   workingNote:
     'Las cifras se muestran redondeadas. Las cuentas se hacen sin redondear.',
-  changeInputs: 'Cambiar datos',
-  clearForm: 'Borrar datos',
+  newJob: 'Nuevo',
+  stillUse: '¿Siguen valiendo?',
+  fromLastProblem: 'Son del problema anterior.',
+  useTicked: 'Usar los marcados',
+  useKept: 'Usarlos',
+  dropKept: 'Omitirlos',
+  whichGivesWay: '¿Cuál debe cambiar?',
+  oneTooMany: 'Sobra un valor. El que elija se calcula con los demás.',
+  rowTag: 'Nombre (opcional)',
+  insertRow: 'Insertar una fila arriba',
+  removeRow: 'Quitar esta fila',
+  inRow: number => `fila ${number}`,
   send: 'Enviar a la calculadora',
   typeOver: 'Escribir otro valor',
   sketch: 'Croquis',
@@ -29,9 +37,9 @@ export const form: typeof english = {
       'Necesita otro valor, o hay uno que lo sustituye.',
     ],
     replaced: ['Se reemplazó un valor anterior', 'Era {were}.'],
-    keptItems: [
+    keptRows: [
       '{kept} de {count} son del cálculo anterior',
-      'Para un trabajo nuevo, borre antes los datos.',
+      'Si es otro trabajo, empiece antes uno nuevo.',
     ],
   },
 };

@@ -1,21 +1,24 @@
 /** The belt drive: its length and number, the distance between the shafts, and the turns of an adjustable sheave. */
-import { Check, Rule } from '../../../forms/define/rule';
-import { Note, Situation, Solved } from '../../../forms/define/form';
+import { Note, Situation, KnownValues } from '../../../forms/define/form';
 import {
+  Check,
   estimate,
   gives,
-  higher,
   must,
   onlyIf,
   roundedTo,
+  Rule,
 } from '../../../forms/define/rule';
-import { Real } from '../../../math/real';
+import { Real, real } from '../../../math/real';
 import { METRES } from '../../../math/units';
 import { changesFan, Id } from './fields';
 
 export const speedEstimate = ({ typed }: Situation<Id>): Rule<Id> | false =>
   !typed('rpm1') &&
   estimate(gives('rpm1', '{motorRpm} × {sheave1} ÷ {fanSheave1}'));
+
+/** About all that an adjustable sheave opens. */
+const MOST_TURNS = real(5);
 
 const nearestInch = (length: Real): Real =>
   new Real(length.over(METRES.in).round()).times(METRES.in);
@@ -65,19 +68,29 @@ export function beltRules({
         ),
       ),
     ),
-    higher(
-      'turns',
-      '({sheave2} − {sheave1}) ÷ {perTurn}',
-      '({sheave1} − {sheave2}) ÷ {perTurn}',
+    onlyIf(
+      '{sheave2} ≥ {sheave1}',
+      gives('turns', '({sheave2} − {sheave1}) ÷ {perTurn}'),
     ),
+    {
+      ...gives('turns', '({sheave1} − {sheave2}) ÷ {perTurn}'),
+      wordsOf: 'turnsOpen',
+    },
   ];
 }
 
 export const beltNotes = ({
   values,
-}: Solved<Id>): (
-  Note<Id, 'oldBeltTooShort' | 'noBeltNumber'> | false | undefined
+}: KnownValues<Id>): (
+  | Note<Id, 'oldBeltTooShort' | 'noBeltNumber' | 'beyondAdjustment'>
+  | false
+  | undefined
 )[] => [
+  values.turns?.exceeds(MOST_TURNS) && {
+    id: 'beyondAdjustment',
+    tone: 'amber',
+    passes: ['turns', MOST_TURNS],
+  },
   values.beltLength2 &&
     !values.centersOldBelt && { id: 'oldBeltTooShort', tone: 'amber' },
   values.DATUM &&

@@ -1,10 +1,23 @@
 /** The fan's power against its airflow or speed, as plain numbers to draw. */
 import { readingOn } from '../../../format/scales';
-import { Chart, Solved } from '../../../forms/define/form';
+import { KnownValues } from '../../../forms/define/form';
 import { Point } from '../../../forms/define/shapes';
 import { AIRFLOW, HERTZ, POWER, RPM, SHEAVE } from '../measures';
 import { Settings } from '../../../settings';
 import { Id } from './fields';
+
+export interface Chart {
+  readonly xLabel: string;
+  readonly yLabel: string;
+  readonly curve: readonly Point[];
+  /** The most that is allowed at each point of the curve. */
+  readonly ceiling: readonly Point[] | null;
+  readonly now: Point;
+  readonly next: Point;
+  readonly isOver: boolean;
+  /** The values at each point, for its words. */
+  readonly figures: Readonly<Record<'now' | 'next' | 'limit', readonly Id[]>>;
+}
 
 const SAMPLES = 24;
 
@@ -17,9 +30,9 @@ const AXES = [
 
 /** The curve is in the New air, so Now lies off it when the air changes. */
 export function chart(
-  { values }: Solved<Id>,
+  { values }: KnownValues<Id>,
   { airUnits }: Settings,
-): Chart<Id> | undefined {
+): Chart | undefined {
   const axis = AXES.find(({ row }) => values[`${row}2`]);
   const at = axis && values[`${axis.row}2`];
   const { bhp1, bhp2, ratio } = values;
@@ -35,7 +48,7 @@ export function chart(
     readingOn(yScale, bhp2).toNumber(),
   ];
   const [load, limit, hz, ratedHz] = (
-    ['motorLoad', 'limit', 'hz2', 'ratedHz'] as const
+    ['ofLimit', 'limit', 'hz2', 'ratedHz'] as const
   ).map(id => values[id]?.toNumber());
 
   // Speeds are factors of the New speed. A far-off limit would squash Now and New into a corner.

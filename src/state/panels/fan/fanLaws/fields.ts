@@ -4,6 +4,7 @@ import {
   constant,
   FieldSpec,
   input,
+  NOT_NEGATIVE,
   result,
   step,
 } from '../../../forms/define/field';
@@ -18,6 +19,7 @@ import {
   BELT_LENGTH,
   DUCT_SIZE,
   HERTZ,
+  limitIn,
   MOTOR_POWER,
   POWER,
   RATIO,
@@ -31,9 +33,11 @@ import {
 } from '../measures';
 import { AIR_CONSTANTS, AIR_FIELDS } from '../air';
 
-export const drive = choice('drive', ['sheave', 'vfd']);
+export const drive = choice('drive', ['sheave', 'vfd', 'ecm']);
 export const onVfd = is(drive, 'vfd');
 export const onBelt = is(drive, 'sheave');
+export const onEcm = is(drive, 'ecm');
+const onMains = is(drive, 'sheave', 'ecm');
 export const change = choice('change', ['motor', 'fan'], onBelt);
 export const section = choice('section', ['none', 'A', 'B', 'C'], onBelt);
 
@@ -43,11 +47,9 @@ const changesMotor: Condition = choices =>
   onBelt(choices) && !changesFan(choices);
 
 const now = (measure: Measure, options?: Partial<FieldSpec>): FieldSpec =>
-  input(measure, { column: 'now', measured: true, ...options });
-const next = (measure: Measure, options?: Partial<FieldSpec>): FieldSpec =>
-  input(measure, { column: 'next', ...options });
+  input(measure, { measured: true, ...options });
 const limit = (measure: Measure, when?: Condition): FieldSpec =>
-  result(measure, { rounds: 'toZero', when });
+  result(limitIn(measure, 'toZero'), { when });
 
 /** A belt is named for its section and a whole number of inches, in either system of units. */
 const belt = result(BELT_LENGTH, {
@@ -63,7 +65,7 @@ const belt = result(BELT_LENGTH, {
   },
 });
 
-const aside = true;
+const optional = true;
 const range = { notZero: true };
 
 export const FIELDS = {
@@ -71,72 +73,102 @@ export const FIELDS = {
   rpm1: now(RPM),
   sp1: now(STATIC, { range }),
   bhp1: now(POWER),
-  cfm2: next(AIRFLOW),
-  rpm2: next(RPM),
-  sp2: next(STATIC, { range }),
-  bhp2: next(POWER),
+  cfm2: input(AIRFLOW),
+  rpm2: input(RPM),
+  sp2: input(STATIC, { range }),
+  bhp2: input(POWER),
   designCfm: input(AIRFLOW),
   speedChange: result(SHARE),
   percentOfDesign: result(SHARE),
 
-  motorHp: input(MOTOR_POWER, { aside }),
-  ratedAmps: input(AMPS, { aside }),
-  amps1: now(AMPS, { aside }),
-  amps2: next(AMPS, {
-    aside,
+  motorHp: input(MOTOR_POWER, { optional }),
+  ratedAmps: input(AMPS, { optional }),
+  amps1: now(AMPS, {
+    optional,
+    varies: choices => (onVfd(choices) ? { wordsOf: 'outputAmps' } : {}),
+  }),
+  ampsB: now(AMPS, { optional }),
+  ampsC: now(AMPS, { optional }),
+  amps2: input(AMPS, {
+    optional,
     varies: choices => (onVfd(choices) ? { role: 'result' } : {}),
   }),
-  ratedVolts: input(VOLTS, { when: onBelt }),
-  volts: input(VOLTS, { when: onBelt }),
+  volts: now(VOLTS, { optional, when: onMains }),
+  voltsB: now(VOLTS, { optional, when: onMains }),
+  voltsC: now(VOLTS, { optional, when: onMains }),
+  ratedVolts: input(VOLTS, { when: onMains }),
+  noLoadAmps: input(AMPS, {
+    optional,
+    range: NOT_NEGATIVE,
+    when: choices => !onEcm(choices),
+  }),
+  serviceFactor: input(RATIO, {
+    optional,
+    range: { from: 1, upTo: 1.5 },
+    when: onMains,
+  }),
   ratedRpm: input(RPM),
   loadNow: result(SHARE),
   motorLoad: result(SHARE),
+  ampsUnbalance: result(SHARE),
+  voltsUnbalance: result(SHARE),
   maxRpm: limit(RPM),
   maxCfm: limit(AIRFLOW),
   maxSp: limit(STATIC),
   maxSheave: limit(SHEAVE, changesMotor),
-  minFanSheave: result(SHEAVE, { rounds: 'up', when: changesFan }),
+  minFanSheave: result(limitIn(SHEAVE, 'up'), { when: changesFan }),
   maxHz: limit(HERTZ, onVfd),
 
   sheave1: now(SHEAVE, { when: onBelt }),
-  sheave2: next(SHEAVE, { when: changesMotor }),
+  sheave2: input(SHEAVE, { when: changesMotor }),
   fanSheave1: now(SHEAVE, { when: onBelt }),
-  fanSheave2: next(SHEAVE, { when: changesFan }),
+  fanSheave2: input(SHEAVE, { when: changesFan }),
   centers: input(DUCT_SIZE, { when: onBelt }),
   perTurn: input(SHEAVE, { when: changesMotor }),
   motorRpm: input(RPM, { when: onBelt, measured: true }),
-  turns: result(TURNS, {
-    namedAs: values =>
-      values.get('ratio')?.compare(1) === -1 ? 'turnsOpen' : undefined,
-  }),
+  turns: result(TURNS),
   turnsOpen: step(TURNS),
-  beltLength1: result(BELT_LENGTH, { column: 'now' }),
-  beltLength2: result(BELT_LENGTH, { column: 'next' }),
-  belt1: { ...belt, column: 'now' },
-  belt2: { ...belt, column: 'next' },
+  beltLength1: result(BELT_LENGTH),
+  beltLength2: result(BELT_LENGTH),
+  belt1: belt,
+  belt2: belt,
   centers2: result(DUCT_SIZE),
   centersOldBelt: result(DUCT_SIZE),
   hz1: now(HERTZ, { when: onVfd }),
-  hz2: next(HERTZ, { when: onVfd }),
+  hz2: input(HERTZ, { when: onVfd }),
   // Motors of both 50 and 60 Hz are common where SI is used.
   ratedHz: input(HERTZ, {
     when: onVfd,
-    aside,
-    fallback: ({ airUnits }) => (airUnits === 'ip' ? real(60) : undefined),
+    optional,
+    fallback: units => (units === 'ip' ? real(60) : undefined),
   }),
 
-  altitude1: { ...AIR_FIELDS.altitude, column: 'now', aside },
-  temp1: { ...AIR_FIELDS.temp, column: 'now', aside },
-  altitude2: next(ALTITUDE, { range: AIR_FIELDS.altitude.range, aside }),
-  temp2: next(TEMPERATURE, { range: AIR_FIELDS.temp.range, aside }),
+  altitude1: { ...AIR_FIELDS.altitude, optional },
+  temp1: { ...AIR_FIELDS.temp, optional },
+  altitude2: input(ALTITUDE, { range: AIR_FIELDS.altitude.range, optional }),
+  temp2: input(TEMPERATURE, { range: AIR_FIELDS.temp.range, optional }),
 
   ratio: step(RATIO),
-  barometer1: step(BAROMETER, { column: 'now' }),
-  barometer2: step(BAROMETER, { column: 'next' }),
+  barometer1: step(BAROMETER),
+  barometer2: step(BAROMETER),
   densityRatio: step(RATIO),
-  share1: step(SHARE, { column: 'now' }),
-  share2: step(SHARE, { column: 'next' }),
+  share1: step(SHARE),
+  share2: step(SHARE),
+  outputAmps: step(AMPS),
+  ampsAtMost: step(AMPS),
+  highestAmps: step(AMPS),
+  meanAmps: step(AMPS),
+  meanVolts: step(VOLTS),
+  noLoadRising: step(AMPS),
+  noLoadFalling: step(AMPS),
+  loadFactor: step(RATIO),
+  fullLoadFactor: step(RATIO),
+  powerLoad: step(SHARE),
+  ofLimit: step(SHARE),
   limit: step(RATIO),
+  coldFactor: step(RATIO),
+  coldAmps: step(AMPS),
+  coldLoad: step(SHARE),
   ofRatedRpm: step(SHARE),
   wrap: step(BELT_LENGTH),
   shortestBelt: step(BELT_LENGTH),

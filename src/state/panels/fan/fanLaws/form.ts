@@ -2,16 +2,19 @@ import {
   defineForm,
   fields,
   fold,
-  pairs,
+  grid,
   pills,
 } from '../../../forms/define/form';
 import { must } from '../../../forms/define/rule';
 import { words } from './words';
 import { beltNotes, beltRules, speedEstimate } from './belt';
-import { chart } from './chart';
 import { change, CONSTANTS, drive, FIELDS, onBelt, section } from './fields';
 import { lawRules } from './laws';
-import { motorNotes, motorRules, powerEstimate } from './motor';
+import { ampsRules, legRules, powerEstimate } from './amps';
+import { loadRules } from './load';
+import { motorNotes } from './motorNotes';
+
+const NOW_AND_NEW = ['now', 'new'] as const;
 
 export const fanLaws = defineForm({
   id: 'fanLaws',
@@ -19,29 +22,34 @@ export const fanLaws = defineForm({
   fields: FIELDS,
   constants: CONSTANTS,
   layout: [
-    pairs(['cfm1', 'cfm2'], ['rpm1', 'rpm2'], ['sp1', 'sp2'], ['bhp1', 'bhp2']),
+    grid(
+      NOW_AND_NEW,
+      ['cfm1', 'cfm2'],
+      ['rpm1', 'rpm2'],
+      ['sp1', 'sp2'],
+      ['bhp1', 'bhp2'],
+    ),
     fields('designCfm'),
     fold(
       'motor',
       fields('motorHp', 'ratedAmps'),
-      pairs(['amps1', 'amps2']),
-      fields(
-        'ratedVolts',
-        'volts',
-        'ratedRpm',
-        'loadNow',
-        'maxRpm',
-        'maxCfm',
-        'maxSp',
-        'maxSheave',
-        'minFanSheave',
-        'maxHz',
+      grid([], ['amps1', 'ampsB', 'ampsC'], ['volts', 'voltsB', 'voltsC']),
+      fold(
+        'more',
+        fields(
+          'ratedVolts',
+          'serviceFactor',
+          'noLoadAmps',
+          'ratedRpm',
+          'amps2',
+        ),
       ),
     ),
     fold(
       'drive',
       pills(drive),
-      pairs(
+      grid(
+        NOW_AND_NEW,
         ['sheave1', 'sheave2'],
         ['fanSheave1', 'fanSheave2'],
         ['hz1', 'hz2'],
@@ -50,23 +58,26 @@ export const fanLaws = defineForm({
       pills(section),
       fields('perTurn', 'motorRpm'),
       pills(change),
-      fields('belt1', 'beltLength1', 'beltLength2', 'centersOldBelt'),
     ),
-    fold('air', pairs(['altitude1', 'altitude2'], ['temp1', 'temp2'])),
+    fold(
+      'air',
+      grid(NOW_AND_NEW, ['altitude1', 'altitude2'], ['temp1', 'temp2']),
+    ),
   ],
   rules: situation => [
     must('{sp1} × {sp2} > 0', 'sp2', 'signsDiffer'),
+    ...legRules(situation),
     powerEstimate(situation),
     speedEstimate(situation),
     ...lawRules(situation),
-    ...motorRules(situation),
+    ...ampsRules(situation),
+    ...loadRules(situation),
     ...(onBelt(situation.choices) ? beltRules(situation) : []),
   ],
-  notes: solved => [...motorNotes(solved), ...beltNotes(solved)],
+  notes: known => [...motorNotes(known), ...beltNotes(known)],
   goal: ['ratio'],
   lead: ['rpm2', 'cfm2', 'hz2', 'sheave2', 'fanSheave2', 'speedChange'],
   beside: ['sheave2', 'fanSheave2', 'hz2', 'turns', 'belt2', 'percentOfDesign'],
-  chart,
   example: {
     inputs: {
       cfm1: '2000',

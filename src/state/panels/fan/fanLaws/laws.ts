@@ -1,7 +1,6 @@
 /** The fan laws: any complete row gives the speed ratio, and that fills the rest. */
-import { Rule } from '../../../forms/define/rule';
 import { Situation } from '../../../forms/define/form';
-import { gives, lastResort } from '../../../forms/define/rule';
+import { gives, lastResort, Rule } from '../../../forms/define/rule';
 import { barometerRule } from '../air';
 import { changesFan, Id, onVfd } from './fields';
 
@@ -36,8 +35,6 @@ export function lawRules(situation: Situation<Id>): Rule<Id>[] {
     : changesFan(choices)
       ? (['cfm', 'rpm'] as const)
       : (['cfm', 'rpm', 'sheave'] as const);
-  // On a VFD the amps also follow the motor's share of its power, so they can't give the ratio.
-  const withPower = vfd ? (['bhp'] as const) : (['bhp', 'amps'] as const);
   const rows = [...withSpeed, 'sp', 'bhp', 'amps', 'fanSheave'] as const;
   const checksAsItIs =
     (hasNewAir(situation) || typed('motorHp') || typed('ratedAmps')) &&
@@ -55,11 +52,12 @@ export function lawRules(situation: Situation<Id>): Rule<Id>[] {
     gives('ratio', `√({sp2} ÷ {sp1}${lessAir})`),
     gives('sp2', `{sp1} × {ratio}²${air}`),
     gives('sp1', `{sp2} ÷ {ratio}²${lessAir}`),
-    ...withPower.flatMap(row => [
-      gives('ratio', `³√({${row}2} ÷ {${row}1}${lessAir})`),
-      gives(`${row}2`, `{${row}1} × {ratio}³${air}`),
-      gives(`${row}1`, `{${row}2} ÷ {ratio}³${lessAir}`),
-    ]),
+    gives('ratio', `³√({bhp2} ÷ {bhp1}${lessAir})`),
+    gives('bhp2', `{bhp1} × {ratio}³${air}`),
+    gives('bhp1', `{bhp2} ÷ {ratio}³${lessAir}`),
+    gives('loadFactor', `{ratio}³${air}${vfd ? ' × {share1} ÷ {share2}' : ''}`),
+    // On a VFD the load also follows the motor's share of its power, so it can't give the ratio.
+    ...(vfd ? [] : [gives('ratio', `³√({loadFactor}${lessAir})`)]),
     ...(checksAsItIs ? rows : []).map((row): Rule<Id> =>
       lastResort({ ...gives('ratio', '1'), needs: [`${row}1`] }),
     ),

@@ -5,20 +5,23 @@ import {
   constant,
   FieldSpec,
   input,
-  items,
   NOT_NEGATIVE,
   result,
   step,
+  Table,
+  table,
 } from '../../../forms/define/field';
+import { defineForm, fields, fold, pills } from '../../../forms/define/form';
 import {
-  defineForm,
-  fields,
-  fold,
-  pills,
-  Solved,
-} from '../../../forms/define/form';
-import { computes, gives, must, totals } from '../../../forms/define/rule';
+  computes,
+  filledIn,
+  gives,
+  must,
+  Rule,
+  totals,
+} from '../../../forms/define/rule';
 import { Point, stroke } from '../../../forms/define/shapes';
+import { MOST_ROWS } from '../../../forms/sheet';
 import { Real, real, ZERO } from '../../../math/real';
 import {
   AIRFLOW,
@@ -46,6 +49,7 @@ import {
   ductShapes,
   shape,
 } from '../duct';
+import { TOLERANCE } from '../tolerance';
 import { Method, placesOf, pointsAcross, pointsAlong } from './points';
 import {
   asPressures,
@@ -55,7 +59,6 @@ import {
   whichAreOdd,
 } from './readings';
 
-const MOST_READINGS = 200;
 const EVEN_ABOVE = 0.75;
 
 const reading = choice('reading', ['vp', 'velocity']);
@@ -65,8 +68,8 @@ const method = choice(
   is(shape, 'rectangle', 'round'),
 );
 
-const areVelocities = is(reading, 'velocity');
-const isRound = is(shape, 'round');
+export const areVelocities = is(reading, 'velocity');
+export const isRound = is(shape, 'round');
 const isLaidOut: Condition = choices =>
   is(method, 'logT', 'equalArea')(choices) && !is(shape, 'oval')(choices);
 const hasHoles: Condition = choices => isLaidOut(choices) && !isRound(choices);
@@ -76,7 +79,7 @@ const methodOf = (choices: Choices): Method =>
 const count = (when: Condition): FieldSpec =>
   input(RATIO, {
     when,
-    aside: true,
+    optional: true,
     varies: choices => {
       const [from, upTo] =
         methodOf(choices) === 'equalArea'
@@ -88,35 +91,44 @@ const count = (when: Condition): FieldSpec =>
     },
   });
 
-function marks(
-  size: Real | undefined,
-  points: Real | undefined,
-  wall: Real | undefined,
+const marks = (size: Real, points: Real, choices: Choices): Real[] =>
+  placesOf(size, points, methodOf(choices), isRound(choices));
+
+function marksRule<
+  Id extends string,
+  Size extends string,
+  Count extends string,
+>(
+  id: Id,
+  size: Size,
+  points: Count,
   choices: Choices,
-): Real[] | undefined {
-  return (
-    size &&
-    points &&
-    placesOf(size, points, methodOf(choices), isRound(choices)).map(place =>
-      place.plus(wall ?? 0),
-    )
-  );
+): Rule<Id | Size | Count | 'wall'> {
+  return {
+    gives: id,
+    needs: [size, points, 'wall'],
+    work: lookup => ({
+      value: marks(lookup(size), lookup(points), choices).map(place =>
+        place.plus(lookup('wall')),
+      ),
+    }),
+  };
 }
 
-/** A round duct has two holes, at 90°. */
-const holesIn = ({ values, choices }: Solved<'holeCount'>): Real | undefined =>
-  isRound(choices) ? real(2) : values.holeCount;
+export const READINGS: Table = { id: 'readings', rowCount: 'points' };
 
 export const traverse = defineForm({
   id: 'traverse',
   words,
   fields: {
-    readings: items(VELOCITY_PRESSURE, {
-      typedRange: PITOT_RANGE,
-      varies: choices =>
-        areVelocities(choices)
-          ? { measure: VELOCITY, typedRange: ANY, remark: 'velocityHint' }
-          : {},
+    ...table(READINGS, {
+      readings: input(VELOCITY_PRESSURE, {
+        measured: true,
+        range: ANY,
+        typedRange: PITOT_RANGE,
+        varies: choices =>
+          areVelocities(choices) ? { measure: VELOCITY, typedRange: ANY } : {},
+      }),
     }),
     cfm: result(AIRFLOW),
     percentOfDesign: result(SHARE),
@@ -124,21 +136,21 @@ export const traverse = defineForm({
     scfm: result(AIRFLOW),
     goodReadings: result(SHARE),
     ...DUCT_FIELDS,
-    designCfm: input(AIRFLOW, { aside: true }),
-    tolerance: input(SHARE, {
-      range: NOT_NEGATIVE,
-      aside: true,
-      fallback: always(0.1),
-    }),
+    designCfm: input(AIRFLOW, { optional: true }),
+    tolerance: TOLERANCE,
     holeCount: count(hasHoles),
     depthCount: count(isLaidOut),
     wall: input(DUCT_SIZE, {
       range: NOT_NEGATIVE,
-      aside: true,
+      optional: true,
+      fallback: always(0),
       when: isLaidOut,
     }),
-    holes: result(DUCT_SIZE, { when: hasHoles }),
-    depths: result(DUCT_SIZE, { when: isLaidOut }),
+    ...table({ id: 'holes' }, { holes: result(DUCT_SIZE, { when: hasHoles }) }),
+    ...table(
+      { id: 'depths' },
+      { depths: result(DUCT_SIZE, { when: isLaidOut }) },
+    ),
     ...AIR_FIELDS,
     pitot: { ...AIR_FIELDS.pitot, when: is(reading, 'vp') },
     vp: step(VELOCITY_PRESSURE),
@@ -147,7 +159,7 @@ export const traverse = defineForm({
   },
   constants: {
     ...AIR_CONSTANTS,
-    MOST_READINGS: constant(RATIO, MOST_READINGS),
+    MOST_READINGS: constant(RATIO, MOST_ROWS),
   },
   layout: [
     ...DUCT_BLOCKS,
@@ -196,35 +208,21 @@ export const traverse = defineForm({
       ),
     ),
     gives('goodReadings', '{good} ÷ {readings}'),
+    marksRule('holes', 'width', 'holeCount', choices),
+    marksRule(
+      'depths',
+      isRound(choices) ? 'diameter' : 'height',
+      'depthCount',
+      choices,
+    ),
   ],
-  lists: {
-    holes: ({ values: { width, holeCount, wall }, choices }) =>
-      marks(width, holeCount, wall, choices),
-    depths: ({ values: { height, diameter, depthCount, wall }, choices }) =>
-      marks(diameter ?? height, depthCount, wall, choices),
-  },
-  listing: {
-    most: MOST_READINGS,
-    grid: solved =>
-      solved.values.points && {
-        rows: Number(holesIn(solved)?.round()),
-        rowMarks: 'holes',
-        columnMarks: 'depths',
-      },
-    marks(readings, choices) {
-      const pressures = asPressures(readings, areVelocities(choices));
-      const good = whichAreGood(pressures);
-      return whichAreOdd(pressures).map((isOdd, index) =>
-        isOdd ? 'odd' : good[index] ? null : 'weak',
-      );
-    },
-  },
   notes: ({
     values: { percentOfDesign, tolerance = ZERO, goodReadings, points },
-    items: readings,
+    columns,
     choices,
     typed,
   }) => {
+    const readings = filledIn(columns.readings);
     const off = percentOfDesign?.minus(1);
     return [
       readings.some(value => value.sign() < 0) && {
@@ -262,7 +260,9 @@ export const traverse = defineForm({
     { values: { width, height, diameter, holeCount, depthCount }, choices },
   ) => {
     const inside = (size?: Real, points?: Real): number[] =>
-      marks(size, points, ZERO, choices)?.map(place => place.toNumber()) ?? [];
+      size && points
+        ? marks(size, points, choices).map(place => place.toNumber())
+        : [];
     const depths = inside(diameter ?? height, depthCount);
     const [across, middle] = [
       sizes.diameter ?? sizes.height ?? 0,
@@ -299,3 +299,5 @@ export const traverse = defineForm({
     },
   },
 });
+
+export type TraverseId = keyof typeof words.en.fields;

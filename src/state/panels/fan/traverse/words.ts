@@ -7,7 +7,7 @@ export const words = defineWords(
     needs: "Type the duct's size, then the readings with Next between them.",
     help: {
       title: 'Duct traverse',
-      text: "The duct's size gives the holes to drill and the depths to probe, from the inside wall. Type each reading and press Next; tap one to correct it. Each pressure becomes a velocity before averaging, and a reading at or below zero counts as zero. Use in Fan laws carries the airflow, the design and the air over.",
+      text: "The duct's size gives the holes to drill and the depths to probe, from the inside wall. Type each reading and press Next; tap one to correct it. Each pressure becomes a velocity before averaging, and a reading at or below zero counts as zero. Use in Fan laws makes this the Now airflow, which then follows the readings.",
       formula: [
         'V = 4005 × (Σ√VP ÷ n) × √(0.075 ÷ ρ)',
         'CFM = V × area in sq ft',
@@ -42,7 +42,7 @@ export const words = defineWords(
       equalArea: 'Equal area',
       list: 'Plain list',
       tolerance: 'Tolerance',
-      item: 'Reading {n}',
+      readingsRow: 'Reading {n}',
       row: 'Hole {n}',
       point: 'Hole {n}, {mark} deep',
       odd: '{place} is far above the rest. Check it.',
@@ -62,7 +62,7 @@ export const words = defineWords(
       ],
       oddReading: [
         'A reading is far above the rest',
-        'It is marked below, and it counts. Check it for a dropped point.',
+        'It counts all the same. Check it for a dropped point.',
       ],
       unevenTraverse: [
         'Uneven traverse',
@@ -89,7 +89,7 @@ export const words = defineWords(
       'Escriba el tamaño del ducto y luego las lecturas, con Sig. entre ellas.',
     help: {
       title: 'Recorrido de ducto',
-      text: 'Con el tamaño del ducto salen los barrenos y las profundidades, desde la pared interior. Escriba cada lectura y pulse Sig.; toque una para corregirla. Cada presión se pasa a velocidad antes de promediar, y una lectura de cero o menos cuenta como cero. Usar en Leyes lleva allá el caudal, el diseño y el aire.',
+      text: 'Con el tamaño del ducto salen los barrenos y las profundidades, desde la pared interior. Escriba cada lectura y pulse Sig.; toque una para corregirla. Cada presión se pasa a velocidad antes de promediar, y una lectura de cero o menos cuenta como cero. Usar en Leyes lo toma como caudal actual, que luego sigue a las lecturas.',
       formula: [
         'V = 4005 × (Σ√VP ÷ n) × √(0.075 ÷ ρ)',
         'CFM = V × área en ft²',
@@ -127,7 +127,7 @@ export const words = defineWords(
       equalArea: 'Áreas iguales',
       list: 'Lista simple',
       tolerance: 'Tolerancia',
-      item: 'Lectura {n}',
+      readingsRow: 'Lectura {n}',
       row: 'Barreno {n}',
       point: 'Barreno {n}, a {mark}',
       odd: '{place} es muy superior al resto. Revísela.',
@@ -147,7 +147,7 @@ export const words = defineWords(
       ],
       oddReading: [
         'Una lectura es muy superior al resto',
-        'Está marcada abajo y sí cuenta. Revise si le falta el punto.',
+        'Cuenta de todos modos. Revise si le falta el punto.',
       ],
       unevenTraverse: [
         'Flujo no uniforme',

@@ -1,5 +1,5 @@
 import { choice, is } from '../../../forms/define/choice';
-import { ACUTE, input, result } from '../../../forms/define/field';
+import { ACUTE, input, result, step } from '../../../forms/define/field';
 import { defineForm, fields, pills } from '../../../forms/define/form';
 import { ANGLE, LENGTH } from '../../../forms/define/measure';
 import { gives, must } from '../../../forms/define/rule';
@@ -34,8 +34,11 @@ export const rafter = defineForm({
     hipLevel: result(ANGLE),
     run2: result(LENGTH, { when }),
     common2: result(LENGTH, { when }),
-    cheek: result(ANGLE),
-    cheek2: result(ANGLE),
+    cheek: result(ANGLE, {
+      varies: choices => (when(choices) ? {} : { wordsOf: 'bothCheeks' }),
+    }),
+    cheek2: result(ANGLE, { when }),
+    bothCheeks: step(ANGLE),
   },
   layout: [
     pills(roof),

@@ -32,6 +32,7 @@ export const words = defineWords(
       run2: ['Second run', 'second roof'],
       common2: ['Second common', 'second roof'],
       cheek: ['Cheek cut', "saw bevel, second roof's side"],
+      bothCheeks: ['Cheek cut', 'saw bevel, both sides'],
       cheek2: ['Cheek cut', "saw bevel, first roof's side"],
     },
     labels: {
@@ -74,6 +75,7 @@ export const words = defineWords(
       run2: ['Segundo avance', 'segundo techo'],
       common2: ['Segundo cabio', 'segundo techo'],
       cheek: ['Corte lateral', 'bisel, lado del segundo techo'],
+      bothCheeks: ['Corte lateral', 'bisel, ambos lados'],
       cheek2: ['Corte lateral', 'bisel, lado del primer techo'],
     },
     labels: {

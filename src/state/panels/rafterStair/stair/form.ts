@@ -1,6 +1,7 @@
 import { formatQuantity } from '../../../format/quantity';
-import { constant, input, result } from '../../../forms/define/field';
-import { defineForm } from '../../../forms/define/form';
+import { choice, is } from '../../../forms/define/choice';
+import { constant, input, result, table } from '../../../forms/define/field';
+import { defineForm, fields, pills } from '../../../forms/define/form';
 import {
   ANGLE,
   extentMeasure,
@@ -9,7 +10,7 @@ import {
   Measure,
   NUMBER,
 } from '../../../forms/define/measure';
-import { gives, must, roundedTo } from '../../../forms/define/rule';
+import { computes, gives, must, roundedTo } from '../../../forms/define/rule';
 import {
   dimension,
   minor,
@@ -17,8 +18,9 @@ import {
   Point,
   stroke,
 } from '../../../forms/define/shapes';
+import { MOST_ROWS } from '../../../forms/sheet';
 import { words } from './words';
-import { evenMarks, MOST_MARKS } from '../../marks';
+import { evenMarks } from '../../marks';
 
 const FINE = extentMeasure('length', isMetric, 'fine');
 
@@ -35,6 +37,9 @@ const RISER: Measure = {
   },
 };
 
+const top = choice('top', ['below', 'flush']);
+const isFlush = is(top, 'flush');
+
 export const stair = defineForm({
   id: 'stair',
   words,
@@ -48,36 +53,43 @@ export const stair = defineForm({
     run: result(LENGTH),
     stringer: result(LENGTH),
     angle: result(ANGLE),
-    marks: result(LENGTH),
+    ...table({ id: 'marks' }, { marks: result(FINE) }),
   },
-  constants: { MOST_MARKS: constant(NUMBER, MOST_MARKS) },
-  rules: () => [
+  constants: { MOST_MARKS: constant(NUMBER, MOST_ROWS) },
+  layout: [fields('rise', 'maxRiser', 'tread'), pills(top)],
+  rules: ({ choices }) => [
     must('{risers} ≤ {MOST_MARKS}', 'maxRiser', 'tooManyRisers'),
     roundedTo(count => count.ceil(), gives('risers', '{rise} ÷ {maxRiser}')),
     gives('riser', '{rise} ÷ {risers}'),
-    gives('treads', '{risers} − 1'),
+    gives('treads', isFlush(choices) ? '{risers}' : '{risers} − 1'),
     gives('run', '{treads} × {tread}'),
     gives('stringer', '{treads} × √({riser}² + {tread}²)'),
     gives('angle', 'tan⁻¹({riser} ÷ {tread})'),
+    computes('marks', ['riser', 'risers'], (riser, risers) =>
+      evenMarks(riser, riser, risers),
+    ),
   ],
-  lists: {
-    marks: ({ values: { riser, risers } }) =>
-      riser && risers && evenMarks(riser, riser, risers),
-  },
   goal: ['run'],
   lead: ['riser'],
   beside: ['risers'],
-  sketch: ({ rise = 0, risers = 0, riser = 0, tread = 0, run = 0 }) => {
+  sketch: ({
+    rise = 0,
+    risers = 0,
+    riser = 0,
+    tread = 0,
+    run = 0,
+    treads = 0,
+  }) => {
     const steps = Array.from({ length: risers }, (_, index): Point[] => [
       [index * tread, index * riser],
       [index * tread, (index + 1) * riser],
     ]);
-    const landing = run + tread;
+    const landing = risers * tread;
     return [
       stroke('filled', [...steps.flat(), [landing, rise], [landing, 0]]),
       dimension('rise', [landing, 0], [landing, rise], -1),
       dimension('run', ORIGIN, [run, 0], -1),
-      dimension('stringer', [0, riser], [run, rise], 1),
+      dimension('stringer', [0, (risers - treads) * riser], [run, rise], 1),
       minor(dimension('maxRiser', ORIGIN, [0, riser], 1)),
       minor(dimension('tread', [0, riser], [tread, riser], 1)),
     ];

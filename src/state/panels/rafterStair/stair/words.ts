@@ -6,11 +6,11 @@ export const words = defineWords(
     needs: 'Type total rise, tallest riser and tread.',
     help: {
       title: 'Stair',
-      text: "Gives the fewest equal risers that are no taller than you allow. The top floor is the last step, so there is one tread fewer. The riser reads to 1/32, because its error adds up over the flight. The marks are each tread's height above the floor, and the top.",
+      text: "Gives the fewest equal risers that are no taller than you allow. With the top tread one step below the floor there is one tread fewer, and flush with it, as many. The riser reads to 1/32, because its error adds up over the flight. The marks are each tread's height above the floor, and the top.",
       formula: [
         'risers = rise ÷ tallest riser, rounded up',
         'riser = rise ÷ risers',
-        'treads = risers − 1',
+        'treads = risers − 1, or risers if flush',
         'run = treads × tread',
         'stringer = treads × √(riser² + tread²)',
       ],
@@ -23,9 +23,14 @@ export const words = defineWords(
       riser: ['Riser height', 'each'],
       treads: ['Treads'],
       run: ['Total run'],
-      stringer: ['Stringer', 'first nose to top nose'],
+      stringer: ['Stringer', 'on the slope, over the total run'],
       angle: ['Angle', 'from level'],
       marks: ['Marks', 'above the floor'],
+    },
+    labels: {
+      top: 'Top tread',
+      below: 'A step below',
+      flush: 'Flush with floor',
     },
     problems: {
       tooManyRisers: 'Would make more than 200 risers',
@@ -36,11 +41,11 @@ export const words = defineWords(
     needs: 'Escriba altura total, contrahuella máxima y huella.',
     help: {
       title: 'Escalera',
-      text: 'Da el menor número de contrahuellas iguales que no pasan del máximo. El piso de arriba es el último escalón, así que hay una huella menos. La contrahuella se da a 1/32, porque su error se acumula. Las marcas son la altura de cada huella sobre el piso, y la de arriba.',
+      text: 'Da el menor número de contrahuellas iguales que no pasan del máximo. Con la última huella un escalón bajo el piso hay una huella menos; al ras del piso, las mismas. La contrahuella se da a 1/32, porque su error se acumula. Las marcas son la altura de cada huella sobre el piso, y la de arriba.',
       formula: [
         'n = altura ÷ máxima, redondeado hacia arriba',
         'contrahuella = altura ÷ n',
-        'huellas = n − 1',
+        'huellas = n − 1, o n si va al ras',
         'avance = huellas × huella',
         'zanca = huellas × √(contrahuella² + huella²)',
       ],
@@ -53,9 +58,14 @@ export const words = defineWords(
       riser: ['Contrahuella', 'altura de cada una'],
       treads: ['Huellas'],
       run: ['Avance total'],
-      stringer: ['Zanca', 'de la primera nariz a la última'],
+      stringer: ['Zanca', 'en la pendiente, sobre el avance total'],
       angle: ['Ángulo', 'desde la horizontal'],
       marks: ['Marcas', 'sobre el piso'],
+    },
+    labels: {
+      top: 'Última huella',
+      below: 'Un escalón abajo',
+      flush: 'Al ras del piso',
     },
     problems: {
       tooManyRisers: 'Daría más de 200 contrahuellas',

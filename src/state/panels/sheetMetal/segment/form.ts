@@ -1,7 +1,13 @@
-import { input, result } from '../../../forms/define/field';
+import { constant, input, result, step } from '../../../forms/define/field';
 import { defineForm } from '../../../forms/define/form';
-import { ANGLE, AREA, LENGTH } from '../../../forms/define/measure';
-import { gives, must } from '../../../forms/define/rule';
+import { ANGLE, AREA, LENGTH, NUMBER } from '../../../forms/define/measure';
+import {
+  computes,
+  gives,
+  inDoubles,
+  must,
+  onlyIf,
+} from '../../../forms/define/rule';
 import {
   arc,
   corner,
@@ -10,6 +16,12 @@ import {
   stroke,
   toward,
 } from '../../../forms/define/shapes';
+import {
+  angleByChord,
+  angleByRise,
+  GREATEST_RISE_SHARE,
+  widerAngleByRise,
+} from './angle';
 import { words } from './words';
 
 export const segment = defineForm({
@@ -23,8 +35,16 @@ export const segment = defineForm({
     arc: input(LENGTH),
     sectorArea: result(AREA),
     segmentArea: result(AREA),
+    otherAngle: step(ANGLE),
   },
-  rules: () => [
+  constants: { MOST_RISE: constant(NUMBER, GREATEST_RISE_SHARE) },
+  rules: ({ typed }) => [
+    typed('arc') &&
+      typed('chord') &&
+      must('{arc} > {chord}', 'arc', 'arcUnderChord'),
+    typed('arc') &&
+      typed('rise') &&
+      must('{rise} ≤ {MOST_RISE} × {arc}', 'arc', 'arcUnderRise'),
     must('{chord} ≤ 2 × {radius}', 'chord', 'chordTooLong'),
     must('{rise} < 2 × {radius}', 'rise', 'riseTooHigh'),
     must('{arc} < 2 × π × {radius}', 'arc', 'arcTooLong'),
@@ -36,11 +56,24 @@ export const segment = defineForm({
     gives('angle', '2 × cos⁻¹(1 − {rise} ÷ {radius})'),
     gives('angle', '2 × sin⁻¹({chord} ÷ (2 × {radius}))'),
     gives('angle', '{arc} ÷ ({radius} × ArcK)'),
+    inDoubles(computes('angle', ['chord', 'arc'], angleByChord)),
+    inDoubles(computes('angle', ['rise', 'arc'], angleByRise)),
+    typed('rise') &&
+      typed('arc') &&
+      inDoubles(
+        onlyIf(
+          'π × {rise} > {arc}',
+          computes('otherAngle', ['rise', 'arc'], widerAngleByRise),
+        ),
+      ),
     gives('chord', '2 × {radius} × sin({angle} ÷ 2)'),
     gives('rise', '{radius} × (1 − cos({angle} ÷ 2))'),
     gives('arc', '{radius} × {angle} × ArcK'),
     gives('sectorArea', 'π × {radius}² × {angle} ÷ 360°'),
     gives('segmentArea', '{sectorArea} − {radius}² × sin {angle} ÷ 2'),
+  ],
+  notes: ({ values }) => [
+    values.otherAngle && { id: 'twoArcs', tone: 'amber' },
   ],
   goal: ['radius', 'angle'],
   lead: ['radius', 'arc', 'chord'],

@@ -5,10 +5,11 @@ import {
   input,
   NOT_NEGATIVE,
   result,
+  table,
 } from '../../../forms/define/field';
 import { defineForm } from '../../../forms/define/form';
 import { LENGTH, NUMBER } from '../../../forms/define/measure';
-import { gives, must, roundedTo } from '../../../forms/define/rule';
+import { computes, gives, must, roundedTo } from '../../../forms/define/rule';
 import {
   dimension,
   minor,
@@ -17,8 +18,9 @@ import {
   rectangle,
   stroke,
 } from '../../../forms/define/shapes';
+import { MOST_ROWS } from '../../../forms/sheet';
 import { words } from './words';
-import { evenMarks, MOST_MARKS } from '../../marks';
+import { evenMarks } from '../../marks';
 
 export const spacing = defineForm({
   id: 'spacing',
@@ -29,9 +31,9 @@ export const spacing = defineForm({
     spaces: input(NUMBER, { range: COUNTING }),
     maxSpacing: input(LENGTH),
     spacing: result(LENGTH),
-    marks: result(LENGTH),
+    ...table({ id: 'marks' }, { marks: result(LENGTH) }),
   },
-  constants: { MOST_MARKS: constant(NUMBER, MOST_MARKS) },
+  constants: { MOST_MARKS: constant(NUMBER, MOST_ROWS) },
   rules: ({ typed }) => [
     must('2 × {margin} < {length}', 'margin', 'marginsTooLong'),
     must(
@@ -44,11 +46,12 @@ export const spacing = defineForm({
       gives('spaces', '({length} − 2 × {margin}) ÷ {maxSpacing}'),
     ),
     gives('spacing', '({length} − 2 × {margin}) ÷ {spaces}'),
+    computes(
+      'marks',
+      ['margin', 'spacing', 'spaces'],
+      (margin, apart, spaces) => evenMarks(margin, apart, spaces.plus(1)),
+    ),
   ],
-  lists: {
-    marks: ({ values: { margin, spacing: apart, spaces } }) =>
-      margin && apart && spaces && evenMarks(margin, apart, spaces.plus(1)),
-  },
   goal: ['spacing'],
   lead: ['spacing'],
   beside: ['spaces'],

@@ -1,6 +1,8 @@
+import { entryText } from '../../../entry/entryText';
+import { entryValue } from '../../../entry/entryValue';
 import { ANY, input, result } from '../../../forms/define/field';
 import { defineForm } from '../../../forms/define/form';
-import { ANGLE, DMS, NUMBER } from '../../../forms/define/measure';
+import { ANGLE, DMS, Measure, NUMBER } from '../../../forms/define/measure';
 import { gives, onlyIf } from '../../../forms/define/rule';
 import {
   arc,
@@ -10,7 +12,28 @@ import {
   ORIGIN,
   stroke,
 } from '../../../forms/define/shapes';
+import { Fault } from '../../../math/fault';
+import { expectKind } from '../../../math/quantity';
 import { words } from './words';
+
+/** `12 / 5` is twelve fifths here, and never 1-2/5. */
+const QUOTIENT: Measure = {
+  ...NUMBER,
+  read(given) {
+    const isRecalled = 'value' in given;
+    const q = expectKind(
+      isRecalled ? given : entryValue(given, 'ratio'),
+      'none',
+    );
+    if (q.label) {
+      throw new Fault('wrongUnit');
+    }
+    return {
+      value: q.value,
+      text: isRecalled ? '' : entryText(given, 'ratio'),
+    };
+  },
+};
 
 const range = { from: -1, upTo: 1 };
 
@@ -19,9 +42,9 @@ export const ratios = defineForm({
   words,
   fields: {
     angle: input(ANGLE, { range: ANY }),
-    sin: input(NUMBER, { range }),
-    cos: input(NUMBER, { range }),
-    tan: input(NUMBER, { range: ANY }),
+    sin: input(QUOTIENT, { range }),
+    cos: input(QUOTIENT, { range }),
+    tan: input(QUOTIENT, { range: ANY }),
     dms: result(DMS),
   },
   rules: () => [

@@ -1,4 +1,4 @@
-import { choice, is } from '../../../forms/define/choice';
+import { answerChoice, is } from '../../../forms/define/choice';
 import { input, result, step } from '../../../forms/define/field';
 import { defineForm, fields, pills } from '../../../forms/define/form';
 import { ANGLE, AREA, LENGTH } from '../../../forms/define/measure';
@@ -14,7 +14,7 @@ import {
 } from '../../../forms/define/shapes';
 import { words } from './words';
 
-const which = choice('which', ['larger', 'smaller']);
+const which = answerChoice('which', ['larger', 'smaller']);
 const range = { above: 0, under: 180 };
 
 const FACES = { a: 'angleA', b: 'angleB', c: 'angleC' } as const;

@@ -1,0 +1,192 @@
+import { memo, ReactElement } from 'react';
+import { View } from 'react-native';
+import { Finding } from '../../state/panels/fan/report/findings';
+import { Report, sectionsOf } from '../../state/panels/fan/report/report';
+import { Row, Section } from '../../state/panels/fan/report/sections';
+import { REPORT_WORDS } from '../../state/panels/fan/report/words';
+import { useStrings } from '../../state/stores/data';
+import { Card, CARD_PADDING } from '../Card';
+import { Fitted, grown } from '../Fitted';
+import { MessageCard } from '../form/MessageCard';
+import { useNearLines } from '../form/useNearLines';
+import { GUTTER, themed, usePageWidth } from '../theme';
+import { Words } from '../Words';
+
+const MOST_COLUMNS = 5;
+const WIDEST_CELL = 72;
+/** The least that a row's name needs, with and without its unit. */
+const NAME_ROOM = { named: 100, numbered: 56 };
+
+const ReportRow = memo(
+  ({
+    row,
+    width,
+  }: {
+    readonly row: Row;
+    readonly width: number;
+  }): ReactElement => {
+    const styles = useStyles();
+    const { name, unit, figures, isTotal } = row;
+    return (
+      <View role="row" style={[styles.row, styles.ruled]}>
+        <View role="rowheader" style={styles.name}>
+          <Words
+            bold={isTotal}
+            size={grown(13)}
+            allowFontScaling={false}
+            style={styles.label}
+          >
+            {name}
+          </Words>
+          {unit !== '' && (
+            <Words size={11} tone="muted" allowFontScaling={false}>
+              {unit}
+            </Words>
+          )}
+        </View>
+        {figures.map((figure, index) => (
+          <Fitted
+            key={index}
+            role="cell"
+            size={15}
+            width={width - 4}
+            bold={isTotal}
+            style={[styles.cell, { width }]}
+          >
+            {figure ?? ''}
+          </Fitted>
+        ))}
+      </View>
+    );
+  },
+);
+
+function SectionCard({
+  section: { title, heads, rows },
+}: {
+  readonly section: Section;
+}): ReactElement {
+  const styles = useStyles();
+  const isNear = useNearLines(rows.length, 0);
+  const nameRoom =
+    NAME_ROOM[rows.some(({ unit }) => unit) ? 'named' : 'numbered'];
+  const room = usePageWidth() - 2 * (GUTTER + CARD_PADDING) - nameRoom;
+  const width = Math.min(
+    heads.length === 1 ? 1.6 * WIDEST_CELL : WIDEST_CELL,
+    Math.floor(room / heads.length),
+  );
+  return (
+    <Card style={styles.card}>
+      <Words role="heading" aria-level={2} bold>
+        {title}
+      </Words>
+      <View role="table" aria-label={title}>
+        {heads.some(Boolean) && (
+          <View role="row" style={styles.heads}>
+            <View role="cell" style={styles.name} />
+            {heads.map((head, index) => (
+              <Fitted
+                key={index}
+                role="columnheader"
+                bold
+                size={12}
+                width={width - 2}
+                tone="muted"
+                style={[styles.cell, { width }]}
+              >
+                {head}
+              </Fitted>
+            ))}
+          </View>
+        )}
+        {rows.map(
+          (row, index) =>
+            isNear(index) && <ReportRow key={index} row={row} width={width} />,
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const cardsOf = (
+  findings: readonly Finding[],
+  prefix: string,
+): ReactElement[] =>
+  findings.map(({ tone, text }, index) => {
+    const [headline = '', ...advice] = text.split('. ');
+    return (
+      <MessageCard
+        key={index}
+        message={{
+          id: `${prefix}-${index}`,
+          tone,
+          headline: headline.replace(/\.$/, ''),
+          advice: advice.join('. '),
+        }}
+      />
+    );
+  });
+
+/** What is wrong comes first. */
+export function ReportCards({
+  report,
+}: {
+  readonly report: Report;
+}): ReactElement {
+  const styles = useStyles();
+  const words = REPORT_WORDS[useStrings().language];
+  const { findings, summary, foundBefore } = report;
+  return (
+    <View testID="report" style={styles.cards}>
+      {cardsOf(findings, 'finding')}
+      {findings.length === 0 ? (
+        <MessageCard
+          message={{
+            id: 'asLeft',
+            tone: 'good',
+            headline: words.asLeft,
+            advice: summary,
+          }}
+        />
+      ) : (
+        summary !== '' && (
+          <Words size={13} tone="muted">
+            {summary}
+          </Words>
+        )
+      )}
+      {sectionsOf(report, MOST_COLUMNS).map((section, index) => (
+        <SectionCard key={index} section={section} />
+      ))}
+      {foundBefore.length > 0 && (
+        <Card style={styles.card}>
+          <Words role="heading" aria-level={2} bold>
+            {words.asFound}
+          </Words>
+          {foundBefore.map(({ text }) => (
+            <Words key={text} size={13}>
+              {text}
+            </Words>
+          ))}
+        </Card>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themed(theme => ({
+  cards: { gap: 6 },
+  card: { gap: 2, paddingVertical: 8 },
+  heads: { flexDirection: 'row', alignItems: 'flex-end', paddingBottom: 4 },
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 5 },
+  ruled: { borderTopWidth: 1, borderColor: theme.line },
+  name: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 4,
+  },
+  label: { flexShrink: 1 },
+  cell: { textAlign: 'right' },
+}));

@@ -1,0 +1,113 @@
+/** The one way that a text or a file leaves the app. */
+import { ReactElement } from 'react';
+import { create } from 'zustand';
+import { TextButton } from '../components/Button';
+import { Dialog } from '../components/dialogs/Dialog';
+import { SharedFile } from '../components/platform/sharedFile';
+import { shareFile } from '../components/platform/shareFile';
+import { shareText } from '../components/platform/shareText';
+import { Words } from '../components/Words';
+import { Progress } from '../state/progress';
+import { useStrings } from '../state/stores/data';
+import { notify } from '../state/stores/notices';
+import { closeDialog, isDialogOpen, showDialog } from './DialogScreen';
+
+/** Work goes on for this long between frames. */
+const SLICE_MS = 25;
+/** Work that is done sooner than this shows no progress. */
+const QUIET_MS = 400;
+
+const fileName = (title: string): string =>
+  title.replace(/[\\/:*?"<>|%#\p{Cc}]/gu, '-').replace(/^\.+/, '-');
+
+const couldNotShare = (): void => notify('couldNotShare');
+
+export const sendText = (title: string, text: string): Promise<void> =>
+  shareText(fileName(title), text).catch(couldNotShare);
+
+const useProgress = create<{ share: number; ready: SharedFile | null }>(() => ({
+  share: 0,
+  ready: null,
+}));
+
+function ProgressDialog(): ReactElement {
+  const { common, sharing } = useStrings();
+  const { share, ready } = useProgress();
+  const send = (file: SharedFile): void => {
+    shareFile(file).catch(couldNotShare);
+    closeDialog();
+  };
+  return (
+    <Dialog
+      title={ready ? sharing.ready : sharing.preparing}
+      onCancel={closeDialog}
+      action={
+        ready && (
+          <TextButton
+            testID="share-ready"
+            filled
+            label={common.share}
+            onPress={() => send(ready)}
+          />
+        )
+      }
+    >
+      <Words testID="share-progress" tone="muted">
+        {ready ? ready.name : `${Math.floor(100 * share)}%`}
+      </Words>
+    </Dialog>
+  );
+}
+
+const CANCELED = Symbol('canceled');
+
+let isBusy = false;
+
+/** Makes a file a slice at a time, with progress and Cancel once that is slow, and shares it. */
+export async function sendFile(
+  name: string,
+  type: string,
+  make: (progress: Progress) => Promise<SharedFile['content']>,
+): Promise<void> {
+  if (isBusy) {
+    return;
+  }
+  isBusy = true;
+  const dialog = <ProgressDialog />;
+  const start = Date.now();
+  let [sliced, isShown] = [start, false];
+  const progress: Progress = async share => {
+    if (Date.now() - sliced < SLICE_MS) {
+      return;
+    }
+    useProgress.setState({ share, ready: null });
+    if (!isShown && Date.now() - start > QUIET_MS) {
+      showDialog(dialog);
+      isShown = isDialogOpen(dialog);
+    }
+    await new Promise(resume => setTimeout(resume));
+    sliced = Date.now();
+    if (isShown && !isDialogOpen(dialog)) {
+      throw CANCELED;
+    }
+  };
+  try {
+    const file = { name: fileName(name), type, content: await make(progress) };
+    if (isShown) {
+      closeDialog();
+    }
+    isBusy = false;
+    if ((await shareFile(file)) === 'needsTap') {
+      useProgress.setState({ ready: file });
+      showDialog(dialog);
+    }
+  } catch (problem) {
+    isBusy = false;
+    if (isDialogOpen(dialog)) {
+      closeDialog();
+    }
+    if (problem !== CANCELED) {
+      couldNotShare();
+    }
+  }
+}

@@ -1,0 +1,2 @@
+/** Stands in for the packages in `scripts/pdfExtras.js`. */
+export const decode = undefined;
