@@ -90,7 +90,7 @@ async function system({ page, tap, pad, find }, stop) {
   await tap('field-tags-1');
   await find('row-name').fill('S-2');
   await stop('outlet-row');
-  await tap('row-confirm', 'field-readings-0');
+  await tap('save-confirm', 'field-readings-0');
   await column([960, 430, 1130]);
   await stop('outlets-typing');
   await tap('pad-next');
@@ -131,7 +131,7 @@ async function system({ page, tap, pad, find }, stop) {
   await tap('save-confirm', 'tab-report', 'fold-details');
   await find('detail-project').fill('Lincoln School');
   await stop('details');
-  await tap('detail-confirm');
+  await tap('save-confirm');
   await stop('report');
   await tap('new-fan');
   await stop('update');
@@ -195,6 +195,30 @@ async function panels({ tap, pad }, stop) {
   await tap('back');
 }
 
+async function metal({ tap, pad, find }, stop) {
+  const solve = async (form, keys) => {
+    await tap(`tab-${form}`);
+    await pad(keys);
+    await stop(`${form}-typing`);
+    await tap('solve');
+    await stop(form);
+  };
+  await tap('all-panels', 'pick-sheetMetal-ductSize');
+  await solve('ductSize', '1200 next .1');
+  await find('field-heights-0').scrollIntoViewIfNeeded();
+  await stop('duct-tables');
+  await tap('back', 'all-panels', 'pick-fittings');
+  await solve('elbow', '12 next 6 next next 2');
+  await solve('transition', '24 next 12 next 16 next 8 next 18 next 2 next 0');
+  await solve('reducer', '12 next 8 next 12 next 2');
+  await solve('squareToRound', '18 next 14 next 10 next 12');
+  await tap('row-lines-5');
+  await stop('lit-row');
+  await solve('goredElbow', '12 next 18');
+  await solve('tee', '8 next 12 next 45');
+  await tap('back');
+}
+
 async function lists({ page, tap }, stop) {
   await tap('open-history');
   await stop('history');
@@ -211,8 +235,10 @@ async function lists({ page, tap }, stop) {
   await stop('settings');
 }
 
+export const PARTS = { calculator, fan, system, panels, metal, lists };
+
 export async function tour(user, stop) {
-  for (const part of [calculator, fan, system, panels, lists]) {
+  for (const part of Object.values(PARTS)) {
     await part(user, stop);
   }
 }

@@ -7,12 +7,12 @@ import { reactNative } from './reactNativeCli.mjs';
 
 const ON_BOTH = [
   '@react-native-async-storage/async-storage',
+  '@react-native-documents/picker',
   '@react-native-vector-icons/material-design-icons',
   'react-native-gesture-handler',
   'react-native-localize',
   'react-native-safe-area-context',
   'react-native-screens',
-  'react-native-share',
   'react-native-svg',
 ];
 
@@ -25,12 +25,19 @@ const linked = platform =>
   Object.values(dependencies).filter(library => library.platforms[platform]);
 const namesOf = libraries => libraries.map(({ name }) => name).sort();
 
-test('autolinking finds each library, and haptics for iOS alone', () => {
+test('autolinking finds each library, on the platforms that it is for', () => {
   assert.equal(project.android.packageName, 'com.trademath.calculator');
-  assert.deepEqual(namesOf(linked('android')), ON_BOTH);
+  assert.deepEqual(
+    namesOf(linked('android')),
+    [...ON_BOTH, 'react-native-share'].sort(),
+  );
   assert.deepEqual(
     namesOf(linked('ios')),
-    [...ON_BOTH, 'react-native-haptic-feedback'].sort(),
+    [
+      ...ON_BOTH,
+      'react-native-file-access',
+      'react-native-haptic-feedback',
+    ].sort(),
   );
 });
 
@@ -44,7 +51,8 @@ for (const platform of ['android', 'ios']) {
       'AsyncStorage',
       'gesturehandler',
       'rnscreens',
-      'RNShare',
+      'DocumentPicker',
+      platform === 'ios' ? 'FileAccess' : 'RNShare',
       'rnsvg',
     ]) {
       assert.match(written, new RegExp(library, 'i'));
@@ -83,6 +91,50 @@ test('iOS asks for no permission, and declares no data collected', () => {
   for (const manifest of manifests.map(read)) {
     assert.doesNotMatch(manifest, /NSPrivacyCollectedDataType</);
     assert.doesNotMatch(manifest, /NSPrivacyTracking<\/key>\s*<true/);
+  }
+});
+
+const iosSourceOf = ({ root }) =>
+  filesUnder(root)
+    .filter(path => /\.(mm?|swift|h|podspec)$/.test(path))
+    .filter(path => !path.slice(root.length).includes('node_modules'))
+    .map(read)
+    .join('\n');
+
+/** App Store Connect wants a permission text from any app that links these. */
+const GUARDED =
+  /\b(PHPhotoLibrary|PHAsset|ALAssetsLibrary|UIImageWriteToSavedPhotosAlbum|UIImagePickerController|AVCaptureDevice|CLLocationManager|CNContactStore|EKEventStore)/;
+
+test('no library on iOS calls the photo library, or anything else that takes a permission', () => {
+  assert.match(iosSourceOf(dependencies['react-native-share']), GUARDED);
+  assert.deepEqual(
+    namesOf(linked('ios').filter(one => GUARDED.test(iosSourceOf(one)))),
+    [],
+  );
+});
+
+/** Apple's categories of call that need a stated reason. */
+const NEEDS_A_REASON = {
+  DiskSpace: /\b(f?statv?fs\(|[sS]ystemFreeSize|[vV]olumeAvailableCapacity)/,
+  FileTimestamp: /[mM]odificationDate|[cC]reationDate/,
+  SystemBootTime: /systemUptime|mach_absolute_time/,
+  UserDefaults: /UserDefaults/,
+  ActiveKeyboards: /activeInputModes/,
+};
+
+test('the privacy manifest gives a reason for each call that needs one', () => {
+  const source = linked('ios').map(iosSourceOf).join('\n');
+  const called = Object.keys(NEEDS_A_REASON).filter(category =>
+    NEEDS_A_REASON[category].test(source),
+  );
+  // The storage library's SQLite asks for disk space, and comes compiled.
+  for (const category of ['DiskSpace', ...called]) {
+    assert.match(
+      read('ios/TradeMath/PrivacyInfo.xcprivacy'),
+      new RegExp(
+        `Category${category}</string>\\s*<key>NSPrivacyAccessedAPITypeReasons</key>\\s*<array>\\s*<string>\\w{4}\\.\\d`,
+      ),
+    );
   }
 });
 

@@ -15,9 +15,16 @@ test.each(load('keypad'))('keypad: %s', (_, given) => {
 });
 
 test.each(
-  ['again', 'fan', 'fan-job', 'forms', 'panels', 'plain', 'system'].flatMap(
-    load,
-  ),
+  [
+    'again',
+    'fan',
+    'fan-job',
+    'forms',
+    'metal',
+    'panels',
+    'plain',
+    'system',
+  ].flatMap(load),
 )('form: %s', (_, given) => {
   const reply = replayCase(given);
   expect([reply.error, reply.asks]).toEqual([given.error, given.asks]);

@@ -30,7 +30,7 @@ export function Fitted({ size, width, ...rest }: Props): ReactElement {
 }
 
 /** Splits a value's text into figures, at even places, and units. */
-const UNITS = /( °[FC]| [A-Z](?:[A-Z/ ]*[A-Z])?)/;
+const UNITS = /( °[FC]| IN\/100 FT| [A-Z](?:[A-Z/ ]*[A-Z])?)/;
 
 /** A value, with its units smaller than its figures. */
 export function Figure({

@@ -1,10 +1,13 @@
 import { Children, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { emsOf, inTwoLines } from '../state/format/textWidth';
 import { Fitted } from './Fitted';
 import { TOUCH, usePageWidth } from './theme';
+import { Words } from './Words';
 
 const INSET = 14;
 const NARROW_TITLE = 56;
+const SMALLEST_TITLE = 13;
 
 export interface HeaderProps {
   readonly title: string;
@@ -35,15 +38,22 @@ export function Header({
           middle ? styles.narrow : [styles.titles, !leading && styles.inset]
         }
       >
-        <Fitted
-          role="heading"
-          bold
-          size={subtitle ? 16 : 19}
-          width={width}
-          numberOfLines={subtitle ? 1 : 2}
-        >
-          {title}
-        </Fitted>
+        {middle || emsOf(title) * SMALLEST_TITLE <= width ? (
+          <Fitted role="heading" bold size={subtitle ? 16 : 19} width={width}>
+            {title}
+          </Fitted>
+        ) : (
+          <Words
+            role="heading"
+            aria-label={title}
+            bold
+            size={SMALLEST_TITLE}
+            allowFontScaling={false}
+            style={styles.twoLines}
+          >
+            {inTwoLines(title, width / SMALLEST_TITLE)}
+          </Words>
+        )}
         {subtitle && (
           <Fitted testID="status" size={12} tone="muted" width={width}>
             {subtitle}
@@ -59,6 +69,7 @@ export function Header({
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH },
   titles: { flex: 1 },
+  twoLines: { lineHeight: 16 },
   narrow: { width: NARROW_TITLE, marginLeft: 6 },
   inset: { paddingLeft: INSET },
 });

@@ -1,9 +1,15 @@
 import { ReactElement } from 'react';
 import { View } from 'react-native';
+import { emsOf } from '../state/format/textWidth';
 import { Tappable, TappableProps } from './Button';
 import { Icon, IconName } from './Icon';
-import { themed, TOUCH } from './theme';
+import { textScale } from './platform/textScale';
+import { GUTTER, themed, TOUCH, usePageWidth } from './theme';
 import { Words } from './Words';
+
+const SIZE = 14;
+const MOST_GROWTH = 1.6;
+const AROUND_TEXT = 28;
 
 interface PillProps extends Omit<TappableProps, 'children'> {
   readonly filled: boolean;
@@ -19,10 +25,10 @@ export function Pill({ filled, icon, ...rest }: PillProps): ReactElement {
           <Icon name={icon} size={18} tone={filled ? 'onBlue' : 'blue'} />
         )}
         <Words
-          size={14}
+          size={SIZE}
           bold
           tone={filled ? 'onBlue' : 'ink'}
-          maxFontSizeMultiplier={1.6}
+          maxFontSizeMultiplier={MOST_GROWTH}
         >
           {rest.label}
         </Words>
@@ -43,6 +49,17 @@ interface Props<Option> {
 
 export function PillChoice<Option>(props: Props<Option>): ReactElement {
   const styles = useStyles();
+  const { length } = props.options;
+  const needed = props.options
+    .map(
+      option =>
+        emsOf(props.nameOf(option)) * SIZE * Math.min(textScale(), MOST_GROWTH),
+    )
+    .reduce((sum, text) => sum + Math.max(TOUCH, text + AROUND_TEXT), 0);
+  // Two even rows, so that no pill is left alone on a line.
+  const room = usePageWidth() - 2 * GUTTER;
+  const wraps = length > 3 && needed > room;
+  const minWidth = `${Math.floor(100 / Math.ceil(length / 2))}%` as const;
   return (
     <View role="radiogroup" aria-label={props.label} style={styles.group}>
       {props.options.map(option => (
@@ -54,7 +71,7 @@ export function PillChoice<Option>(props: Props<Option>): ReactElement {
           filled={option === props.chosen}
           label={props.nameOf(option)}
           onPress={() => props.onChoose(option)}
-          style={[styles.option, props.options.length > 4 && styles.small]}
+          style={[styles.option, wraps && { minWidth }]}
         />
       ))}
     </View>
@@ -64,7 +81,6 @@ export function PillChoice<Option>(props: Props<Option>): ReactElement {
 const useStyles = themed(theme => ({
   group: { flexDirection: 'row', flexWrap: 'wrap' },
   option: { flexGrow: 1 },
-  small: { maxWidth: '25%' },
   pill: {
     flexGrow: 1,
     flexDirection: 'row',

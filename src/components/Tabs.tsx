@@ -71,7 +71,7 @@ const useStyles = themed(theme => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 5,
+    paddingHorizontal: 4,
     paddingTop: 3,
     borderBottomWidth: 3,
     borderColor: 'transparent',

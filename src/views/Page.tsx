@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { ReactElement, ReactNode } from 'react';
-import { StyleProp, ViewStyle } from 'react-native';
+import { StyleProp, View, ViewStyle } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton } from '../components/Button';
 import { Header, HeaderProps } from '../components/Header';
@@ -35,19 +35,22 @@ export function Page({
     />
   );
   return (
-    <SafeAreaView style={styles.page}>
-      <TouchSurface role="main" style={styles.column}>
-        <Header
-          {...header}
-          leading={leading}
-          subtitle={
-            [subtitle, isBehind && lists.unsaved].filter(Boolean).join(' · ') ||
-            undefined
-          }
-        />
-        {children}
-      </TouchSurface>
-    </SafeAreaView>
+    <TouchSurface style={styles.surface}>
+      <SafeAreaView style={styles.page}>
+        <View role="main" style={styles.column}>
+          <Header
+            {...header}
+            leading={leading}
+            subtitle={
+              [subtitle, isBehind && lists.unsaved]
+                .filter(Boolean)
+                .join(' · ') || undefined
+            }
+          />
+          {children}
+        </View>
+      </SafeAreaView>
+    </TouchSurface>
   );
 }
 
@@ -64,6 +67,7 @@ export function Notices({
 }
 
 const useStyles = themed(theme => ({
+  surface: { flex: 1 },
   page: { flex: 1, alignItems: 'center', backgroundColor: theme.ground },
   column: { flex: 1, width: '100%', maxWidth: MAX_WIDTH },
 }));

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../../state/stores/data';
 import { TextButton } from '../Button';
 import { Overlay } from '../platform/Overlay';
-import { MAX_WIDTH, RADIUS, themed } from '../theme';
+import { MAX_WIDTH, RADIUS, themed, usePageWidth } from '../theme';
 import { Words } from '../Words';
 
 interface Props {
@@ -18,6 +18,14 @@ interface Props {
   readonly informs?: boolean;
   readonly onCancel: () => void;
 }
+
+const MARGIN = 14;
+const PADDING = 16;
+const WIDEST = MAX_WIDTH - 60;
+
+/** The room inside a dialog. */
+export const useDialogWidth = (): number =>
+  Math.min(usePageWidth() - 2 * MARGIN, WIDEST) - 2 * PADDING;
 
 export function Dialog(props: Props): ReactElement {
   const styles = useStyles();
@@ -93,17 +101,17 @@ export function ConfirmDialog(props: ConfirmProps): ReactElement {
 
 const useStyles = themed(theme => ({
   scrim: { flex: 1, backgroundColor: theme.scrim },
-  around: { flex: 1, alignItems: 'center', padding: 14 },
+  around: { flex: 1, alignItems: 'center', padding: MARGIN },
   middle: { justifyContent: 'center' },
   card: {
     width: '100%',
-    maxWidth: MAX_WIDTH - 60,
+    maxWidth: WIDEST,
     flexShrink: 1,
     borderRadius: RADIUS + 4,
     backgroundColor: theme.surface,
   },
   scroll: { flexGrow: 0 },
-  body: { gap: 10, padding: 16, paddingBottom: 4 },
+  body: { gap: 10, padding: PADDING, paddingBottom: 4 },
   buttons: {
     paddingHorizontal: 12,
     paddingTop: 4,

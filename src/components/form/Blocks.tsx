@@ -2,6 +2,7 @@ import { Fragment, ReactElement, ReactNode } from 'react';
 import { Block } from '../../state/forms/define/form';
 import { labelOf } from '../../state/forms/present/names';
 import { foldContents } from '../../state/forms/present/view';
+import { isOverridden } from '../../state/forms/sheet';
 import { useStrings } from '../../state/stores/data';
 import { PartProps } from './actions';
 import { ChoiceRow } from './ChoiceRow';
@@ -69,7 +70,11 @@ function BlockView({
           <ChoiceRow
             form={form}
             choice={block.choice}
-            chosen={variant.choices[block.choice.id]}
+            chosen={
+              isOverridden(block.choice, editor.sheet)
+                ? undefined
+                : variant.choices[block.choice.id]
+            }
             onChoose={actions.choose}
           />
         )

@@ -1,6 +1,5 @@
 import { ReactElement, ReactNode, useDeferredValue } from 'react';
 import { Message } from '../../state/forms/present/messages';
-import { resultTablesOf } from '../../state/forms/present/tables';
 import { leadingGrid, placementOf } from '../../state/forms/present/view';
 import { usedOutOfSight } from '../../state/forms/present/working';
 import { useStrings } from '../../state/stores/data';
@@ -8,10 +7,11 @@ import { Phrases } from '../Phrases';
 import { Words } from '../Words';
 import { PartProps } from './actions';
 import { AnswerRows } from './AnswerRows';
+import { AnswerTiles } from './AnswerTiles';
 import { Blocks } from './Blocks';
 import { Messages } from './Messages';
 import { Remark } from './Remark';
-import { ResultTable } from './ResultTable';
+import { ResultTables } from './ResultTables';
 import { SolvedSketch } from './SolvedSketch';
 
 /** The first frame after Solve has this many of the other answers. The rest are below the fold, and follow it. */
@@ -50,12 +50,34 @@ export function FormBody({
   };
   const used = shown ? usedOutOfSight(shown, editor.openFolds, strings) : [];
 
+  const { needs, footnote } = form.words[strings.language];
+  const tail = shown && (
+    <>
+      <ResultTables answers={shown} />
+      {afterAnswers?.(part)}
+      {footnote && <Remark text={footnote} />}
+      <Words role="heading" aria-level={2} bold size={13} tone="muted">
+        {strings.form.inputs}
+      </Words>
+    </>
+  );
+  if (shown && form.pattern) {
+    return (
+      <>
+        <Messages messages={messages} {...part} />
+        <AnswerTiles {...part} />
+        {tail}
+        {isSettled && <Blocks blocks={form.layout} {...blocks} />}
+      </>
+    );
+  }
+
   return (
     <>
       {shown ? (
         <AnswerRows leads ids={top.slice(0, leads)} {...part} />
       ) : (
-        <Remark text={form.words[strings.language].needs} />
+        <Remark text={needs} />
       )}
       <Messages messages={red} {...part} />
       <AnswerRows ids={top.slice(leads)} {...part} />
@@ -63,7 +85,10 @@ export function FormBody({
       <Blocks blocks={grid} {...blocks} />
       {shown && (
         <>
-          <SolvedSketch answers={shown} height={drawTable ? 130 : 184} />
+          <SolvedSketch
+            answers={shown}
+            height={drawTable || form.listings ? 130 : 184}
+          />
           {used.length > 0 && (
             <Phrases
               testID="using"
@@ -76,13 +101,7 @@ export function FormBody({
             ids={isSettled ? rest : rest.slice(0, FIRST_ROWS)}
             {...part}
           />
-          {resultTablesOf(shown, strings).map(table => (
-            <ResultTable key={table.id} table={table} />
-          ))}
-          {afterAnswers?.(part)}
-          <Words role="heading" aria-level={2} bold size={13} tone="muted">
-            {strings.form.inputs}
-          </Words>
+          {tail}
         </>
       )}
       <Blocks blocks={form.layout.slice(grid.length)} {...blocks} />

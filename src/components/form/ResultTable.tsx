@@ -1,52 +1,253 @@
-import { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ResultTable as TableText } from '../../state/forms/present/tables';
-import { Card } from '../Card';
+import { memo, ReactElement, useMemo } from 'react';
+import { View } from 'react-native';
+import { rowKey } from '../../state/forms/define/shapes';
+import { figureIn } from '../../state/forms/present/names';
+import {
+  ResultRow,
+  ResultTable as TableText,
+} from '../../state/forms/present/tables';
+import { emsOf } from '../../state/format/textWidth';
+import { useStrings } from '../../state/stores/data';
+import { spoken } from '../../state/strings/spoken';
+import { Tappable } from '../Button';
+import { Card, CARD_PADDING } from '../Card';
+import { Fitted } from '../Fitted';
+import { GUTTER, themed, usePageWidth } from '../theme';
 import { Words } from '../Words';
 import { FieldLabel } from './FieldLabel';
 
-/** Each column is one text, so that 200 marks draw as quickly as 5. */
-export function ResultTable({
-  table: { title, hint, rowNames, columns },
-}: {
+const NAME_SIZE = 14;
+const WIDEST_NAME = 60;
+
+/** It is one text, so that 200 marks draw as quickly as 5. */
+function OneColumn({ id, rows }: TableText): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.marks}>
+      <Words
+        aria-hidden
+        size={18}
+        tone="muted"
+        maxFontSizeMultiplier={1.5}
+        style={styles.numbers}
+      >
+        {rows.map(({ name }) => name).join('\n')}
+      </Words>
+      <Words
+        testID={`field-${id}`}
+        bold
+        size={18}
+        tone="blue"
+        maxFontSizeMultiplier={1.5}
+        style={styles.column}
+      >
+        {rows.map(({ cells }) => cells[0]?.text).join('\n')}
+      </Words>
+    </View>
+  );
+}
+
+interface RowProps {
+  readonly row: ResultRow;
+  readonly id: string;
+  readonly heads: readonly string[];
+  readonly nameWidth: number;
+  readonly widths: readonly number[];
+  readonly isLit: boolean;
+  readonly onLight?: (row: string) => void;
+}
+
+const Row = memo(
+  ({
+    row,
+    id,
+    heads,
+    nameWidth,
+    widths,
+    isLit,
+    onLight,
+  }: RowProps): ReactElement => {
+    const styles = useStyles();
+    const strings = useStrings();
+    const { name, cells } = row;
+    const figures = cells.map(({ text }) => figureIn(text));
+    const label = spoken(
+      [name, ...cells.map(({ text }, at) => text && `${heads[at]} ${text}`)]
+        .filter(Boolean)
+        .join(', '),
+      strings,
+    );
+    const content = (
+      <>
+        <Fitted
+          bold
+          size={NAME_SIZE}
+          width={nameWidth}
+          style={{ width: nameWidth }}
+        >
+          {name}
+        </Fitted>
+        {cells.map((cell, at) => (
+          <Fitted
+            key={at}
+            testID={
+              cell.row === undefined
+                ? undefined
+                : `field-${cell.id}-${cell.row}`
+            }
+            bold
+            size={16}
+            width={(widths[at] ?? 0) - 6}
+            tone="blue"
+            style={[styles.cell, { width: widths[at] }]}
+          >
+            {figures[at] ?? ''}
+          </Fitted>
+        ))}
+      </>
+    );
+    return onLight ? (
+      <Tappable
+        testID={`row-${id.replace(' ', '-')}`}
+        label={label}
+        printed={[name, ...figures].join(' ')}
+        aria-expanded={isLit}
+        onPress={() => onLight(id)}
+        style={[styles.row, isLit && styles.lit]}
+      >
+        {content}
+      </Tappable>
+    ) : (
+      <View accessible style={styles.row}>
+        {content}
+      </View>
+    );
+  },
+);
+
+interface Props {
   readonly table: TableText;
-}): ReactElement {
+  /** How many rows to draw so far. */
+  readonly most?: number;
+  /** The `rowKey` of the row whose line is lit on the pattern. */
+  readonly lit?: string;
+  readonly onLight?: (row: string) => void;
+}
+
+const unitIn = (text = ''): string => text.slice(figureIn(text).length).trim();
+
+/** Each column's share of the room goes by its longest text. */
+function shared(room: number, { heads, rows }: TableText): number[] {
+  const needs = heads.map(
+    (head, at) =>
+      1 +
+      Math.max(
+        0.7 * emsOf(head),
+        ...rows.map(({ cells }) => emsOf(figureIn(cells[at]?.text ?? ''))),
+      ),
+  );
+  const all = needs.reduce((sum, need) => sum + need);
+  return needs.map(need => Math.floor((room * need) / all));
+}
+
+export function ResultTable({
+  table,
+  most,
+  lit,
+  onLight,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const room = usePageWidth() - 2 * (GUTTER + CARD_PADDING);
+  const { id, title, hint, heads, rows } = table;
+  const nameWidth = Math.min(
+    WIDEST_NAME,
+    Math.ceil(NAME_SIZE * Math.max(...rows.map(({ name }) => emsOf(name)))),
+  );
+  const widths = useMemo(
+    () => shared(room - nameWidth, table),
+    [room, nameWidth, table],
+  );
+  // A length in feet and inches says its own units.
+  const units = heads.map((_, at) => {
+    const texts = rows.flatMap(({ cells }) => cells[at]?.text || []);
+    return texts.some(text => / FT ?(\d|$)/.test(text.replace('100 FT', '')))
+      ? ''
+      : unitIn(texts[0]);
+  });
+  const sharedUnit = new Set(units).size === 1 && units[0];
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
-        <FieldLabel words={[title, hint]} />
-      </View>
-      <View style={styles.row}>
-        <Words
-          aria-hidden
-          size={18}
-          tone="muted"
-          maxFontSizeMultiplier={1.5}
-          style={styles.numbers}
-        >
-          {rowNames.join('\n')}
-        </Words>
-        {columns.map(({ id, cells }) => (
-          <Words
-            key={id}
-            testID={`field-${id}`}
-            bold
-            size={18}
-            tone="blue"
-            maxFontSizeMultiplier={1.5}
-            style={styles.cells}
-          >
-            {cells.join('\n')}
+      {heads.length === 1 && !onLight ? (
+        <>
+          <View style={styles.marks}>
+            <FieldLabel words={[title, hint]} />
+          </View>
+          <OneColumn {...table} />
+        </>
+      ) : (
+        <>
+          <Words role="heading" aria-level={2} bold>
+            {sharedUnit ? `${title}, ${sharedUnit}` : title}
           </Words>
-        ))}
-      </View>
+          <View aria-hidden style={styles.heads}>
+            {heads.map((head, at) => (
+              <View key={at} style={{ width: widths[at] }}>
+                {[head, !sharedUnit && units[at]].map((line, index) =>
+                  line ? (
+                    <Fitted
+                      key={index}
+                      bold={index === 0}
+                      size={12}
+                      width={(widths[at] ?? 0) - 3}
+                      tone="muted"
+                      style={styles.cell}
+                    >
+                      {line}
+                    </Fitted>
+                  ) : null,
+                )}
+              </View>
+            ))}
+          </View>
+          {rows.slice(0, most).map((row, index) => (
+            <Row
+              key={index}
+              row={row}
+              id={rowKey(id, index)}
+              heads={heads}
+              nameWidth={nameWidth}
+              widths={widths}
+              isLit={lit === rowKey(id, index)}
+              onLight={onLight}
+            />
+          ))}
+        </>
+      )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { paddingVertical: 10 },
-  row: { flexDirection: 'row', alignItems: 'flex-start' },
+const useStyles = themed(theme => ({
+  card: { paddingTop: 8, paddingBottom: 6 },
+  marks: { flexDirection: 'row', alignItems: 'flex-start' },
   numbers: { lineHeight: 32 },
-  cells: { flex: 1, textAlign: 'right', lineHeight: 32 },
-});
+  column: { flex: 1, textAlign: 'right', lineHeight: 32 },
+  heads: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    paddingBottom: 3,
+  },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginHorizontal: -CARD_PADDING,
+    paddingHorizontal: CARD_PADDING,
+    paddingVertical: 7,
+    borderTopWidth: 1,
+    borderColor: theme.line,
+  },
+  lit: { backgroundColor: theme.blueWash },
+  cell: { textAlign: 'right' },
+}));

@@ -15,6 +15,8 @@ const LOOKS: Record<
   dots: { ink: 'ink', width: 5 },
   centre: { ink: 'outline', width: 1, dashes: '7 3 1.5 3' },
   dashed: { ink: 'outline', width: 1, dashes: '4 3' },
+  thin: { ink: 'outline', width: 0.75 },
+  seam: { ink: 'amber', width: 3 },
   measure: { ink: 'muted', width: 1 },
   guide: { ink: 'line', width: 1 },
 };
@@ -26,7 +28,7 @@ function outline({ points, style }: Drawn): string {
     : `M${places.join('L')}${style === 'filled' ? 'Z' : ''}`;
 }
 
-/** Lines of one look are drawn as one, since each element costs more than its length does. Fills keep their order. */
+/** Lines of one look are drawn as one, since each element costs more than its length does. Fills go under them, and what is lit goes over. */
 function joined(paths: readonly Drawn[]): (Drawn & { d: string })[] {
   const byLook = new Map<string | number, Drawn & { d: string }>();
   paths.forEach((path, index) => {
@@ -37,7 +39,9 @@ function joined(paths: readonly Drawn[]): (Drawn & { d: string })[] {
       d: (byLook.get(look)?.d ?? '') + outline(path),
     });
   });
-  return [...byLook.values()];
+  const layerOf = ({ strong, style }: Drawn): number =>
+    style === 'filled' ? 0 : strong ? 2 : 1;
+  return [...byLook.values()].sort((a, b) => layerOf(a) - layerOf(b));
 }
 
 const behind = ({ left, top, width, height }: Box): string =>

@@ -29,7 +29,6 @@ interface Props {
   readonly corner?: KeyName;
   readonly look: KeyLook;
   readonly lit?: boolean;
-  readonly clicks: boolean;
 }
 
 export const KeyButton = memo(
@@ -47,7 +46,7 @@ export const KeyButton = memo(
         )}
         accessibilityHint={corner && `Fn: ${spokenName(corner, strings)}`}
         aria-expanded={props.lit}
-        android_disableSound={!props.clicks}
+        android_disableSound
         onPress={event => props.onPress(name, event)}
         style={({ pressed }) => [styles.key, props.frame, pressed && PRESSED]}
       >

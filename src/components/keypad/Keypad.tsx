@@ -116,7 +116,6 @@ export const Keypad = memo(
             lit={waiting[name]}
             frame={frame}
             width={columns * width}
-            clicks={clicks}
             onPress={fingers.press}
           />
         ))}

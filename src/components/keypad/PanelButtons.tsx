@@ -10,6 +10,7 @@ export const PANEL_ICONS: Record<PanelId, IconName> = {
   fan: 'fan',
   offset: 'transit-connection-variant',
   sheetMetal: 'vector-radius',
+  fittings: 'shape-outline',
   trig: 'angle-acute',
   areaVolume: 'cube-outline',
   rafterStair: 'stairs',

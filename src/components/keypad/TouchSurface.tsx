@@ -10,7 +10,7 @@ export const TouchContext = createContext<RefObject<TouchListener | null>>({
   current: null,
 });
 
-/** Android sends every finger to the view that the first one is on, so a keypad listens to its whole screen. */
+/** Android sends every finger to the view that the first one is on, so a keypad listens to its whole screen, margins and all. */
 export function TouchSurface({ children, ...rest }: ViewProps): ReactElement {
   const listener = useRef<TouchListener>(null);
   return (

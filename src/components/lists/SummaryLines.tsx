@@ -1,5 +1,6 @@
 import { ReactElement } from 'react';
-import { cutTo, phrasesWithin } from '../../state/format/textWidth';
+import { StyleSheet, View } from 'react-native';
+import { cutTo, emsOf, phrasesWithin } from '../../state/format/textWidth';
 import { useStrings } from '../../state/stores/data';
 import { Summary } from '../../state/stores/summaries';
 import { Figure, Fitted, grown } from '../Fitted';
@@ -9,15 +10,17 @@ import { Words } from '../Words';
 
 const INSET = 16;
 const SMALL = 13;
+const TINY = 11;
 
 /** The summary cut to one line for each part, and all of that as it is printed. */
 export function useSummaryLines(
-  { title, isExpression, answer, warning, phrases }: Summary,
+  { title, time = '', isExpression, answer, warning, phrases }: Summary,
   unsaved: boolean,
 ): { lines: ReactElement; printed: string } {
   const { lists } = useStrings();
   const width = usePageWidth() - TOUCH - INSET;
   const ems = width / grown(SMALL);
+  const timeWidth = Math.ceil(emsOf(time) * TINY);
   const name = isExpression
     ? wrap(
         title.split(/ (?=[+−] )/).map(text => ({ text, marked: false })),
@@ -31,7 +34,7 @@ export function useSummaryLines(
             .trim(),
         )
         .join('\n')
-    : cutTo(title, width / SMALL);
+    : cutTo(title, (width - timeWidth) / SMALL);
   const warned =
     warning &&
     cutTo(warning.text.split('. ')[0]?.replace(/\.$/, '') ?? '', width / 10);
@@ -40,7 +43,7 @@ export function useSummaryLines(
     ems * 1.06,
   );
   return {
-    printed: [name, answer, warned, last].filter(Boolean).join(' '),
+    printed: [name, time, answer, warned, last].filter(Boolean).join(' '),
     lines: (
       <>
         {isExpression ? (
@@ -48,9 +51,14 @@ export function useSummaryLines(
             {name}
           </Words>
         ) : (
-          <Fitted bold size={15} width={width}>
-            {name}
-          </Fitted>
+          <View style={styles.first}>
+            <Fitted bold size={15} width={width - timeWidth}>
+              {name}
+            </Fitted>
+            <Words size={TINY} tone="muted" allowFontScaling={false}>
+              {time}
+            </Words>
+          </View>
         )}
         <Figure bold size={18} width={width} tone="blue">
           {answer}
@@ -71,3 +79,11 @@ export function useSummaryLines(
     ),
   };
 }
+
+const styles = StyleSheet.create({
+  first: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+  },
+});

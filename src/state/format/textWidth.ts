@@ -39,6 +39,21 @@ export function cutTo(text: string, ems: number): string {
   return cut();
 }
 
+/** Breaks after the last word that fits, and cuts the rest. */
+export function inTwoLines(text: string, ems: number): string {
+  const characters = [...text];
+  let end = 0;
+  while (
+    end < characters.length &&
+    emsOf(characters.slice(0, end + 1).join('')) <= ems
+  ) {
+    end++;
+  }
+  const space = characters.lastIndexOf(' ', end);
+  const at = space > 0 ? space : end;
+  return `${characters.slice(0, at).join('')}\n${cutTo(characters.slice(at).join('').trim(), ems)}`;
+}
+
 /** As many as fit on one line. None is cut but a long text, since half a length reads as a length. */
 export function phrasesWithin(phrases: readonly string[], ems: number): string {
   let line = '';

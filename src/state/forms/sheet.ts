@@ -1,5 +1,5 @@
 import { Settings } from '../settings';
-import { Choices } from './define/choice';
+import { Choice, Choices } from './define/choice';
 import { Variant } from './define/layout';
 import { hasValue, Input } from './input';
 
@@ -225,3 +225,7 @@ export const isEmpty = ({ values, columns, texts }: Sheet): boolean =>
   !Object.values(values).some(value => isFilled(value) && !value.from) &&
   !Object.values(columns).some(cells => cells.some(isFilled)) &&
   Object.keys(texts).length === 0;
+
+/** Whether a typed value has taken the place of the choice. */
+export const isOverridden = ({ presets = '' }: Choice, sheet: Sheet): boolean =>
+  isFilled(sheet.values[presets]);

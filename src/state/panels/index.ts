@@ -12,10 +12,17 @@ import { outlets } from './fan/outlets/form';
 import { traverse } from './fan/traverse/form';
 import { unit } from './fan/unit/form';
 import { velocity } from './fan/velocity/form';
+import { elbow } from './fittings/elbow/form';
+import { goredElbow } from './fittings/goredElbow/form';
+import { reducer } from './fittings/reducer/form';
+import { squareToRound } from './fittings/squareToRound/form';
+import { tee } from './fittings/tee/form';
+import { transition } from './fittings/transition/form';
 import { offset } from './offset/offset/form';
 import { ogee } from './offset/ogee/form';
 import { rafter } from './rafterStair/rafter/form';
 import { stair } from './rafterStair/stair/form';
+import { ductSize } from './sheetMetal/ductSize/form';
 import { polar } from './sheetMetal/polar/form';
 import { segment } from './sheetMetal/segment/form';
 import { spacing } from './sheetMetal/spacing/form';
@@ -28,7 +35,8 @@ import { triangle } from './trig/triangle/form';
 export const PANELS: Record<PanelId, readonly [Form, ...Form[]]> = {
   fan: [fanLaws, velocity, traverse, outlets, unit],
   offset: [offset, ogee],
-  sheetMetal: [segment, polar, spacing],
+  sheetMetal: [segment, polar, spacing, ductSize],
+  fittings: [elbow, transition, reducer, squareToRound, goredElbow, tee],
   trig: [rightTriangle, triangle, ratios],
   areaVolume: [box, circle, segment, column, cone],
   rafterStair: [rafter, stair],

@@ -45,10 +45,9 @@ function withRow(job: Job, form: Form, panel?: string): Job {
       typedFigures(form, editorIn(job, form).sheet, currentSettings()),
     ),
     results: stored(
-      [...(answers?.results.values() ?? [])].map(({ nameId, text }) => ({
-        id: nameId,
-        text,
-      })),
+      (answers?.listed ?? [])
+        .flatMap(one => answers?.results.get(one) ?? [])
+        .map(({ nameId, text }) => ({ id: nameId, text })),
     ),
     notes: (solution ? ownWarnings(solution) : []).map(note => ({
       note: note.wordsOf ?? note.id,

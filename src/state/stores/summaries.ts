@@ -19,6 +19,8 @@ export interface Summary {
   readonly title: string;
   /** The title is a sum, and no name. */
   readonly isExpression?: boolean;
+  /** Beside the title. */
+  readonly time?: string;
   readonly answer: string;
   readonly warning?: { readonly tone: 'red' | 'amber'; readonly text: string };
   /** For the last line, which shows as many as fit. */
@@ -68,9 +70,8 @@ export function historySummary(
     )[0] ?? results[0];
   const note = worst(record.notes);
   return {
-    title: [record.name, titleOf(form, record.panel, strings)]
-      .filter(Boolean)
-      .join(' · '),
+    title: record.name || titleOf(form, record.panel, strings),
+    time,
     answer:
       record.unfinished || !main
         ? strings.lists.unfinished
@@ -84,7 +85,7 @@ export function historySummary(
         strings,
       ).headline,
     },
-    phrases: [time, ...phrasesOf(form, typed, strings)],
+    phrases: phrasesOf(form, typed, strings),
   };
 }
 

@@ -32,8 +32,10 @@ export function timeOf(
 
 /** `day` is a date with no time, in ISO 8601. */
 export const dayText = (day: string, { language }: Strings): string =>
-  new Date(`${day}T12:00`).toLocaleDateString(language, {
-    year: 'numeric',
-    month: 'short',
-    day: 'numeric',
-  });
+  new Date(`${day}T12:00`)
+    .toLocaleDateString(language, {
+      year: 'numeric',
+      month: 'short',
+      day: 'numeric',
+    })
+    .replace(/ /g, '\u00A0');

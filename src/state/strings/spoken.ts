@@ -1,7 +1,8 @@
 import type { Strings } from './types';
 
 /** A figure, and the unit that follows it. */
-const MEASUREMENT = /([\d./-]*\d)( °[FC]|[°'"%]| [A-Z][A-Z/ ]*[A-Z]| [A-Z]\b)/g;
+const MEASUREMENT =
+  /([\d./-]*\d)( °[FC]| IN\/100 FT|[°'"%]| [A-Z][A-Z/ ]*[A-Z]| [A-Z]\b)/g;
 
 /** `8 FT 1-1/4 IN` as "8 feet 1 and 1/4 inches". */
 export function spoken(text: string, { speech }: Strings): string {

@@ -116,7 +116,6 @@ export function ReportPane(): ReactElement {
                 <TextButton
                   key={action.testID}
                   {...action}
-                  washed
                   style={styles.button}
                 />
               ),

@@ -1,13 +1,12 @@
 /** The fan job's buttons. Once a form is solved, the main one is the job's next step. */
 import { Action } from '../../components/ButtonRow';
-import { Form } from '../../state/forms/define/form';
 import { FormView } from '../../state/forms/present/view';
+import { cellsOf } from '../../state/forms/sheet';
 import { fanLaws } from '../../state/panels/fan/fanLaws/form';
 import { SOURCES } from '../../state/panels/fan/job/link';
 import { JOB_WORDS } from '../../state/panels/fan/job/words';
 import { outlets } from '../../state/panels/fan/outlets/form';
 import { rowsToSet } from '../../state/panels/fan/outlets/walk';
-import { traverse } from '../../state/panels/fan/traverse/form';
 import {
   clearReadingsOf,
   goToBalanceStep,
@@ -60,17 +59,15 @@ export function jobActions(
 const present = (...actions: (Action | false | null | undefined)[]): Action[] =>
   actions.flatMap(action => action || []);
 
-const isTable = (form: Form): boolean => form === traverse || form === outlets;
-
 export function fanButtons(
-  { form, answers }: FormView,
+  { form, answers, editor }: FormView,
   working: Action | null,
   language: Language,
 ): Buttons {
   const words = JOB_WORDS[language];
   const { newFan, measureAgain, readAgain, balance, report } =
     jobActions(language);
-  const clear = isTable(form) && {
+  const clear = cellsOf(editor.sheet, 'readings').length > 0 && {
     testID: 'clear-readings',
     label: words.clearReadings,
     onPress: () => clearReadingsOf(form),

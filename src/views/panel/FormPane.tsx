@@ -26,7 +26,7 @@ import { PadKey } from '../../state/forms/edit/pad';
 import { AnswerTexts } from '../../state/forms/present/answers';
 import { inSpeech, Message } from '../../state/forms/present/messages';
 import { placeName } from '../../state/forms/present/names';
-import { answersAsText } from '../../state/forms/present/tables';
+import { answersAsText, listingsOf } from '../../state/forms/present/tables';
 import { cellOf, FormView } from '../../state/forms/present/view';
 import { workingOf } from '../../state/forms/present/working';
 import { useStrings } from '../../state/stores/data';
@@ -87,7 +87,8 @@ function useButtons({ form, buttons }: PaneProps, view: FormView): Buttons {
     label: strings.form.newJob,
     onPress: () => afterUpdating([form], () => startNewJob(form)),
   };
-  const shares = [...(answers?.columns.keys() ?? [])].slice(0, 1).map(id => ({
+  const tables = answers && !buttons ? listingsOf(answers) : [];
+  const shares = tables.slice(0, 1).map(({ id }) => ({
     testID: `share-${id}`,
     label: strings.common.share,
     onPress: () =>
@@ -133,7 +134,6 @@ function LiveBody(props: PaneProps): ReactElement {
             key={action.testID}
             {...action}
             filled={false}
-            washed
             style={styles.button}
           />
         ))}

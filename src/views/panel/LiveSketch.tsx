@@ -1,6 +1,7 @@
 import { memo, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Sketch } from '../../components/form/Sketch';
+import { SolvedSketch } from '../../components/form/SolvedSketch';
 import { GUTTER, usePageHeight, usePageWidth } from '../../components/theme';
 import { Choices } from '../../state/forms/define/choice';
 import { Form } from '../../state/forms/define/form';
@@ -12,6 +13,7 @@ import { useFormView } from './useFormView';
 /** The height of the header, the tabs, the keypad and two fields. The small sketch has what is left. */
 const WITHOUT_SKETCH = 450;
 const MESSAGE_HEIGHT = 80;
+const PATTERN_SHARE = 0.32;
 
 const FieldSketch = memo(
   (props: {
@@ -39,13 +41,24 @@ const FieldSketch = memo(
   },
 );
 
-/** Above a form that is being typed: which dimension the field in hand is. */
+/** Above a form: which dimension the field in hand is, or a solved pattern, which stays in view over its table. */
 export function LiveSketch({ form }: { readonly form: Form }): ReactNode {
   const { view, docked } = useFormView(form);
   const id = view.focus?.field.id ?? '';
+  const pageHeight = usePageHeight();
+  if (view.answered && view.answers && form.pattern) {
+    return (
+      <View style={styles.sketch}>
+        <SolvedSketch
+          answers={view.answers}
+          height={Math.round(PATTERN_SHARE * pageHeight)}
+        />
+      </View>
+    );
+  }
   const height = Math.min(
     96,
-    usePageHeight() - WITHOUT_SKETCH - (docked ? MESSAGE_HEIGHT : 0),
+    pageHeight - WITHOUT_SKETCH - (docked ? MESSAGE_HEIGHT : 0),
   );
   return (
     !view.answered &&
@@ -62,5 +75,5 @@ export function LiveSketch({ form }: { readonly form: Form }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  sketch: { paddingHorizontal: GUTTER, paddingTop: 4 },
+  sketch: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 2 },
 });

@@ -13,6 +13,8 @@ export interface Choice<
   readonly when?: Condition;
   /** It only picks among answers, so a solved form stays solved. */
   readonly picksAnswer?: boolean;
+  /** A field whose usual values it stands for. A value typed there takes its place. */
+  readonly presets?: string;
 }
 
 export const choice = <Id extends string, const Option extends string>(
@@ -25,6 +27,12 @@ export const answerChoice = <Id extends string, const Option extends string>(
   id: Id,
   options: readonly [Option, ...Option[]],
 ): Choice<Id, Option> => ({ id, options, picksAnswer: true });
+
+export const presetChoice = <Id extends string, const Option extends string>(
+  id: Id,
+  options: readonly [Option, ...Option[]],
+  presets: string,
+): Choice<Id, Option> => ({ ...answerChoice(id, options), presets });
 
 export const is =
   <Option extends string>(

@@ -28,8 +28,6 @@ export interface Table {
   readonly id: string;
   /** The field that says how many rows are to be typed. */
   readonly rowCount?: string;
-  /** What a row of results is called, if not by its number. */
-  readonly rowName?: (row: number, rows: number) => string;
 }
 
 export interface FieldSpec {

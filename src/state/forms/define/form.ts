@@ -56,6 +56,26 @@ export type Script<Id extends string = string> = Readonly<
 
 type Maybe<Value> = Value | false | undefined;
 
+/** A table of answers as it is shown. A row's name and a head are labels, or else the same in every language. */
+export interface Listing<
+  Id extends string = string,
+  Label extends string = string,
+> {
+  readonly id: Label;
+  /** By default, the names of the first row's fields. */
+  readonly heads?: readonly Label[];
+  readonly rows: readonly {
+    readonly name: string;
+    readonly cells: readonly { readonly id: Id; readonly row?: number }[];
+  }[];
+}
+
+/** Nothing, for a shape that can't exist or is not yet fixed. */
+type Drawer<Id extends string> = (
+  values: Readonly<Partial<Record<Id, number>>>,
+  known: KnownValues<Id>,
+) => readonly Maybe<Shape<Id>>[] | undefined;
+
 interface Definition<
   Id extends string,
   Label extends string,
@@ -82,11 +102,15 @@ interface Definition<
   readonly notes?: (
     known: KnownValues<Id>,
   ) => readonly Maybe<Note<Id, NoteId>>[];
-  /** Nothing, for a shape that can't exist or is not yet fixed. */
-  readonly sketch?: (
-    values: Readonly<Partial<Record<Id, number>>>,
+  /** Answers that say nothing new here, and stay out of the list of answers. */
+  readonly unlisted?: (known: KnownValues<Id>) => readonly Id[];
+  /** By default, each table's columns of results, read straight across. */
+  readonly listings?: (
     known: KnownValues<Id>,
-  ) => readonly Maybe<Shape<Id>>[] | undefined;
+  ) => readonly Maybe<Listing<Id, Label>>[];
+  readonly sketch?: Drawer<Id>;
+  /** The flat pattern, which takes the sketch's place once the form is solved. */
+  readonly pattern?: Drawer<Id>;
   readonly example: {
     readonly inputs: Script<Id | Label>;
     readonly results: Readonly<Partial<Record<Id, string>>>;
@@ -117,6 +141,23 @@ export const grid = <
   type: 'grid',
   heads,
   rows,
+});
+
+/** Columns read straight across, with rows numbered unless they are named. */
+export const across = <Id extends string, Label extends string>(
+  id: Label,
+  { columns }: Pick<KnownValues, 'columns'>,
+  ids: readonly Id[],
+  nameOf = (row: number): string => String(row + 1),
+): Listing<NoInfer<Id>, NoInfer<Label>> => ({
+  id,
+  rows: Array.from(
+    { length: Math.max(...ids.map(column => columns[column]?.length ?? 0)) },
+    (_, row) => ({
+      name: nameOf(row),
+      cells: ids.map(column => ({ id: column, row })),
+    }),
+  ),
 });
 
 export const goalsOf = (form: Form): (readonly string[])[] => [

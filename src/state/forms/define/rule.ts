@@ -103,7 +103,7 @@ export const totals = <Id extends string, Of extends string>(
 export const eachRow = <Id extends string, More extends string = never>(
   rule: Rule<Id>,
   preferred?: Rule<More>,
-): Rule<Id | More> => ({
+): Rule<NoInfer<Id | More>> => ({
   ...rule,
   work(lookup, columns) {
     const rows = Math.max(
@@ -116,7 +116,11 @@ export const eachRow = <Id extends string, More extends string = never>(
         .find(one => one?.needs.every(inRow))
         ?.work(inRow as Lookup, columns);
     });
-    const row = cells.findIndex(Boolean);
+    // A row that comes to zero would show little of how the others are worked.
+    const telling = cells.findIndex(cell =>
+      (cell?.value as Real | undefined)?.sign(),
+    );
+    const row = telling < 0 ? cells.findIndex(Boolean) : telling;
     return {
       value: cells.map(cell => cell?.value as Real | undefined),
       working: cells[row]?.working,

@@ -4,7 +4,8 @@ export type Point = readonly [x: number, y: number];
 export interface Stroke<Id extends string = string> {
   readonly type: 'stroke';
   readonly points: readonly Point[];
-  readonly style: 'solid' | 'filled' | 'centre' | 'dashed' | 'dots';
+  readonly style:
+    'solid' | 'filled' | 'centre' | 'dashed' | 'dots' | 'thin' | 'seam';
   /** The fields that it stands for: an area, or a curved length. */
   readonly ids: readonly Id[];
   /** The rows of results that it stands for, each as a `rowKey`. */
@@ -34,7 +35,7 @@ export interface Corner<Id extends string = string> {
   readonly minor?: boolean;
 }
 
-/** Words beside a point, on the side that the unit vector `side` points to. */
+/** Words beside a point, on the side that the unit vector `side` points to. Where they crowd, the earlier ones show. */
 export interface Callout<Id extends string = string> {
   readonly type: 'callout';
   readonly at: Point;
@@ -54,6 +55,13 @@ export const stroke = <Id extends string = never>(
   points: readonly Point[],
   ...ids: Id[]
 ): Stroke<Id> => ({ type: 'stroke', style, points, ids });
+
+/** A line that these rows of results light. */
+export const rowLine = (
+  style: Stroke['style'],
+  points: readonly Point[],
+  ...rows: string[]
+): Stroke<never> => ({ ...stroke(style, points), rows });
 
 export const dimension = <Id extends string>(
   id: Id,
@@ -87,6 +95,8 @@ export const callout = <Id extends string = never>(
   says: Pick<Callout<Id>, 'text' | 'id' | 'rows'>,
 ): Callout<Id> => ({ type: 'callout', at, side, ...says });
 
+export const LEFT: Point = [-1, 0];
+export const RIGHT: Point = [1, 0];
 export const UP: Point = [0, 1];
 export const DOWN: Point = [0, -1];
 
@@ -126,3 +136,6 @@ export const rectangle = (width: number, height: number): Point[] => [
   [width, height],
   [0, height],
 ];
+
+export const moved = (points: readonly Point[], [x, y]: Point): Point[] =>
+  points.map(point => [point[0] + x, point[1] + y]);

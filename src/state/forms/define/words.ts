@@ -22,6 +22,8 @@ export interface FormWords<
   readonly name: string;
   /** What to type. */
   readonly needs: string;
+  /** What to know before cutting to its answers. */
+  readonly footnote?: string;
   readonly help: {
     readonly title: string;
     readonly text: string;

@@ -7,7 +7,7 @@ import { Form } from '../define/form';
 import { choicesIn, flatten, idsIn, variantOf } from '../define/layout';
 import { Measure, scaleNow } from '../define/measure';
 import { hasValue, Input, isConverted, valueIn } from '../input';
-import { cellsOf, Sheet, withColumn } from '../sheet';
+import { cellsOf, Sheet, withColumn, without } from '../sheet';
 import { Editor, focusOf, focusOn, reachable } from './editor';
 import { entryTo } from './next';
 import { submit } from './submit';
@@ -63,14 +63,19 @@ export function choose(
   option: string,
   settings: Settings,
 ): Editor {
-  const { sheet } = editor;
-  const choices = { ...sheet.choices, [id]: option };
-  const chosen =
-    variantOf(form, sheet.choices).choices[id] === option
-      ? editor
-      : { ...editor, sheet: withChoices(form, sheet, choices, settings) };
-  const { picksAnswer } =
+  const { picksAnswer, presets = '' } =
     choicesIn(form.layout).find(one => one.id === id) ?? {};
+  const sheet = editor.sheet.values[presets]
+    ? without(editor.sheet, [presets])
+    : editor.sheet;
+  const choices = { ...sheet.choices, [id]: option };
+  const chosen = {
+    ...editor,
+    sheet:
+      variantOf(form, sheet.choices).choices[id] === option
+        ? sheet
+        : withChoices(form, sheet, choices, settings),
+  };
   if (picksAnswer && focusOf(form, editor, settings) === 'away') {
     return submit(form, chosen, settings);
   }

@@ -63,7 +63,11 @@ function nextField(
   const frame = frameOf(form, sheet, settings);
   const fields = reachable(form, editor);
   const typed = filledFields(frame.variant, sheet);
-  const fresh = typed.filter(id => !sheet.values[id]?.kept);
+  // What the job has just proposed gives way to typing, but is not left from another problem.
+  const fresh = typed.filter(
+    id =>
+      !sheet.values[id]?.kept || (editor.isSameJob && sheet.values[id].from),
+  );
   const isWorthTyping = ({ id }: Field): boolean =>
     fresh.includes(id) || !isSurplus(frame, fresh, id);
   const isWanted = ({ id, optional, table }: Field): boolean =>

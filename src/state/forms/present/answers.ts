@@ -28,6 +28,8 @@ export interface AnswerTexts {
   readonly solution: Solution;
   /** By field id, in the form's order. */
   readonly results: ReadonlyMap<string, Result>;
+  /** The ids of those that are worth listing. */
+  readonly listed: readonly string[];
   readonly lead: Result | undefined;
   /** The columns of results, with an empty text for a blank cell. */
   readonly columns: ReadonlyMap<string, readonly string[]>;
@@ -117,10 +119,12 @@ function build(solution: Solution): AnswerTexts {
     return results.get(id)?.text ?? (value && derivedText(field, value, row));
   }
 
-  const lead = [...form.lead, ...results.keys()]
-    .map(id => results.get(id))
-    .find(Boolean);
-  return { solution, results, lead, columns, textOf };
+  const unlisted = form.unlisted?.(solution.known) ?? [];
+  const listed = [...results.keys()].filter(id => !unlisted.includes(id));
+  const lead = results.get(
+    form.lead.find(id => listed.includes(id)) ?? listed[0] ?? '',
+  );
+  return { solution, results, listed, lead, columns, textOf };
 }
 
 const built = new WeakMap<Solution, AnswerTexts>();

@@ -187,7 +187,9 @@ export function inSpeech(
   const { form } = answers?.solution ?? {};
   const main = [
     answers?.lead,
-    ...(form?.beside ?? []).map(id => answers?.results.get(id)),
+    ...(form?.beside ?? []).map(
+      id => answers?.listed.includes(id) && answers.results.get(id),
+    ),
   ];
   const sentences = [
     ...messages.flatMap(({ headline, meter, advice }) => [

@@ -12,7 +12,7 @@ import {
 } from '../define/layout';
 import { FieldWords } from '../define/words';
 import { inputText } from '../input';
-import { cellsOf, isFilled, Place, Sheet } from '../sheet';
+import { cellsOf, isFilled, isOverridden, Place, Sheet } from '../sheet';
 
 /** A value as it read, by field or choice. A choice's text is its option's id. */
 export interface Figure {
@@ -37,8 +37,13 @@ export const labelOf = (
 /** Tells the field from the others in its form, away from its row. */
 export function nameOf(form: Form, id: string, strings: Strings): string {
   const [name, hint] = wordsOf(form, id, strings);
+  const isColumn = form.fields.some(one => one.id === id && one.table);
+  // A column's heading is read under its table's title, and is no rival to a field.
   const isShared = form.fields.some(
-    other => other.id !== id && wordsOf(form, other.id, strings)[0] === name,
+    other =>
+      other.id !== id &&
+      (isColumn || !other.table) &&
+      wordsOf(form, other.id, strings)[0] === name,
   );
   return isShared && hint ? `${name} (${hint})` : name;
 }
@@ -94,10 +99,6 @@ export function typedFigures(
 ): Figure[] {
   const { choices, inputs } = variantOf(form, sheet.choices);
   return [
-    ...changedIn(form.layout, choices).map(({ id }) => ({
-      id,
-      text: choices[id] ?? '',
-    })),
     ...inputs.flatMap(({ id, measure }) => {
       const value = sheet.values[id];
       const count = cellsOf(sheet, id).filter(isFilled).length;
@@ -106,6 +107,9 @@ export function typedFigures(
       }
       return count > 0 ? { id, text: String(count) } : [];
     }),
+    ...changedIn(form.layout, choices)
+      .filter(choice => !isOverridden(choice, sheet))
+      .map(({ id }) => ({ id, text: choices[id] ?? '' })),
   ];
 }
 
@@ -139,4 +143,6 @@ export const inOneLine = (lines: readonly Line[]): string =>
 
 /** A value without its unit, for where a heading gives that once. */
 export const figureIn = (text: string): string =>
-  text.replace(/ FT ?(?=\d)/, '′').replace(/ (?!FT$)[A-Z][A-Z/ ]*$/, '');
+  text
+    .replace(/ FT ?(?=\d)/, '′')
+    .replace(/ (?!FT$)[A-Z]([A-Z/ ]|\/100)*$/, '');

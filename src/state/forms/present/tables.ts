@@ -1,52 +1,65 @@
 /** A solved form's tables of results, as they read and as they are shared. */
 import type { Strings } from '../../strings/types';
-import { Table } from '../define/field';
-import { columnsOf, fieldIn } from '../define/layout';
+import { across, Listing } from '../define/form';
+import { fieldIn } from '../define/layout';
 import { AnswerTexts } from './answers';
 import { labelOf, linesOf, nameOf, typedFigures, wordsOf } from './names';
 
-export interface ResultColumn {
-  readonly id: string;
+export interface ResultRow {
   readonly name: string;
-  readonly cells: readonly string[];
+  /** A cell of a column has that column's `id` and its `row` there. */
+  readonly cells: readonly { id: string; row?: number; text: string }[];
 }
 
 export interface ResultTable {
   readonly id: string;
   readonly title: string;
   readonly hint: string | undefined;
-  readonly rowNames: readonly string[];
-  readonly columns: readonly ResultColumn[];
+  readonly heads: readonly string[];
+  readonly rows: readonly ResultRow[];
+}
+
+export function listingsOf({ solution, columns }: AnswerTexts): Listing[] {
+  const { form, variant, known } = solution;
+  const tableOf = (id: string): string => fieldIn(variant, id).table?.id ?? '';
+  const ids = [...columns.keys()];
+  return (
+    form.listings?.(known) ??
+    [...new Set(ids.map(tableOf))].map(table =>
+      across(
+        table,
+        known,
+        ids.filter(id => tableOf(id) === table),
+      ),
+    )
+  ).flatMap(listing => (listing && listing.rows.length > 0 ? listing : []));
 }
 
 /** A table of one column goes by that column's name. */
 export function resultTablesOf(
-  { solution, columns }: AnswerTexts,
+  answers: AnswerTexts,
   strings: Strings,
 ): ResultTable[] {
-  const { form, variant } = solution;
-  const tables = new Set(
-    [...columns.keys()].map(id => fieldIn(variant, id).table as Table),
-  );
-  return [...tables].map(table => {
-    const own = columnsOf(variant, table).flatMap(({ id }) => {
-      const cells = columns.get(id);
-      return cells ? { id, name: wordsOf(form, id, strings)[0], cells } : [];
-    });
-    const rows = Math.max(...own.map(({ cells }) => cells.length));
+  const { form } = answers.solution;
+  const label = (id: string): string => labelOf(form, id, strings);
+  return listingsOf(answers).map(({ id, heads, rows }) => {
+    const names = (rows[0]?.cells ?? []).map(cell =>
+      wordsOf(form, cell.id, strings),
+    );
     const [title, hint] =
-      own.length === 1 && own[0]
-        ? wordsOf(form, own[0].id, strings)
-        : [labelOf(form, table.id, strings)];
+      names.length === 1 && names[0] ? names[0] : [label(id)];
     return {
-      id: table.id,
+      id,
       title,
       hint,
-      rowNames: Array.from(
-        { length: rows },
-        (_, row) => table.rowName?.(row, rows) ?? String(row + 1),
-      ),
-      columns: own,
+      heads: heads?.map(label) ?? names.map(([name]) => name),
+      rows: rows.map(({ name, cells }) => ({
+        name: label(name),
+        cells: cells.map(cell => ({
+          ...cell,
+          text: answers.textOf(cell.id, cell.row) ?? '',
+        })),
+      })),
     };
   });
 }
@@ -54,16 +67,15 @@ export function resultTablesOf(
 /** What was typed, the answers and every table. */
 export function answersAsText(answers: AnswerTexts, strings: Strings): string {
   const { form, sheet, context } = answers.solution;
-  const { name } = form.words[strings.language];
+  const { name, footnote } = form.words[strings.language];
   const tables = resultTablesOf(answers, strings).map(
-    ({ title, hint, rowNames, columns }) => [
+    ({ title, hint, heads, rows }) => [
       [title, hint].filter(Boolean).join(', '),
-      ...rowNames.map((rowName, row) => {
-        const cells = columns.flatMap(
-          ({ name: head, cells: { [row]: cell } }) =>
-            cell ? (columns.length > 1 ? `${head} ${cell}` : cell) : [],
+      ...rows.map(row => {
+        const cells = row.cells.flatMap(({ text }, column) =>
+          text ? (heads.length > 1 ? `${heads[column]} ${text}` : text) : [],
         );
-        return `${rowName}. ${cells.join(', ')}`;
+        return `${row.name && `${row.name}. `}${cells.join(', ')}`;
       }),
     ],
   );
@@ -76,10 +88,11 @@ export function answersAsText(answers: AnswerTexts, strings: Strings): string {
         strings,
       ).map(line => line.join(' ')),
     ],
-    [...answers.results.values()].map(
-      ({ nameId, text }) => `${nameOf(form, nameId, strings)} ${text}`,
-    ),
+    answers.listed
+      .flatMap(id => answers.results.get(id) ?? [])
+      .map(({ nameId, text }) => `${nameOf(form, nameId, strings)} ${text}`),
     ...tables,
+    ...(footnote ? [[footnote]] : []),
   ]
     .map(lines => lines.join('\n'))
     .join('\n\n');

@@ -145,7 +145,7 @@ export function placementOf({ form, answers, answered }: FormView): {
   top: string[];
   rest: string[];
 } {
-  const results = [...(answers?.results.keys() ?? [])];
+  const results = answers?.listed ?? [];
   const placed = idsIn(answered ? leadingGrid(form) : form.layout);
   const meters =
     answers?.solution.notes.flatMap(({ meter }) => meter ?? []) ?? [];

@@ -26,6 +26,8 @@ export interface Options {
   /** A field, or the `rowKey` of a row of results. */
   readonly strong: string | undefined;
   readonly outOfScale: string;
+  /** A pattern is never stretched, and says which face is up. */
+  readonly faceUp?: string;
   /** Takes no more of its height than it needs. */
   readonly trims?: boolean;
 }
@@ -142,7 +144,18 @@ function partsOf(
     return {
       paths: [],
       labels: text
-        ? [labelAt(place(at), [side[0], -side[1]], [text], isStrong, room)]
+        ? [
+            {
+              ...labelAt(
+                place(at),
+                [side[0], -side[1]],
+                [text],
+                isStrong,
+                room,
+              ),
+              pinned: true,
+            },
+          ]
         : [],
     };
   }
@@ -166,10 +179,12 @@ export function draw(
     shapes.flatMap(shape => (shape.type === 'stroke' ? shape.points : [])),
   );
   const longest = Math.max(model.width, model.height);
+  const thinnest = options.faceUp ? 0 : THINNEST;
   const [wide, tall] = [model.width, model.height].map(size =>
-    Math.max(size / longest, THINNEST),
+    Math.max(size / longest, thinnest),
   ) as [number, number];
-  const toScale = Math.min(model.width, model.height) / longest >= THINNEST;
+  const toScale = Math.min(model.width, model.height) / longest >= thinnest;
+  const note = toScale ? options.faceUp : options.outOfScale;
 
   function layOut(size: number, [left, top]: Point): Parts {
     const place = ([x, y]: Point): Point => [
@@ -191,7 +206,7 @@ export function draw(
   // The labels keep their size, so the shape gives up what they take, down to a third of the frame.
   const [roomX, roomY] = [
     width - 2 * MARGIN,
-    mostHeight - 2 * MARGIN - (toScale ? 0 : STEP),
+    mostHeight - 2 * MARGIN - (note === undefined ? 0 : STEP),
   ];
   const largest = Math.min(roomX / wide, roomY / tall);
   let size = largest;
@@ -219,14 +234,21 @@ export function draw(
     MARGIN + (roomX - extent.width) / 2 - extent.left,
     MARGIN + (roomY - spare - extent.height) / 2 - extent.top,
   ]);
-  const caption = toScale
-    ? []
-    : [labelAt([0, height], [0.7, -0.7], [options.outOfScale], false, roomX)];
+  const caption =
+    note === undefined
+      ? []
+      : [labelAt([0, height], [0.7, -0.7], [note], false, roomX)];
+  const isLit = ({ pinned, strong }: Label): number =>
+    Number(pinned && strong) || 0;
   return {
     width,
     height,
     paths,
     toScale,
-    labels: spread([...labels, ...caption], width, height),
+    labels: spread(
+      [...labels.sort((a, b) => isLit(b) - isLit(a)), ...caption],
+      width,
+      height,
+    ),
   };
 }

@@ -19,6 +19,8 @@ export interface Label extends Box {
   readonly lines: readonly string[];
   readonly size: number;
   readonly strong: boolean;
+  /** Only its place says what it names, so it is left out sooner than moved. */
+  readonly pinned?: boolean;
 }
 
 export interface Drawing {

@@ -66,7 +66,7 @@ export function spread(
     let best = isFree(wanted) ? wanted : null;
     for (
       let left = 0;
-      best !== wanted && left < mostLeft + SEARCH_STEP;
+      best !== wanted && !label.pinned && left < mostLeft + SEARCH_STEP;
       left += SEARCH_STEP
     ) {
       for (let top = 0; top < mostTop + SEARCH_STEP; top += SEARCH_STEP) {

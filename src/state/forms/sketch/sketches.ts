@@ -4,6 +4,7 @@ import { spoken } from '../../strings/spoken';
 import type { Strings } from '../../strings/types';
 import { Choices } from '../define/choice';
 import { Form } from '../define/form';
+import { Variant, variantOf } from '../define/layout';
 import { Shape } from '../define/shapes';
 import { fill } from '../edit/script';
 import { AnswerTexts } from '../present/answers';
@@ -18,11 +19,14 @@ export interface Sketch extends Drawing {
   readonly description: string;
 }
 
-export function shapesOf({ form, values, known }: Solution): Shape[] {
+export function shapesOf(
+  { form, values, known }: Solution,
+  drawer = form.sketch,
+): Shape[] {
   const numbers = Object.fromEntries(
     [...values].map(([id, value]) => [id, value.toNumber()]),
   );
-  return (form.sketch?.(numbers, known) ?? []).flatMap(shape => shape || []);
+  return (drawer?.(numbers, known) ?? []).flatMap(shape => shape || []);
 }
 
 export function solvedSketch(
@@ -33,7 +37,8 @@ export function solvedSketch(
   row?: string,
 ): Sketch | null {
   const { form } = answers.solution;
-  const shapes = shapesOf(answers.solution);
+  const shapes = shapesOf(answers.solution, form.pattern);
+  const faceUp = form.pattern && strings.form.insideUp;
   const strong =
     row ?? (answers.solution.wanted ? undefined : answers.lead?.id);
   const shows = (id: string, isMinor: boolean): boolean =>
@@ -44,6 +49,7 @@ export function solvedSketch(
       width,
       height,
       strong,
+      faceUp,
       trims: true,
       textFor: ({ text, id }) => {
         const value = id && answers.textOf(id);
@@ -67,11 +73,31 @@ export function solvedSketch(
   const parts = [
     strings.form.sketch,
     ...figures,
+    ...(faceUp ? [faceUp] : []),
     ...(drawing && !drawing.toScale ? [strings.form.outOfScale] : []),
   ];
   return drawing
     ? { ...drawing, description: spoken(parts.join('. '), strings) }
     : null;
+}
+
+const drawn = new WeakMap<Variant, Shape[][]>();
+
+/** Each Next asks for them again. */
+function examplesOf(form: Form, choices: Choices): Shape[][] {
+  const variant = variantOf(form, choices);
+  const examples =
+    drawn.get(variant) ??
+    [form.example.inputs, ...(form.otherExamples ?? [])].map(inputs => {
+      const solution = solutionOf(
+        form,
+        fill(form, inputs, DEFAULT_SETTINGS, { ...EMPTY_SHEET, choices }),
+        DEFAULT_SETTINGS,
+      );
+      return solution ? shapesOf(solution) : [];
+    });
+  drawn.set(variant, examples);
+  return examples;
 }
 
 /** Drawn from the form's examples, since what is being typed is not yet a shape. */
@@ -85,16 +111,7 @@ export function fieldSketch(
 ): Sketch | null {
   const standsFor = (shape: Shape): boolean =>
     shape.type === 'stroke' ? shape.ids.includes(id) : shape.id === id;
-  const examples = [form.example.inputs, ...(form.otherExamples ?? [])].map(
-    inputs => {
-      const solution = solutionOf(
-        form,
-        fill(form, inputs, DEFAULT_SETTINGS, { ...EMPTY_SHEET, choices }),
-        DEFAULT_SETTINGS,
-      );
-      return solution ? shapesOf(solution) : [];
-    },
-  );
+  const examples = examplesOf(form, choices);
   const shapes =
     examples.find(example => example.some(standsFor)) ?? examples[0] ?? [];
   const [name] = wordsOf(form, id, strings);

@@ -30,7 +30,7 @@ import {
   STATIC,
   TEMPERATURE,
   VELOCITY_PRESSURE,
-} from './measures';
+} from '../airMeasures';
 
 const measured = true;
 

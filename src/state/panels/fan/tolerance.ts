@@ -1,6 +1,6 @@
 import { always, input, NOT_NEGATIVE } from '../../forms/define/field';
 import { real } from '../../math/real';
-import { SHARE } from './measures';
+import { SHARE } from '../airMeasures';
 
 export const USUAL_TOLERANCE = real(0.1);
 

@@ -43,6 +43,7 @@ export const form = {
   send: 'Send to calculator',
   typeOver: 'Type over it',
   sketch: 'Sketch',
+  insideUp: 'Inside up',
   outOfScale: 'Not to scale',
   otherValues: 'the other values',
   weak: 'low',

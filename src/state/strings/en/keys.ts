@@ -86,6 +86,11 @@ export const keys = {
       FPM: ['foot per minute', 'feet per minute'],
       'M/S': ['meter per second', 'meters per second'],
       'IN WC': ['inch of water', 'inches of water'],
+      'IN/100 FT': [
+        'inch of water per hundred feet',
+        'inches of water per hundred feet',
+      ],
+      'PA/M': ['pascal per meter', 'pascals per meter'],
       'IN HG': ['inch of mercury', 'inches of mercury'],
       KPA: ['kilopascal', 'kilopascals'],
       'MM/M': ['millimeter per meter', 'millimeters per meter'],

@@ -13,6 +13,7 @@ export const screens = {
     fan: 'Fan',
     offset: 'Offset',
     sheetMetal: 'Sheet Metal',
+    fittings: 'Fittings',
     trig: 'Trig',
     areaVolume: 'Area/Volume',
     rafterStair: 'Rafter/Stair',

@@ -25,6 +25,7 @@ export const form: typeof english = {
   send: 'Enviar a la calculadora',
   typeOver: 'Escribir otro valor',
   sketch: 'Croquis',
+  insideUp: 'Interior arriba',
   outOfScale: 'Sin escala',
   otherValues: 'los demás valores',
   weak: 'baja',

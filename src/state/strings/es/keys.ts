@@ -85,6 +85,11 @@ export const keys: typeof english = {
       FPM: ['pie por minuto', 'pies por minuto'],
       'M/S': ['metro por segundo', 'metros por segundo'],
       'IN WC': ['pulgada de agua', 'pulgadas de agua'],
+      'IN/100 FT': [
+        'pulgada de agua por cien pies',
+        'pulgadas de agua por cien pies',
+      ],
+      'PA/M': ['pascal por metro', 'pascales por metro'],
       'IN HG': ['pulgada de mercurio', 'pulgadas de mercurio'],
       KPA: ['kilopascal', 'kilopascales'],
       'MM/M': ['milímetro por metro', 'milímetros por metro'],

@@ -15,6 +15,7 @@ export const screens: typeof english = {
     fan: 'Ventilador',
     offset: 'Desvío',
     sheetMetal: 'Lámina',
+    fittings: 'Piezas',
     trig: 'Trig.',
     areaVolume: 'Área/Volumen',
     rafterStair: 'Cabio/Escalera',

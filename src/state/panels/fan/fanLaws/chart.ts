@@ -2,7 +2,7 @@
 import { readingOn } from '../../../format/scales';
 import { KnownValues } from '../../../forms/define/form';
 import { Point } from '../../../forms/define/shapes';
-import { AIRFLOW, HERTZ, POWER, RPM, SHEAVE } from '../measures';
+import { AIRFLOW, HERTZ, POWER, RPM, SHEAVE } from '../../airMeasures';
 import { Settings } from '../../../settings';
 import { Id } from './fields';
 

@@ -30,7 +30,7 @@ import {
   TEMPERATURE,
   TURNS,
   VOLTS,
-} from '../measures';
+} from '../../airMeasures';
 import { AIR_CONSTANTS, AIR_FIELDS } from '../air';
 
 export const drive = choice('drive', ['sheave', 'vfd', 'ecm']);
@@ -121,7 +121,7 @@ export const FIELDS = {
 
   sheave1: now(SHEAVE, { when: onBelt }),
   sheave2: input(SHEAVE, { when: changesMotor }),
-  fanSheave1: now(SHEAVE, { when: onBelt }),
+  fanSheave1: now(SHEAVE, { when: onBelt, optional }),
   fanSheave2: input(SHEAVE, { when: changesFan }),
   centers: input(DUCT_SIZE, { when: onBelt }),
   perTurn: input(SHEAVE, { when: changesMotor }),

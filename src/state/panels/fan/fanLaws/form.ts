@@ -8,11 +8,36 @@ import {
 import { must } from '../../../forms/define/rule';
 import { words } from './words';
 import { beltNotes, beltRules, speedEstimate } from './belt';
-import { change, CONSTANTS, drive, FIELDS, onBelt, section } from './fields';
+import {
+  change,
+  CONSTANTS,
+  drive,
+  FIELDS,
+  Id,
+  onBelt,
+  section,
+} from './fields';
 import { lawRules } from './laws';
 import { ampsRules, legRules, powerEstimate } from './amps';
 import { loadRules } from './load';
 import { motorNotes } from './motorNotes';
+
+const AFTER_A_CHANGE = [
+  'cfm2',
+  'rpm2',
+  'sp2',
+  'bhp2',
+  'amps2',
+  'hz2',
+  'sheave2',
+  'fanSheave2',
+  'speedChange',
+  'turns',
+  'beltLength2',
+  'belt2',
+  'centers2',
+  'centersOldBelt',
+] as const;
 
 const NOW_AND_NEW = ['now', 'new'] as const;
 
@@ -76,7 +101,22 @@ export const fanLaws = defineForm({
   ],
   notes: known => [...motorNotes(known), ...beltNotes(known)],
   goal: ['ratio'],
-  lead: ['rpm2', 'cfm2', 'hz2', 'sheave2', 'fanSheave2', 'speedChange'],
+  lead: [
+    'rpm2',
+    'cfm2',
+    'hz2',
+    'sheave2',
+    'fanSheave2',
+    'speedChange',
+    'percentOfDesign',
+    'loadNow',
+  ],
+  // With no New value, the fan is only checked as it is.
+  unlisted: ({ typed, values }) =>
+    values.ratio &&
+    !Object.keys(FIELDS).some(id => id.endsWith('2') && typed(id as Id))
+      ? AFTER_A_CHANGE
+      : [],
   beside: ['sheave2', 'fanSheave2', 'hz2', 'turns', 'belt2', 'percentOfDesign'],
   example: {
     inputs: {

@@ -34,7 +34,7 @@ import { outcomeOf, solutionOf } from '../../../forms/solve/solve';
 import { Settings } from '../../../settings';
 import { changesFan, onEcm, onVfd } from '../fanLaws/fields';
 import { fanLaws } from '../fanLaws/form';
-import { WHOLE_AIRFLOW } from '../measures';
+import { WHOLE_AIRFLOW } from '../../airMeasures';
 import { outlets } from '../outlets/form';
 import { traverse } from '../traverse/form';
 import { unit } from '../unit/form';

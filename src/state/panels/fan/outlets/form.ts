@@ -22,7 +22,12 @@ import {
 } from '../../../forms/define/rule';
 import { Real, real, ZERO } from '../../../math/real';
 import { highest, sum } from '../../../math/statistics';
-import { DUCT_AREA, SHARE, WHOLE_AIRFLOW, WHOLE_VELOCITY } from '../measures';
+import {
+  DUCT_AREA,
+  SHARE,
+  WHOLE_AIRFLOW,
+  WHOLE_VELOCITY,
+} from '../../airMeasures';
 import { TOLERANCE } from '../tolerance';
 import { flowOf, Plan, planOf } from './balance';
 import { words } from './words';

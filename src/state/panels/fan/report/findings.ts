@@ -13,7 +13,7 @@ import { ONE, Real } from '../../../math/real';
 import { Settings } from '../../../settings';
 import type { Strings } from '../../../strings/types';
 import { isMeasured } from '../job/steps';
-import { SHARE } from '../measures';
+import { SHARE } from '../../airMeasures';
 import { isWithin, OUTLETS } from '../outlets/form';
 import { USUAL_TOLERANCE } from '../tolerance';
 import { Reading, Round } from './round';

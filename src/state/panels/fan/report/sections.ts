@@ -28,7 +28,7 @@ import {
   WHOLE_AIRFLOW,
   WHOLE_RPM,
   WHOLE_VELOCITY,
-} from '../measures';
+} from '../../airMeasures';
 import { flowOf } from '../outlets/balance';
 import { OUTLETS, outlets } from '../outlets/form';
 import { areVelocities, traverse, TraverseId } from '../traverse/form';

@@ -30,7 +30,7 @@ import {
   SHARE,
   VELOCITY,
   VELOCITY_PRESSURE,
-} from '../measures';
+} from '../../airMeasures';
 import { words } from './words';
 import {
   AIR_CONSTANTS,
@@ -48,7 +48,7 @@ import {
   ductRules,
   ductShapes,
   shape,
-} from '../duct';
+} from '../../duct';
 import { TOLERANCE } from '../tolerance';
 import { Method, placesOf, pointsAcross, pointsAlong } from './points';
 import {

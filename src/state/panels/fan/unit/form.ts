@@ -11,7 +11,7 @@ import { Measure } from '../../../forms/define/measure';
 import { gives, must } from '../../../forms/define/rule';
 import { FAHRENHEIT_DEGREE } from '../../../math/units';
 import { AIR_FIELDS } from '../air';
-import { SHARE, STATIC, TEMPERATURE, WHOLE_AIRFLOW } from '../measures';
+import { SHARE, STATIC, TEMPERATURE, WHOLE_AIRFLOW } from '../../airMeasures';
 import { unitShapes } from './drawing';
 import { words } from './words';
 

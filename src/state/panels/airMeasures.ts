@@ -1,6 +1,6 @@
-/** The Fan panel's measures, which follow its IP/SI switch and have their own precision. */
-import { formatNumber } from '../../format/number';
-import { formatQuantity } from '../../format/quantity';
+/** The measures that follow the IP/SI switch, and have their own precision. */
+import { formatNumber } from '../format/number';
+import { formatQuantity } from '../format/quantity';
 import {
   AIR_SCALES,
   formatOn,
@@ -8,9 +8,9 @@ import {
   scale,
   Scales,
   VELOCITY_PRESSURE_SCALES,
-} from '../../format/scales';
-import { DIMENSIONS, Kind } from '../../math/dimension';
-import { quantity, Style } from '../../math/quantity';
+} from '../format/scales';
+import { DIMENSIONS, Kind } from '../math/dimension';
+import { quantity, Style } from '../math/quantity';
 import {
   CELSIUS_ZERO,
   FAHRENHEIT_DEGREE,
@@ -20,7 +20,7 @@ import {
   METRES,
   POUND_PER_CUBIC_FOOT,
   unitSize,
-} from '../../math/units';
+} from '../math/units';
 import {
   both,
   Context,
@@ -30,16 +30,16 @@ import {
   labelled,
   Measure,
   scaleNow,
-} from '../../forms/define/measure';
-import { ONE, Real, real } from '../../math/real';
-import { Settings } from '../../settings';
+} from '../forms/define/measure';
+import { ONE, Real, real } from '../math/real';
+import { Settings } from '../settings';
 
 export const airIsSi = (settings: Settings): boolean =>
   settings.airUnits === 'si';
 
 const TAPE = extentMeasure('length', airIsSi);
 
-/** In Fan, the IP/SI switch decides over the dimension format. */
+/** The IP/SI switch decides over the dimension format. */
 export const DUCT_SIZE: Measure = {
   ...TAPE,
   converts: true,
@@ -79,10 +79,13 @@ export const air = (kind: Kind, scales: Scales, sent: Sent = {}): Measure => ({
 const plain = (label: string, decimals = 1): Measure =>
   air('none', both(scale(label, ONE, decimals)));
 
-const decimalLength = (inchDecimals: number): Measure =>
+export const decimalLength = (inchDecimals: number, mmDecimals = 1): Measure =>
   air(
     'length',
-    { ip: scale('IN', METRES.in, inchDecimals), si: scale('MM', METRES.mm, 1) },
+    {
+      ip: scale('IN', METRES.in, inchDecimals),
+      si: scale('MM', METRES.mm, mmDecimals),
+    },
     { style: 'decimal', ip: 'in', si: 'mm' },
   );
 

@@ -1,16 +1,16 @@
-/** The duct, which Velocity and Traverse each have one of. */
-import { choice, Choices, is } from '../../forms/define/choice';
-import { input } from '../../forms/define/field';
-import { fields, pills } from '../../forms/define/form';
-import { gives, onlyIf, Rule } from '../../forms/define/rule';
+/** A duct in section: its sizes, its area and its sketch. */
+import { choice, Choices, is } from '../forms/define/choice';
+import { input } from '../forms/define/field';
+import { fields, pills } from '../forms/define/form';
+import { gives, onlyIf, Rule } from '../forms/define/rule';
 import {
   arc,
   dimension,
   rectangle,
   Shape,
   stroke,
-} from '../../forms/define/shapes';
-import { DUCT_AREA, DUCT_SIZE } from './measures';
+} from '../forms/define/shapes';
+import { DUCT_AREA, DUCT_SIZE } from './airMeasures';
 
 export const shape = choice('shape', ['rectangle', 'round', 'oval']);
 
