@@ -117,7 +117,7 @@ const useStyles = themed(theme => ({
     justifyContent: 'center',
     borderRadius: RADIUS,
   },
-  padded: { paddingHorizontal: 16, paddingVertical: 6 },
+  padded: { maxWidth: '100%', paddingHorizontal: 16, paddingVertical: 6 },
   washed: { backgroundColor: theme.blueWash },
   filled: { backgroundColor: theme.blue },
   words: { textAlign: 'center' },

@@ -15,7 +15,7 @@ import { Words } from '../Words';
 const MOST_COLUMNS = 5;
 const WIDEST_CELL = 72;
 /** The least that a row's name needs, with and without its unit. */
-const NAME_ROOM = { named: 100, numbered: 56 };
+const NAME_ROOM = { named: 96, numbered: 58 };
 
 const ReportRow = memo(
   ({
@@ -29,21 +29,20 @@ const ReportRow = memo(
     const { name, unit, figures, isTotal } = row;
     return (
       <View role="row" style={[styles.row, styles.ruled]}>
-        <View role="rowheader" style={styles.name}>
-          <Words
-            bold={isTotal}
-            size={grown(13)}
-            allowFontScaling={false}
-            style={styles.label}
-          >
-            {name}
-          </Words>
+        <Words
+          role="rowheader"
+          bold={isTotal}
+          size={grown(13)}
+          allowFontScaling={false}
+          style={styles.name}
+        >
+          {name}
           {unit !== '' && (
             <Words size={11} tone="muted" allowFontScaling={false}>
-              {unit}
+              {` ${unit.replace(/ /g, '\u00A0')}`}
             </Words>
           )}
-        </View>
+        </Words>
         {figures.map((figure, index) => (
           <Fitted
             key={index}
@@ -68,8 +67,9 @@ function SectionCard({
 }): ReactElement {
   const styles = useStyles();
   const isNear = useNearLines(rows.length, 0);
-  const nameRoom =
-    NAME_ROOM[rows.some(({ unit }) => unit) ? 'named' : 'numbered'];
+  const nameRoom = grown(
+    NAME_ROOM[rows.some(({ unit }) => unit) ? 'named' : 'numbered'],
+  );
   const room = usePageWidth() - 2 * (GUTTER + CARD_PADDING) - nameRoom;
   const width = Math.min(
     heads.length === 1 ? 1.6 * WIDEST_CELL : WIDEST_CELL,
@@ -180,13 +180,6 @@ const useStyles = themed(theme => ({
   heads: { flexDirection: 'row', alignItems: 'flex-end', paddingBottom: 4 },
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 5 },
   ruled: { borderTopWidth: 1, borderColor: theme.line },
-  name: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: 4,
-  },
-  label: { flexShrink: 1 },
+  name: { flex: 1 },
   cell: { textAlign: 'right' },
 }));

@@ -80,8 +80,8 @@ const es: typeof en = {
   firmHint: 'Estos se conservan para los ventiladores que sigan.',
   pdf: 'PDF',
   text: 'Texto',
-  spreadsheet: 'Hoja de cálculo',
-  outletsSpreadsheet: 'Hoja de cálculo de salidas',
+  spreadsheet: 'Hoja CSV',
+  outletsSpreadsheet: 'Hoja CSV de salidas',
   shareFans: count =>
     count === 1 ? 'Compartir 1 ventilador' : `Compartir ${count} ventiladores`,
   ofDesign: share => `${share} del diseño`,

@@ -48,7 +48,7 @@ export const words = defineWords(
     name: 'Gajos',
     needs: 'Escriba el diámetro y el radio al eje.',
     footnote:
-      'Marque cada fila desde los dos extremos de la tira. Un gajo entero tiene la altura de la punta a cada lado de su línea media. La unión va en la garganta. Sin margen de costura ni de lámina.',
+      'Marque cada fila desde los dos extremos de la tira. Un gajo entero tiene la altura de la punta a cada lado de su línea media. La unión va en la garganta. Sin margen de engargolado ni de lámina.',
     help: {
       title: 'Codo de gajos',
       text: 'Traza un codo redondo de dos puntas y los gajos enteros que van entre ellas. Cada punta es medio gajo. Cada punto se mide desde la unión, y no a pasos, para no acumular error.',
@@ -66,7 +66,7 @@ export const words = defineWords(
       stretchOut: ['Desarrollo'],
       miter: ['Inglete'],
       throat: ['Gajo en la garganta'],
-      heel: ['Gajo en el lomo'],
+      heel: ['Gajo en el talón'],
       turns: ['Ángulo desde la garganta'],
       around: ['Desde unión'],
       ordinates: ['Punta'],

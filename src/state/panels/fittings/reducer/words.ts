@@ -58,7 +58,7 @@ export const words = defineWords(
     name: 'Reducción',
     needs: 'Escriba los dos diámetros y el largo.',
     footnote:
-      'Mida x a la derecha y y hacia arriba desde la esquina inferior izquierda de la hoja. Cada fila da dos puntos, uno en cada mitad. La diagonal va de un punto de la boca 1 al siguiente de la boca 2. Sin margen de costura ni de lámina.',
+      'Mida x a la derecha y y hacia arriba desde la esquina inferior izquierda de la hoja. Cada fila da dos puntos, uno en cada mitad. La diagonal va de un punto de la boca 1 al siguiente de la boca 2. Sin margen de engargolado ni de lámina.',
     help: {
       title: 'Reducción redonda',
       text: 'Desarrolla un cono entre dos bocas redondas. Si va centrado, son dos arcos desde un punto, cortados por la cuerda del arco exterior. Cualquiera se puede marcar punto por punto con cinta y escuadra, sin acumular error. El punto 1 es la unión, del lado hacia donde se corre la boca 2.',

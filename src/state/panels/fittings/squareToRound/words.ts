@@ -52,7 +52,7 @@ export const words = defineWords(
     needs:
       'Escriba las dos bocas y el largo. Los lados se ven desde la boca cuadrada.',
     footnote:
-      'Mida x a la derecha y y hacia arriba desde la esquina inferior izquierda de la hoja, y doble hacia arriba en las líneas punteadas. Mirando por la boca cuadrada, A queda arriba a la izquierda, y siguen B, C y D como el reloj. Sin margen de costura ni de lámina.',
+      'Mida x a la derecha y y hacia arriba desde la esquina inferior izquierda de la hoja, y doble hacia arriba en las líneas punteadas. Mirando por la boca cuadrada, A queda arriba a la izquierda, y siguen B, C y D como el reloj. Sin margen de engargolado ni de lámina.',
     help: {
       title: 'Cuadrado a redondo',
       text: 'Desarrolla la pieza entre una boca 1 rectangular y una boca 2 redonda, de una sola hoja y con la unión arriba. Marque cada punto con cinta y escuadra, para no acumular error, y compruébelo con su largo verdadero. El trazo va con el interior arriba: una pieza descentrada que se dobla al revés sale en espejo.',

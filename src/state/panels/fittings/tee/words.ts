@@ -39,7 +39,7 @@ export const words = defineWords(
     name: 'Te',
     needs: 'Escriba los diámetros del ramal y del troncal.',
     footnote:
-      'Marque cada fila desde los dos extremos de la tira, y a cada lado del eje del hueco. Las alturas parten de la línea de la horquilla: añada debajo el cuello que quiera. La unión va en la horquilla. Sin margen de costura ni de lámina.',
+      'Marque cada fila desde los dos extremos de la tira, y a cada lado del eje del hueco. Las alturas parten de la línea de la horquilla: añada debajo el cuello que quiera. La unión va en la horquilla. Sin margen de engargolado ni de lámina.',
     help: {
       title: 'Te o ramal inclinado',
       text: 'Traza un ramal redondo sobre un troncal redondo, a escuadra o inclinado, y su hueco. Todo se mide desde la horquilla, que es el lado corto del ramal. El hueco va como en la hoja plana: en un troncal ya rolado, curve la cinta sobre él.',

@@ -43,7 +43,7 @@ export const words = defineWords(
     needs:
       'Escriba las dos bocas y el largo. Los lados se ven desde la boca 1.',
     footnote:
-      'Cada cara va con el interior arriba y la boca 1 abajo. El retiro es cuánto empieza la boca 2 a la derecha de la 1, y la altura va a escuadra con ambas. Los bordes gruesos se unen. Sin margen de costura ni de lámina.',
+      'Cada cara va con el interior arriba y la boca 1 abajo. El retiro es cuánto empieza la boca 2 a la derecha de la 1, y la altura va a escuadra con ambas. Los bordes gruesos se unen. Sin margen de engargolado ni de lámina.',
     help: {
       title: 'Transición rectangular',
       text: 'Da las cuatro caras entre dos bocas rectangulares. Mire por la boca 1 hacia la 2 para saber cuál es la izquierda. La boca 2 va centrada, salvo que elija un lado plano o escriba cuánto entra desde la izquierda y desde arriba.',

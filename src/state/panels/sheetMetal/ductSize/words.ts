@@ -63,7 +63,7 @@ export const words = defineWords(
     name: 'Ducto',
     needs: 'Escriba dos de caudal, fricción, velocidad y medida.',
     footnote:
-      'Para aire estándar. Las medidas son por dentro del forro, sin margen de costura ni de lámina.',
+      'Para aire estándar. Las medidas son por dentro del forro, sin margen de engargolado ni de lámina.',
     help: {
       title: 'Medida del ducto por fricción',
       text: 'Hace lo mismo que un ductulador, en cualquier sentido. Un rectángulo o un óvalo necesita un lado. Para pasar bajo una viga, escriba la medida y el alto disponible: el ancho que sale tiene la misma fricción, y eso pide más que la misma área. El flexible se supone bien estirado; flojo pierde varias veces más.',
