@@ -48,3 +48,19 @@ check(
   },
   { bounces: true },
 );
+
+check(
+  'a double tap on sin is one sine',
+  async ({ keys, centre, touch, shows, page }) => {
+    await keys('30 fn');
+    await page.waitForTimeout(400);
+    const [point, start] = [await centre('key-sin'), Date.now()];
+    await touch(
+      [0, 150].flatMap(after => [
+        ['touchStart', [point], 0, start + after],
+        ['touchEnd', [], 0, start + after + 20],
+      ]),
+    );
+    await shows({ display: '0.5' });
+  },
+);

@@ -254,7 +254,7 @@ check(
     await pad('1000');
     await tap('panel-save');
     await find('save-name').fill('EF-1');
-    await tap('save-confirm', 'new-fan');
+    await tap('save-confirm', 'new-fan', 'tab-traverse');
     await pad('24 next 12 next next .16 next .36');
     await tap('back', 'open-saved', 'saved-row');
     await shows({ 'field-cfm1': '1000 CFM' });
@@ -262,3 +262,79 @@ check(
     await shows({ 'field-readings-1': '0.36' });
   },
 );
+
+check(
+  'what release 1.1 stored opens whole, and its fan is not changed by opening it',
+  async ({ tap, stored, reload, shows, read, counts }) => {
+    const released = JSON.parse(
+      readFileSync('tests/fixtures/storage-v2.json', 'utf8'),
+    );
+    await stored(
+      Object.fromEntries(
+        Object.entries(released).map(([key, value]) => [
+          key,
+          JSON.stringify(value),
+        ]),
+      ),
+    );
+    await reload();
+    await shows({ display: '3 FT' });
+    await tap('open-offset');
+    await shows({ 'field-travel': '28-9/32 IN' });
+    await tap('back', 'open-saved', 'saved-row', 'tab-report');
+    assert.match(await read('report'), /Airflow CFM460042724594/);
+    await counts('status', 0);
+  },
+);
+
+check('a named job asks before it is replaced, or saved over', async user => {
+  const { tap, pad, fill, find, counts, shows, sees } = user;
+  const saveAs = async name => {
+    await tap('panel-save');
+    await find('save-name').fill(name);
+    await tap('save-confirm');
+  };
+  await tap('open-offset');
+  await pad('12 next 30');
+  await tap('solve');
+  await saveAs('Brace A');
+  await fill({ offset: '14' });
+  await tap('solve');
+  await shows({ status: 'edited' });
+  await fill({ offset: '10', angle: '45' });
+  await tap('solve', 'update-saved');
+  await shows({ 'field-travel': '14-1/8 IN' });
+  await saveAs('brace a');
+  await tap('keep-both', 'back', 'open-saved');
+  await counts('saved-row', 2);
+  await sees('28');
+  await sees('brace a (2)');
+});
+
+check('Saved moves to a new phone by Back up and Restore', async user => {
+  await user.keys('6 * 7 =');
+  await user.tap('save-result');
+  await user.sees('Back up');
+  await user.find('save-name').fill('Añejo');
+  await user.tap('save-confirm', 'open-settings');
+  const download = user.page.waitForEvent('download');
+  await user.tap('back-up');
+  const backup = await (await download).path();
+
+  const other = await user.another();
+  await other.tap('open-settings');
+  for (const [file, outcome] of [
+    ['package.json', /not a .* backup/i],
+    [backup, /1 item/],
+    [backup, /already/],
+  ]) {
+    const chooser = other.page.waitForEvent('filechooser');
+    await other.tap('restore');
+    await (await chooser).setFiles(file);
+    assert.match(await other.read('restore-outcome'), outcome);
+    await other.tap('cancel');
+  }
+  await other.tap('back', 'open-saved');
+  assert.match(await other.read('saved-row'), /Añejo42/);
+  await other.context.close();
+});

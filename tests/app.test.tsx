@@ -156,6 +156,93 @@ test('at every keypad, each finger presses the key that it lands on', () => {
   expect(read('field-travel')).toBe('24 IN');
 });
 
+/** The system's Back swipe starts on a key, and then takes the touch away. */
+function swipeBackFrom(id) {
+  const { left, top } = native.StyleSheet.flatten(find(id).props.style);
+  const finger = {
+    identifier: 0,
+    pageX: (parseFloat(left) * PAD) / 100 + 2,
+    pageY: (parseFloat(top) * PAD) / 100 + 20,
+  };
+  const target = find(id);
+  clock += 1000;
+  for (const [name, touches] of [
+    ['touchStart', [finger]],
+    ['touchCancel', []],
+  ]) {
+    library.fireEvent(
+      name === 'touchStart' ? target : app.getAllByRole('heading').at(-1),
+      name,
+      {
+        nativeEvent: {
+          ...finger,
+          changedTouches: [finger],
+          touches,
+          timestamp: (clock += 30),
+        },
+      },
+    );
+  }
+}
+
+test.each([
+  [
+    'the calculator',
+    () => keys('7 store clear 2 ft + 46'),
+    () => keys('0 in = recall'),
+  ],
+  [
+    'the tape',
+    () => [keys('2 + 46 ='), tap('open-tape', 'tape-line-1'), keys('5', 'pad')],
+    () => keys('0', 'pad'),
+  ],
+  [
+    'a form',
+    () => [keys('7 ='), tap('open-offset'), keys('4600', 'pad')],
+    () => keys('back next 30', 'pad'),
+  ],
+  [
+    'a table',
+    () => [tap('open-fan', 'tab-outlets'), keys('4600 next 25', 'pad')],
+    () => keys('0 next', 'pad'),
+  ],
+])(
+  'on %s, a Back swipe over any key at the edge changes nothing',
+  async (_, start, goOn) => {
+    const screen = () =>
+      [app.toJSON()].flat().map(function all(node) {
+        return typeof node === 'string'
+          ? node
+          : (node.children ?? []).map(all).join('|');
+      });
+    start();
+    goOn();
+    const wanted = screen();
+    mockDisk = newStorage();
+    await launch();
+    start();
+    const before = screen();
+    const pad = app.queryByTestId('pad') ?? find('keypad');
+    const edge = library
+      .within(pad)
+      .getAllByRole('button')
+      .filter(key => {
+        const { left, width } = native.StyleSheet.flatten(key.props.style);
+        return (
+          parseFloat(left) === 0 || parseFloat(left) + parseFloat(width) > 99
+        );
+      });
+    expect(edge.length).toBeGreaterThanOrEqual(7);
+    for (const id of edge.map(key => key.props.testID)) {
+      swipeBackFrom(id);
+      expect([id, screen()]).toEqual([id, before]);
+    }
+    clock += 1000;
+    goOn();
+    expect(screen()).toEqual(wanted);
+  },
+);
+
 test('an overloaded fan is announced, draws its chart, and reaches History once', async () => {
   tap('open-fan');
   keys('2000 next 1000 next next 1 next next 1200', 'pad');
@@ -166,7 +253,7 @@ test('an overloaded fan is announced, draws its chart, and reaches History once'
   expect(
     native.AccessibilityInfo.announceForAccessibility,
   ).toHaveBeenLastCalledWith(
-    expect.stringMatching(/^Motor overloaded.*115.2 percent/),
+    expect.stringMatching(/^Would overload.*115.2 percent/),
   );
   expect(
     app.getByLabelText(/Chart of fan power.*New: 2400 cubic feet/),
@@ -216,14 +303,42 @@ test('"Saved" waits for the write, and the item is there after a kill, to share 
   tap('open-saved');
   await wait();
   expect(read('saved-row')).toMatch(/Niño.*Airflow 4005 CFM/);
-  tap('share-fans');
+  const { writeFile } = require('react-native-file-access').FileSystem;
+  const share = jest.spyOn(native.Share, 'share').mockResolvedValue({});
+  tap('share-fans', 'share-csv');
   await wait();
-  const [[{ url, useInternalStorage }]] =
-    require('react-native-share').open.mock.calls;
-  expect([
-    useInternalStorage,
-    Buffer.from(url.split(',')[1], 'base64').toString(),
-  ]).toEqual([true, expect.stringMatching(/^\uFEFFName,.*\r\nNiño,/)]);
+  expect([writeFile.mock.calls, share.mock.calls]).toEqual([
+    [
+      [
+        '/cache/Fan jobs.csv',
+        expect.stringMatching(/^\uFEFFName,.*\r\nNiño,/),
+        'utf8',
+      ],
+    ],
+    [[{ url: 'file:///cache/Fan%20jobs.csv' }]],
+  ]);
+  writeFile.mockRejectedValue(new Error('Disk full'));
+  tap('share-fans', 'share-csv');
+  await wait();
+  expect(read('notice')).toMatch('Could not share');
+});
+
+test('on Android, a shared file keeps its ending, and each key that acts clicks', async () => {
+  const { shareFile } = require('../src/components/platform/shareFile.ts');
+  await shareFile({ name: 'Niño.csv', type: 'text/csv', content: 'ñ' });
+  expect(require('react-native-share').open).toHaveBeenCalledWith(
+    expect.objectContaining({
+      urls: ['data:text/csv;base64,w7E='],
+      filenames: ['Niño.csv'],
+      useInternalStorage: true,
+    }),
+  );
+  const playTouchSound = jest.fn();
+  jest
+    .spyOn(native.TurboModuleRegistry, 'get')
+    .mockReturnValueOnce({ playTouchSound });
+  require('../src/components/platform/keyClick.ts').playKeyClick();
+  expect(playTouchSound).toHaveBeenCalledTimes(1);
 });
 
 test("a change of the phone's language is seen on return", async () => {

@@ -21,6 +21,7 @@ import { pressKey, useCalculator } from '../state/stores/calculator';
 import { useSettings, useStrings } from '../state/stores/data';
 import {
   chooseLine,
+  confirmLine,
   finishRetyping,
   removeLine,
   tapeIn,
@@ -31,9 +32,7 @@ import { sendText } from './sharing';
 import { useKeyboard } from './useKeyboard';
 
 const onKey = (key: KeyName): Revert =>
-  key === 'done' || key === '='
-    ? finishRetyping()
-    : pressKey(key as Key, 'tape');
+  key === 'done' || key === '=' ? confirmLine() : pressKey(key as Key, 'tape');
 
 export function TapeScreen(): ReactElement {
   const strings = useStrings();

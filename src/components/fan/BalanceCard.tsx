@@ -44,7 +44,10 @@ export function BalanceCard({
   const width = usePageWidth() - 2 * (GUTTER + CARD_PADDING);
   const { solution, textOf } = answers;
   const setting = step.does === 'set' ? step : null;
-  const target = setting ? (textOf('targets', setting.turn) ?? '') : '';
+  const target =
+    (setting
+      ? textOf('targets', setting.turn)
+      : step.does === 'openKey' && textOf('keyTarget')) || '';
   const opens =
     setting &&
     solution.columns
@@ -64,7 +67,7 @@ export function BalanceCard({
       ]
     : step.does === 'openKey'
       ? [
-          words.openKey(outletName(answers, keyRowOf(solution), strings)),
+          words.openUp(outletName(answers, keyRowOf(solution), strings)),
           words.openKeyWhy,
         ]
       : [words.allSet, words.allSetHint];
@@ -89,11 +92,11 @@ export function BalanceCard({
           </Fitted>
         )}
       </View>
-      {setting && (
+      {target !== '' && (
         <View testID="balance-target">
           <Figure
             bold={!isPending}
-            size={compact ? 44 : 60}
+            size={compact ? (setting ? 44 : 30) : 60}
             width={width}
             tone={isPending ? 'muted' : 'blue'}
           >

@@ -50,6 +50,14 @@ export function FormBody({
   };
   const used = shown ? usedOutOfSight(shown, editor.openFolds, strings) : [];
 
+  const using = used.length > 0 && (
+    <Phrases
+      testID="using"
+      label={strings.form.using}
+      lines={used}
+      tone="muted"
+    />
+  );
   const { needs, footnote } = form.words[strings.language];
   const tail = shown && (
     <>
@@ -65,6 +73,7 @@ export function FormBody({
     return (
       <>
         <Messages messages={messages} {...part} />
+        {using}
         <AnswerTiles {...part} />
         {tail}
         {isSettled && <Blocks blocks={form.layout} {...blocks} />}
@@ -89,14 +98,7 @@ export function FormBody({
             answers={shown}
             height={drawTable || form.listings ? 130 : 184}
           />
-          {used.length > 0 && (
-            <Phrases
-              testID="using"
-              label={strings.form.using}
-              lines={used}
-              tone="muted"
-            />
-          )}
+          {using}
           <AnswerRows
             ids={isSettled ? rest : rest.slice(0, FIRST_ROWS)}
             {...part}

@@ -1,4 +1,4 @@
-import { memo, ReactElement, useMemo } from 'react';
+import { Fragment, memo, ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import { rowKey } from '../../state/forms/define/shapes';
 import { figureIn } from '../../state/forms/present/names';
@@ -18,6 +18,8 @@ import { FieldLabel } from './FieldLabel';
 
 const NAME_SIZE = 14;
 const WIDEST_NAME = 60;
+/** The heads are said again this often, so that some are always in view. */
+const ROWS_UNDER_HEADS = 7;
 
 /** It is one text, so that 200 marks draw as quickly as 5. */
 function OneColumn({ id, rows }: TableText): ReactElement {
@@ -47,12 +49,20 @@ function OneColumn({ id, rows }: TableText): ReactElement {
   );
 }
 
+/** Where some lengths have feet, each says its own units. */
+const hasFeet = ({ rows }: TableText): boolean =>
+  rows.some(({ cells }) => cells.some(({ text }) => /^-?[\d.]+ FT/.test(text)));
+
+const withPrimes = (text: string): string =>
+  text.replace(/ FT ?/, '′').replace(' IN', '″');
+
 interface RowProps {
   readonly row: ResultRow;
   readonly id: string;
   readonly heads: readonly string[];
   readonly nameWidth: number;
   readonly widths: readonly number[];
+  readonly inFeet: boolean;
   readonly isLit: boolean;
   readonly onLight?: (row: string) => void;
 }
@@ -64,13 +74,16 @@ const Row = memo(
     heads,
     nameWidth,
     widths,
+    inFeet,
     isLit,
     onLight,
   }: RowProps): ReactElement => {
     const styles = useStyles();
     const strings = useStrings();
     const { name, cells } = row;
-    const figures = cells.map(({ text }) => figureIn(text));
+    const figures = cells.map(({ text }) =>
+      (inFeet ? withPrimes : figureIn)(text),
+    );
     const label = spoken(
       [name, ...cells.map(({ text }, at) => text && `${heads[at]} ${text}`)]
         .filter(Boolean)
@@ -167,62 +180,65 @@ export function ResultTable({
     () => shared(room - nameWidth, table),
     [room, nameWidth, table],
   );
-  // A length in feet and inches says its own units.
-  const units = heads.map((_, at) => {
-    const texts = rows.flatMap(({ cells }) => cells[at]?.text || []);
-    return texts.some(text => / FT ?(\d|$)/.test(text.replace('100 FT', '')))
-      ? ''
-      : unitIn(texts[0]);
-  });
+  const inFeet = hasFeet(table);
+  const units = heads.map((_, at) =>
+    inFeet ? '' : unitIn(rows[0]?.cells[at]?.text),
+  );
   const sharedUnit = new Set(units).size === 1 && units[0];
+  if (heads.length === 1 && !onLight) {
+    return (
+      <Card style={styles.card}>
+        <View style={styles.marks}>
+          <FieldLabel words={[title, hint]} />
+        </View>
+        <OneColumn {...table} />
+      </Card>
+    );
+  }
+  const headLine = (
+    <View aria-hidden style={styles.heads}>
+      {heads.map((head, at) => (
+        <View key={at} style={{ width: widths[at] }}>
+          {[head, ...(sharedUnit || !units[at] ? [] : [units[at]])].map(
+            (line, index) => (
+              <Fitted
+                key={index}
+                bold={index === 0}
+                size={12}
+                width={(widths[at] ?? 0) - 3}
+                tone="muted"
+                style={styles.cell}
+              >
+                {line}
+              </Fitted>
+            ),
+          )}
+        </View>
+      ))}
+    </View>
+  );
   return (
     <Card style={styles.card}>
-      {heads.length === 1 && !onLight ? (
-        <>
-          <View style={styles.marks}>
-            <FieldLabel words={[title, hint]} />
-          </View>
-          <OneColumn {...table} />
-        </>
-      ) : (
-        <>
-          <Words role="heading" aria-level={2} bold>
-            {sharedUnit ? `${title}, ${sharedUnit}` : title}
-          </Words>
-          <View aria-hidden style={styles.heads}>
-            {heads.map((head, at) => (
-              <View key={at} style={{ width: widths[at] }}>
-                {[head, !sharedUnit && units[at]].map((line, index) =>
-                  line ? (
-                    <Fitted
-                      key={index}
-                      bold={index === 0}
-                      size={12}
-                      width={(widths[at] ?? 0) - 3}
-                      tone="muted"
-                      style={styles.cell}
-                    >
-                      {line}
-                    </Fitted>
-                  ) : null,
-                )}
-              </View>
-            ))}
-          </View>
-          {rows.slice(0, most).map((row, index) => (
-            <Row
-              key={index}
-              row={row}
-              id={rowKey(id, index)}
-              heads={heads}
-              nameWidth={nameWidth}
-              widths={widths}
-              isLit={lit === rowKey(id, index)}
-              onLight={onLight}
-            />
-          ))}
-        </>
-      )}
+      <Words role="heading" aria-level={2} bold>
+        {sharedUnit ? `${title}, ${sharedUnit}` : title}
+      </Words>
+      {rows.slice(0, most).map((row, index) => (
+        <Fragment key={index}>
+          {index % ROWS_UNDER_HEADS === 0 &&
+            (index === 0 || index < rows.length - 1) &&
+            headLine}
+          <Row
+            row={row}
+            id={rowKey(id, index)}
+            heads={heads}
+            nameWidth={nameWidth}
+            widths={widths}
+            inFeet={inFeet}
+            isLit={lit === rowKey(id, index)}
+            onLight={onLight}
+          />
+        </Fragment>
+      ))}
     </Card>
   );
 }

@@ -167,7 +167,12 @@ export function inputText(
   if (
     isReadable &&
     !isKeys &&
-    !(measure.scaleIn && 'recalled' in input && input.recalled.style)
+    !(
+      measure.scaleIn &&
+      !measure.converts &&
+      'recalled' in input &&
+      input.recalled.style
+    )
   ) {
     return measure.text(value, {
       settings,

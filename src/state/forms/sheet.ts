@@ -229,3 +229,9 @@ export const isEmpty = ({ values, columns, texts }: Sheet): boolean =>
 /** Whether a typed value has taken the place of the choice. */
 export const isOverridden = ({ presets = '' }: Choice, sheet: Sheet): boolean =>
   isFilled(sheet.values[presets]);
+
+/** Puts these choices back to their defaults. */
+export const withoutChoices = (sheet: Sheet, ids: readonly string[]): Sheet =>
+  ids.some(id => id in sheet.choices)
+    ? { ...sheet, choices: omit(sheet.choices, ids) }
+    : sheet;

@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import { all, create } from 'mathjs';
-import { pressureRatio } from './air';
-import { decimal, PI, real, Real } from './real';
+import { findRoot } from './findRoot';
+import { integrate } from './integrate';
+import { ln, power } from './power';
+import { approximately, decimal, PI, real, Real } from './real';
 import { acos, asin, atan, cos, sin, tan } from './trig';
-import { METRES } from './units';
 
 const big = create(all, { number: 'BigNumber', precision: 80 });
 
@@ -35,12 +36,9 @@ test.each([
     0,
     99,
   ],
-  [
-    '(1 - 6.8754e-6 * x) ^ 5.2559',
-    x => pressureRatio(x.times(METRES.ft)),
-    -1500,
-    20000,
-  ],
+  ['log(x)', ln, 0.001, 1e6],
+  ['x ^ 5.2559', x => power(x, real(5.2559)), 0.001, 50],
+  ['x ^ -0.625', x => power(x, real(-0.625)), 0.001, 1e4],
 ])(
   '%s is within its error bound of 80-digit arithmetic',
   (formula, ours, min, max) => {
@@ -78,4 +76,29 @@ test('a fraction that outgrows its limit keeps its value to 40 digits', () => {
   }
   expect(value.error).toBeGreaterThan(0);
   expectWithinBound(value, '1.00000000000001 ^ 200');
+});
+
+test('a double of any size becomes a value, and one with an error bound rounds a near tie away from zero', () => {
+  expect(real(1.5e-7).times(1e7).compare(1.5)).toBe(0);
+  expect(
+    [1e-9, 1e-15].map(error => approximately(2.5 - 1e-12, error).round()),
+  ).toEqual([3n, 2n]);
+  expect(() => approximately(NaN, 0)).toThrow();
+});
+
+test('a root is found to the last digits, large or small, or refused', () => {
+  for (const square of [2e-12, 2, 2e12]) {
+    expect(
+      findRoot(x => x * x - square, 1e-9, 1e9) / Math.sqrt(square),
+    ).toBeCloseTo(1, 14);
+  }
+  expect(() => findRoot(x => x + 1, 1, 2)).toThrow();
+});
+
+test('an area is found under a smooth curve, and under a sharp peak', () => {
+  expect(integrate(Math.sin, 0, Math.PI)).toBeCloseTo(2, 10);
+  expect(integrate(x => 0.01 / (1e-4 + x * x), -0.3, 0.2)).toBeCloseTo(
+    Math.atan(30) + Math.atan(20),
+    8,
+  );
 });

@@ -79,15 +79,20 @@ export const air = (kind: Kind, scales: Scales, sent: Sent = {}): Measure => ({
 const plain = (label: string, decimals = 1): Measure =>
   air('none', both(scale(label, ONE, decimals)));
 
-export const decimalLength = (inchDecimals: number, mmDecimals = 1): Measure =>
-  air(
+export const decimalLength = (
+  inchDecimals: number,
+  mmDecimals = 1,
+): Measure => ({
+  scaleIn: TAPE.scaleIn,
+  ...air(
     'length',
     {
       ip: scale('IN', METRES.in, inchDecimals),
       si: scale('MM', METRES.mm, mmDecimals),
     },
     { style: 'decimal', ip: 'in', si: 'mm' },
-  );
+  ),
+});
 
 export const AIRFLOW = air('flow', AIR_SCALES.flow);
 export const VELOCITY = air('speed', AIR_SCALES.speed);

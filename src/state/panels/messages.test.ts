@@ -106,6 +106,42 @@ test.each([
     { width: '24', height: '12', holeCount: '4' },
     'Error. Holes: Must be from 5 to 7',
   ],
+  [
+    'outlets',
+    { designs: ['200', '', '100'], readings: ['90'] },
+    'Outlet 2, Design: No value yet',
+  ],
+  ['unit', { inlet: '.5', afterFilter: '.2' }, 'Error. After filter:'],
+  [
+    'tee',
+    { diameter: '12', main: '10' },
+    "Error. Branch: Can't be larger than its main",
+  ],
+  [
+    'goredElbow',
+    { diameter: '12', radius: '6' },
+    'Error. Centerline radius: Must be more than half',
+  ],
+  [
+    'goredElbow',
+    { diameter: '12', radius: '18', pieces: '1' },
+    'Error. Pieces: An elbow takes',
+  ],
+  [
+    'elbow',
+    { width: '12', throatRadius: '0' },
+    'Error. Throat radius: With no radius',
+  ],
+  [
+    'ductSize',
+    { cfm: '5', diameter: '24' },
+    'Error. Airflow: The air is too slow',
+  ],
+  [
+    'ductSize',
+    { friction: '1 ee 9 neg', diameter: '4' },
+    'Error. Friction: The air is too slow',
+  ],
 ])('%s with %j names the field and the cause', (id, inputs, wanted) => {
   const { headline, advice } = failureMessage(
     formById(id),
@@ -141,7 +177,7 @@ test.each([
     { arc: '20 IN' },
   ],
   ['polar', { x: '3 neg', y: '4 neg' }, {}, { angle: '-126.8699°' }],
-  ['polar', { x: '3 neg', y: '3 neg', angle: '225' }, {}, { angle: '225°' }],
+  ['polar', { x: '3 neg', y: '3 neg', angle: '225' }, {}, { angle: '-135°' }],
   ['ratios', { angle: '90' }, {}, { sin: '1', cos: '0' }],
   [
     'stair',
@@ -178,7 +214,7 @@ test.each([
   expect(solved(id, inputs, settings).results).toMatchObject(results);
 });
 
-test('the oldest value left gives way, and a new one never does', () => {
+test('a kept value gives way, and a new one never does', () => {
   expect(
     solved(
       'triangle',
@@ -188,12 +224,11 @@ test('the oldest value left gives way, and a new one never does', () => {
     ),
   ).toMatchObject({
     results: { c: '13-9/16 IN' },
-    caveats: ['twoTriangles', 'replaced'],
+    caveats: ['twoTriangles'],
   });
   expect(
-    solved('rightTriangle', { diagonal: '5' }, {}, { run: '9', rise: '3' })
-      .results.run,
-  ).toBe('4 IN');
+    solved('rightTriangle', { diagonal: '5' }, {}, { run: '9', rise: '3' }),
+  ).toEqual({ asks: ['run', 'rise'] });
   expect(
     solved('circle', { radius: '5.01' }, {}, { diameter: '10' }).results.area,
   ).toBe('78.8543 SQ IN');
@@ -223,8 +258,8 @@ test('the answers say what they used that is out of sight, defaults included', (
     bhp1: '2',
   };
   expect(
-    inOneLine(usedOutOfSight(answersOf(outcomeFor('fanLaws', inputs)), en)),
+    inOneLine(usedOutOfSight(answersOf(outcomeFor('fanLaws', inputs)), [], en)),
   ).toBe(
-    'Motor power 5 HP · Frequency (Now) 50 HZ · Rated frequency 60 HZ · Altitude (Now) 0 FT · Air temp (Now) 70 °F · Belt or VFD VFD',
+    'Drive VFD · Motor power 5 HP · Frequency (Now) 50 HZ · Rated frequency 60 HZ',
   );
 });

@@ -1,5 +1,6 @@
-import released from '../../../tests/fixtures/storage-v1.json';
-import current from '../../../tests/fixtures/storage-v2.json';
+import format1 from '../../../tests/fixtures/storage-v1.json';
+import format2 from '../../../tests/fixtures/storage-v2.json';
+import current from '../../../tests/fixtures/storage-v3.json';
 import { mockStorage, textsOf } from '../../../tests/mockStorage';
 import { shownValue } from '../calculator/draft';
 import { parseKeys } from '../calculator/keys';
@@ -31,7 +32,7 @@ const row = expression => ({
   result,
 });
 const named = name => ({ name, note: '' });
-const texts = textsOf(released);
+const texts = textsOf(format1);
 
 async function start(
   stored = {},
@@ -77,7 +78,7 @@ function expectFormat1Whole({ rows, only, troubles }) {
   expect(
     rows('saved').map(({ name, note, createdAt }) => [name, note, createdAt]),
   ).toEqual(
-    released.saved.data.map(({ name, note, createdAt }) => [
+    format1.saved.data.map(({ name, note, createdAt }) => [
       name,
       note,
       createdAt,
@@ -92,12 +93,12 @@ function expectFormat1Whole({ rows, only, troubles }) {
         : [made.expression, made.text],
     ),
   ).toEqual(
-    released.history.data.map(({ expression, displayText }) => [
+    format1.history.data.map(({ expression, displayText }) => [
       expression,
       displayText,
     ]),
   );
-  expect(only('settings')).toEqual(released.settings.data);
+  expect(only('settings')).toEqual(format1.settings.data);
   expect(recalled(only('memory'), '* 7 - 10 ft = conv mm')).toBe('0 MM');
 }
 
@@ -119,7 +120,7 @@ test('format 1 opens whole, twice running, and its inputs give the answers that 
 });
 
 test('a migration that is cut off at any write loses nothing', async () => {
-  const writes = released.history.data.length + released.saved.data.length + 2;
+  const writes = format1.history.data.length + format1.saved.data.length + 2;
   for (let allowed = 0; allowed <= writes; allowed++) {
     const storage = mockStorage(new Map(Object.entries(texts)));
     let left = allowed;
@@ -140,8 +141,8 @@ test('a migration that is cut off at any write loses nothing', async () => {
   }
 });
 
-const withData = (key, data) => JSON.stringify({ ...released[key], data });
-const [one, two, three] = released.saved.data;
+const withData = (key, data) => JSON.stringify({ ...format1[key], data });
+const [one, two, three] = format1.saved.data;
 
 test('what format 1 misread opens as typed, and what only its text told is kept', async () => {
   const typed = {
@@ -177,6 +178,57 @@ test('what format 1 misread opens as typed, and what only its text told is kept'
   ]);
 });
 
+test('a migration that is resumed leaves alone a row that was changed since', async () => {
+  const first = await start(texts);
+  const [id] = newestFirst(first.valuesOn('saved').keys());
+  first.database.editSaved(id, named('Renamed'));
+  await settle();
+  first.storage.items.set('saved', texts.saved);
+  expect((await start({}, first.storage)).names()).toEqual([
+    'Renamed',
+    two.name,
+    three.name,
+  ]);
+});
+
+test("format 1's warnings open under names that have words today", async () => {
+  const solved = format1.history.data.find(
+    made => made.solve?.functionKey === 'fanLaws',
+  );
+  const notes = ['overAmps', 'ampsOnVfd', 'noFrequency', 'motorOverloaded'];
+  const { rows } = await start({
+    history: withData('history', [
+      { ...solved, solve: { ...solved.solve, notes } },
+    ]),
+  });
+  expect(
+    rows('history')[0].notes.map(({ note, tone }) => [
+      formById('fanLaws').words.en.notes[note][0],
+      tone,
+    ]),
+  ).toEqual([
+    ['Motor overloaded as it stands', 'red'],
+    [expect.stringMatching(/amps not checked/i), 'amber'],
+    ['Motor not checked', 'amber'],
+    ['Motor overloaded', 'red'],
+  ]);
+});
+
+function expectFanAndCalculator(rows, valuesOn, shown) {
+  const fan = rows('saved').find(({ before }) => before?.length);
+  expect(
+    [...fan.before, ...fan.sheets]
+      .filter(({ form }) => form === 'traverse')
+      .map(sheet => solve(sheet).textOf('cfm')),
+  ).toEqual(['4272 CFM', '4593.6 CFM']);
+  expect(
+    mainLine(
+      unpackCalculator(valuesOn('work').get('calculator')).calculation,
+      DEFAULT_SETTINGS,
+    ),
+  ).toBe(shown);
+}
+
 const sortedKeys = (_, value) =>
   value && typeof value === 'object' && !Array.isArray(value)
     ? Object.fromEntries(
@@ -187,7 +239,7 @@ const sortedKeys = (_, value) =>
 test.each([
   ['as written', undefined],
   ['with the keys of its JSON sorted', sortedKeys],
-])('format 2 opens whole, %s', async (_, replacer) => {
+])('format 3 opens whole, %s', async (_, replacer) => {
   const stored = Object.fromEntries(
     Object.entries(current).map(([key, value]) => [
       key,
@@ -207,18 +259,45 @@ test.each([
     under('history/'),
     under('memory/'),
   ]);
-  const [fan] = rows('saved');
+  expectFanAndCalculator(rows, valuesOn, '3 FT');
+});
+
+test('format 2 opens whole, and its jobs give the answers that they gave', async () => {
+  const stored = textsOf(format2);
+  const { rows, valuesOn, troubles, storage } = await start(stored);
+  expect([troubles, Object.fromEntries(storage.items)]).toEqual([[], stored]);
+  for (const shelf of ['history', 'saved']) {
+    const old = Object.keys(format2)
+      .filter(key => key.startsWith(`${shelf}/`))
+      .sort()
+      .reverse()
+      .map(key => format2[key].data);
+    expect(rows(shelf)).toMatchObject(
+      old.map(({ sheets, before, ...rest }) => {
+        const upgraded = all =>
+          all.map(({ form, choices, typed, items }) => ({
+            form,
+            choices,
+            values: typed.map(({ field, input }) => ({ field, input })),
+            columns:
+              items.length > 0 ? [{ field: 'readings', cells: items }] : [],
+          }));
+        return sheets
+          ? { ...rest, sheets: upgraded(sheets), before: upgraded(before) }
+          : rest;
+      }),
+    );
+  }
+  for (const { sheets, form, results } of rows('history').filter(
+    ({ form: id }) => id && id !== 'velocity',
+  )) {
+    const { textOf } = solve(sheets.find(sheet => sheet.form === form));
+    expect(textOf(results[0].field)).toBe(results[0].text);
+  }
   expect(
-    [...fan.before, ...fan.sheets]
-      .filter(({ form }) => form === 'traverse')
-      .map(sheet => solve(sheet).textOf('cfm')),
-  ).toEqual(['4272 CFM', '4593.6 CFM']);
-  expect(
-    mainLine(
-      unpackCalculator(valuesOn('work').get('calculator')).calculation,
-      DEFAULT_SETTINGS,
-    ),
-  ).toBe('3 FT');
+    valuesOn('work').get('fan').forms[0].sheet.columns[0].newRows,
+  ).toHaveLength(10);
+  expectFanAndCalculator(rows, valuesOn, '3 FT');
 });
 
 test.each([
@@ -282,7 +361,7 @@ test.each([
   },
 );
 
-test('a damaged row of format 2 costs that row alone', async () => {
+test('a damaged row costs that row alone', async () => {
   const stored = textsOf(current);
   const key = Object.keys(stored).find(name => name.startsWith('saved/'));
   const { names, storage } = await start({
@@ -368,7 +447,7 @@ test('a rejected read is not an empty store, and what was done meanwhile is merg
   storage.rejects.reads = false;
   await settle();
   const later = await start({}, storage);
-  expect(later.rows('history')).toHaveLength(released.history.data.length + 1);
+  expect(later.rows('history')).toHaveLength(format1.history.data.length + 1);
   expect(later.only('settings')).toMatchObject({ decimals: 2, language: 'es' });
 });
 
@@ -403,7 +482,7 @@ test('an item is renamed or updated in place, and deleted History rows come back
   const later = await start({}, storage);
   expect(later.names()).toEqual(['Updated', two.name, 'Plenum B']);
   expect(later.rows('history').map(({ createdAt }) => createdAt)).toEqual(
-    released.history.data.map(({ createdAt }) => createdAt),
+    format1.history.data.map(({ createdAt }) => createdAt),
   );
 });
 
@@ -426,10 +505,18 @@ test('1,000 traverses of 200 readings fit, a save writes only itself, and one mo
   const { database, storage } = await start();
   const sheet = {
     form: 'traverse',
-    typed: [],
+    values: [],
     choices: {},
-    items: Array(200).fill({ keys: '0.125', per: 32, si: true }),
-    newItems: [],
+    columns: [
+      {
+        field: 'readings',
+        cells: Array(200).fill({ keys: '0.125', per: 32, si: true }),
+        newRows: [],
+      },
+    ],
+    texts: {},
+    measuredAt: null,
+    defaultsFor: null,
   };
   const job = {
     kind: 'inputs',
@@ -437,6 +524,7 @@ test('1,000 traverses of 200 readings fit, a save writes only itself, and one mo
     form: 'traverse',
     sheets: [sheet],
     before: [sheet],
+    details: {},
   };
   for (let count = 1; count < 1000; count++) {
     database.save(job, named(`AHU-${count}`));

@@ -2,7 +2,7 @@
 import { Form } from '../forms/define/form';
 import { focusOn } from '../forms/edit/editor';
 import { submit } from '../forms/edit/submit';
-import { Input } from '../forms/input';
+import { Input, inputKey } from '../forms/input';
 import {
   BLANK_JOB,
   editorIn,
@@ -10,19 +10,21 @@ import {
   sheetIn,
   withEditor,
 } from '../forms/job/job';
-import { Solving, solveWithout } from '../forms/job/solveJob';
-import { mapValues } from '../forms/sheet';
+import { solveAsAnother, Solving, solveWithout } from '../forms/job/solveJob';
+import { cellsOf, isFilled, mapValues } from '../forms/sheet';
 import { solutionOf } from '../forms/solve/solve';
 import { fanLaws } from '../panels/fan/fanLaws/form';
-import { Source } from '../panels/fan/job/link';
+import { Source, sourceOf } from '../panels/fan/job/link';
 import {
   clearReadings,
   DriveSetting,
   formInError,
   isMeasured,
+  keepFirstPass,
   measureAgain,
   readAgain,
   take,
+  withFactorsWanted,
   withFirstPass,
 } from '../panels/fan/job/steps';
 import { outlets } from '../panels/fan/outlets/form';
@@ -43,9 +45,12 @@ import {
   showTab,
   tabOf,
 } from './jobs';
+import { notify } from './notices';
 
 /** Where Balance keeps its step. */
 export const BALANCE = 'balance';
+/** The readings that the step is for. */
+const BALANCED = 'balanced';
 
 export const fanJob = (): Job => jobOf(fanLaws);
 
@@ -91,6 +96,17 @@ export function solveAsSameFan(
   return solveWithout(next, form, [], settings);
 }
 
+export const solveAsAnotherFan = (
+  job: Job,
+  form: Form,
+  settings: Settings,
+): Solving =>
+  solveAsAnother(
+    form === outlets ? withFactorsWanted(job) : job,
+    form,
+    settings,
+  );
+
 /** Goes to the form that has an error, and says whether there was one. */
 export function showAnyError(): boolean {
   const form = formInError(fanJob(), currentSettings());
@@ -101,13 +117,12 @@ export function showAnyError(): boolean {
   return form !== undefined;
 }
 
-/** Goes to the first table that had readings, unless it is told which, or the setting is still to be typed. */
+/** Goes to the table that gives the airflow, or else the first that had readings, unless it is told which, or the setting is still to be typed. */
 export function startMeasuringAgain(
   setting: DriveSetting | null,
   set: Input | null | 'ask',
-  startAt = [traverse, outlets].find(form =>
-    isMeasured(sheetIn(fanJob(), form), form),
-  ),
+  startAt = sourceOf(fanJob(), 'cfm1')?.form ??
+    [traverse, outlets].find(form => isMeasured(sheetIn(fanJob(), form), form)),
 ): void {
   showTab('fan', (set !== 'ask' && startAt ? startAt : fanLaws).id);
   setJob(fanLaws, keptInHistory(fanJob()));
@@ -136,13 +151,38 @@ export function goToBalanceStep(step: number): void {
   );
 }
 
+/** Goes on from where it stopped, unless a reading has changed since. Dampers are about to move, so the first pass is kept. */
+export function startBalancing(): void {
+  const readings = cellsOf(editorOf(outlets).sheet, 'readings')
+    .map(cell => cell && inputKey(cell.input))
+    .join();
+  const solution = solutionOf(
+    outlets,
+    editorOf(outlets).sheet,
+    currentSettings(),
+  );
+  const at = Number(tabOf(BALANCE) ?? 0);
+  const goesOn =
+    tabOf(BALANCED) === readings &&
+    solution &&
+    stepsOf(solution)[at]?.does === 'set';
+  setTab(BALANCED, readings);
+  setJob(outlets, keepFirstPass(fanJob(), currentSettings()));
+  goToBalanceStep(goesOn ? at : 0);
+}
+
 /** A reading that is being typed is taken first, so that the target it gives is seen before the next damper. */
 export function advanceBalance(): void {
   const { sheet, selected } = editorOf(outlets);
   const solution = solutionOf(outlets, sheet, currentSettings());
   const at = Number(tabOf(BALANCE) ?? 0);
-  const staysHere =
-    !solution || (!selected && stepsOf(solution)[at]?.does === 'set');
+  const does = solution && stepsOf(solution)[at]?.does;
+  // Every target rests on what the key reads once it has been opened.
+  const needsKey = does === 'openKey' && !isFilled(sheet.values.keyAgain);
+  const staysHere = !solution || needsKey || (!selected && does === 'set');
+  if (needsKey) {
+    notify('readKeyFirst');
+  }
   goToBalanceStep(staysHere ? at : at + 1);
 }
 

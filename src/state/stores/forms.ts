@@ -1,7 +1,8 @@
 /** What the user does to a form. */
+import { measureAt } from '../forms/cells';
 import { Table } from '../forms/define/field';
 import { Form } from '../forms/define/form';
-import { columnsOf, variantOf } from '../forms/define/layout';
+import { choicesIn, columnsOf, variantOf } from '../forms/define/layout';
 import { choose } from '../forms/edit/choose';
 import {
   Editor,
@@ -17,7 +18,14 @@ import { fill } from '../forms/edit/script';
 import { editorFor } from '../forms/edit/submit';
 import { BLANK_JOB, Job, withEditor } from '../forms/job/job';
 import { Question, solveJob, Solving } from '../forms/job/solveJob';
-import { MOST_ROWS, withRowMoved, withText } from '../forms/sheet';
+import {
+  isFilled,
+  isOverridden,
+  MOST_ROWS,
+  valueAt,
+  withRowMoved,
+  withText,
+} from '../forms/sheet';
 import { jobKindOf, panelOf } from '../panels';
 import { DEFAULT_SETTINGS, Settings } from '../settings';
 import { ONLY } from '../storage/database';
@@ -56,6 +64,26 @@ function stampFirm(form: Form): void {
   }
 }
 
+/** Whether a key in one cell has given another in its row a different unit. */
+function changesUnitInRow(
+  form: Form,
+  before: Editor,
+  { sheet, focus }: Editor,
+): boolean {
+  const variant = variantOf(form, sheet.choices);
+  return (
+    typeof focus !== 'string' &&
+    focus.row !== undefined &&
+    variant.inputs.some(
+      field =>
+        field.measureBy &&
+        isFilled(valueAt(sheet, { id: field.id, row: focus.row })) &&
+        measureAt(variant, sheet, field, focus.row) !==
+          measureAt(variant, before.sheet, field, focus.row),
+    )
+  );
+}
+
 /** Gives the way to make it as if the key had never been touched. */
 export function pressPadKey(form: Form, key: PadKey): () => void {
   const [job, before] = [jobOf(form), editorOf(form)];
@@ -71,12 +99,18 @@ export function pressPadKey(form: Form, key: PadKey): () => void {
     typeof editor.focus !== 'string' &&
     editor.focus.row !== undefined;
   if (clearsCell) {
-    editWithUndo(form, 'cellCleared', editor);
+    editWithUndo(
+      form,
+      changesUnitInRow(form, before, editor) ? 'rowRelabelled' : 'cellCleared',
+      editor,
+    );
   } else {
     edit(form, () => editor);
   }
   if (refusal) {
     notify(refusal);
+  } else if (!clearsCell && changesUnitInRow(form, before, editor)) {
+    notify('rowRelabelled');
   } else if (
     key !== 'back' &&
     editor.sheet.measuredAt !== before.sheet.measuredAt
@@ -94,6 +128,12 @@ export function chooseOption(form: Form, id: string, option: string): void {
   );
   if (isRelabelled) {
     editWithUndo(form, 'columnRelabelled', next);
+  } else if (
+    choicesIn(form.layout).some(
+      choice => choice.id === id && isOverridden(choice, editor.sheet),
+    )
+  ) {
+    editWithUndo(form, 'valueReplaced', next);
   } else {
     edit(form, () => next);
   }
@@ -101,23 +141,22 @@ export function chooseOption(form: Form, id: string, option: string): void {
 
 export type Solver = (job: Job, form: Form, settings: Settings) => Solving;
 
-/** Solves, by default with nothing yet answered. Gives what must be asked first, if anything. */
+/** Solves, by default with nothing yet answered. Gives what must be asked first, or the job that this one has ended. */
 export function solveForm(
   panel: PanelId,
   form: Form,
   solve: Solver = solveJob,
-): Question | undefined {
+): { question?: Question; ended?: Job } {
   const was = jobOf(form);
   const solving = solve(was, form, currentSettings());
   withdrawUndo();
   if (solving.question) {
     setJob(form, linked(form, solving.job, was, form));
-    return solving.question;
+    return { question: solving.question };
   }
-  const { job, ended } = solving;
-  if (ended) {
-    keptInHistory(linked(form, ended, was));
-  }
+  const { job } = solving;
+  const ended =
+    solving.ended && keptInHistory(linked(form, solving.ended, was));
   setJob(
     form,
     withSolveRecorded(
@@ -129,7 +168,7 @@ export function solveForm(
   if (ended) {
     stampFirm(form);
   }
-  return undefined;
+  return { ended };
 }
 
 export const startNewJob = (form: Form): void =>

@@ -114,8 +114,11 @@ export function edit(form: Form, change: (editor: Editor) => Editor): void {
   if (next.sheet !== editor.sheet) {
     withdrawUndo();
   }
-  if (next !== editor) {
-    setJob(form, linked(form, withEditor(job, form, next), job, form));
+  const edited = withEditor(job, form, next);
+  if (next.sheet !== editor.sheet || next.solve !== editor.solve) {
+    setJob(form, linked(form, edited, job, form));
+  } else if (next !== editor) {
+    setJob(form, edited);
   }
 }
 

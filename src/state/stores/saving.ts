@@ -18,14 +18,19 @@ export interface ToSave {
   readonly content: SavedContent;
   /** For a job, one of its forms. */
   readonly form?: Form;
+  /** For a job that is no longer open, the item that it came from. */
+  readonly item?: Job['saved'];
 }
 
 export const savedItem = (id: string): SavedRecord | undefined =>
   database.saved.store.getState().values.get(id);
 
 /** The item that a job may update. */
-export const itemOf = ({ form }: Pick<ToSave, 'form'>): Job['saved'] => {
-  const saved = form && jobOf(form).saved;
+export const itemOf = ({
+  form,
+  item,
+}: Omit<ToSave, 'content'>): Job['saved'] => {
+  const saved = form ? jobOf(form).saved : item;
   return saved && database.saved.ids().includes(saved.id) ? saved : null;
 };
 
@@ -75,6 +80,15 @@ export function jobToSave(
         },
   );
 }
+
+export const endedJobToSave = (
+  panel: string,
+  form: Form,
+  job: Job,
+): ToSave => ({
+  content: { kind: 'inputs', ...packJob(panel, form.id, job) },
+  item: job.saved,
+});
 
 /** Whether something else, such as another browser tab, has changed the item since the job was opened. */
 export async function hasChangedElsewhere({

@@ -3,7 +3,13 @@ import { withLabel } from '../format/scales';
 import { Form } from '../forms/define/form';
 import { answersOf } from '../forms/present/answers';
 import { noteMessage, ownWarnings } from '../forms/present/messages';
-import { Figure, linesOf, nameOf, typedFigures } from '../forms/present/names';
+import {
+  Figure,
+  figureIn,
+  linesOf,
+  nameOf,
+  typedFigures,
+} from '../forms/present/names';
 import { solutionOf } from '../forms/solve/solve';
 import { formById, panelOf } from '../panels';
 import { JOB_WORDS } from '../panels/fan/job/words';
@@ -32,6 +38,27 @@ const phrasesOf = (
   figures: readonly Figure[],
   strings: Strings,
 ): string[] => linesOf(form, figures, strings).map(line => line.join(' '));
+
+/** A fitting is known by its sizes, and has too many to name each. */
+function inputPhrases(
+  form: Form,
+  typed: readonly Figure[],
+  strings: Strings,
+): string[] {
+  const sizes = typed.filter(
+    ({ text }) => form.pattern && /\d (IN|FT|[CM]?M)$/.test(text),
+  );
+  return [
+    sizes
+      .map(({ text }, at) => (at < sizes.length - 1 ? figureIn(text) : text))
+      .join(' × '),
+    ...phrasesOf(
+      form,
+      typed.filter(figure => !sizes.includes(figure)),
+      strings,
+    ),
+  ];
+}
 
 const titleOf = (form: Form, panel: string | null, strings: Strings): string =>
   `${strings.panels[panelOf(form, panel)]}: ${form.words[strings.language].name}`;
@@ -85,7 +112,10 @@ export function historySummary(
         strings,
       ).headline,
     },
-    phrases: phrasesOf(form, typed, strings),
+    phrases: [
+      record.details.project ?? '',
+      ...inputPhrases(form, typed, strings),
+    ],
   };
 }
 
@@ -100,7 +130,9 @@ function fanSummary(
   const [measured] = (section?.rows ?? []).flatMap(
     ({ name, unit, figures }) => {
       const figure = figures[figures.length - 1];
-      return figure && unit !== '%' ? `${name} ${withLabel(figure, unit)}` : [];
+      return figure && unit && unit !== '%'
+        ? `${name} ${withLabel(figure, unit)}`
+        : [];
     },
   );
   const isMeasured = report.figures.fan.rows.some(({ figures }) =>
@@ -144,7 +176,7 @@ function jobSummary(
     phrases: [
       form.words[strings.language].name,
       item.note,
-      ...phrasesOf(
+      ...inputPhrases(
         form,
         typedFigures(form, solution?.sheet ?? sheet, settings),
         strings,

@@ -1,4 +1,5 @@
 /** What a tap does on the tape. Its keys go through the calculator, where each shows at once. */
+import { BLANK } from '../calculator/calculation';
 import { Calculator } from '../calculator/reducer';
 import { startRetyping, tapeWhile } from '../calculator/retyping';
 import { Tape, tapeOf, withoutLine } from '../calculator/tape';
@@ -9,6 +10,7 @@ import {
   showing,
   useCalculator,
 } from './calculator';
+import { notify } from './notices';
 
 /** `chosen` is −1 while no line is. */
 export const tapeIn = ({
@@ -27,8 +29,20 @@ export function finishRetyping(): void {
   }
 }
 
+let beforeRetyping = BLANK;
+
+/** Done, with the line as it was on offer. */
+export function confirmLine(): void {
+  const [{ retyping }, before] = [useCalculator.getState(), beforeRetyping];
+  finishRetyping();
+  if (retyping?.isChanged) {
+    notify('lineRetyped', () => show(showing(before)));
+  }
+}
+
 export function chooseLine(index: number): void {
   const state = useCalculator.getState();
+  beforeRetyping = state.calculation;
   finishRetyping();
   show({
     ...showing(state.calculation),

@@ -13,7 +13,7 @@ import { GUTTER, usePageHeight } from '../../components/theme';
 import { fieldIn } from '../../state/forms/define/layout';
 import { PadKey } from '../../state/forms/edit/pad';
 import { answersOf } from '../../state/forms/present/answers';
-import { failureMessage } from '../../state/forms/present/messages';
+import { failureMessage, messagesOf } from '../../state/forms/present/messages';
 import { figureIn } from '../../state/forms/present/names';
 import { cellOf, viewOf } from '../../state/forms/present/view';
 import { without } from '../../state/forms/sheet';
@@ -97,7 +97,7 @@ export function BalancePane(): ReactNode {
         <BalanceCard
           answers={answers}
           step={step}
-          isPending={!editor.selected || failed}
+          isPending={step.does === 'set' && (!editor.selected || failed)}
           compact={compact}
         />
         {!isOver && (
@@ -149,7 +149,11 @@ export function BalancePane(): ReactNode {
           message={
             failed && editor.selected
               ? failureMessage(outlets, sheet, outcome, settings, strings)
-              : undefined
+              : editor.selected
+                ? messagesOf(answers, sheet, strings).find(
+                    ({ id }) => id === 'oddKey',
+                  )
+                : undefined
           }
         />
       )}

@@ -9,7 +9,7 @@ import { EmptyState } from '../../components/lists/EmptyState';
 import { GUTTER } from '../../components/theme';
 import { MAX_NOTE } from '../../state/naming';
 import { fanLaws } from '../../state/panels/fan/fanLaws/form';
-import { hasMeasurements } from '../../state/panels/fan/job/steps';
+import { formInDoubt, hasMeasurements } from '../../state/panels/fan/job/steps';
 import { JOB_WORDS } from '../../state/panels/fan/job/words';
 import { outlets } from '../../state/panels/fan/outlets/form';
 import { fanRows, outletRows } from '../../state/panels/fan/report/csv';
@@ -25,7 +25,7 @@ import {
   useSettings,
   useStrings,
 } from '../../state/stores/data';
-import { useJob } from '../../state/stores/jobs';
+import { showTab, useJob } from '../../state/stores/jobs';
 import {
   lastProject,
   openFan,
@@ -79,6 +79,24 @@ export function ReportPane(): ReactElement {
   const fans = [() => openFan(job, firm)];
   const title = job.name || REPORT_WORDS[language].untitled;
   const isEmpty = !hasMeasurements(job) && !job.before;
+  const doubted = formInDoubt(job, settings);
+  if (doubted) {
+    const { name } = doubted.words[language];
+    return (
+      <EmptyState
+        icon="fan"
+        title={words.isSameFan}
+        hint={words.solveFirst(name)}
+      >
+        <TextButton
+          testID="open-doubted"
+          filled
+          label={name}
+          onPress={() => showTab('fan', doubted.id)}
+        />
+      </EmptyState>
+    );
+  }
   const more: (Action | false)[] = [
     report.outlets.rows.length > 1 && {
       testID: 'share-outlets',

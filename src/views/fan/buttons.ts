@@ -9,7 +9,7 @@ import { outlets } from '../../state/panels/fan/outlets/form';
 import { rowsToSet } from '../../state/panels/fan/outlets/walk';
 import {
   clearReadingsOf,
-  goToBalanceStep,
+  startBalancing,
   startNewFan,
 } from '../../state/stores/fan';
 import { showTab } from '../../state/stores/jobs';
@@ -46,7 +46,7 @@ export function jobActions(
     balance: {
       testID: 'balance',
       label: words.balance,
-      onPress: () => goToBalanceStep(0),
+      onPress: startBalancing,
     },
     report: {
       testID: 'open-report',
@@ -90,9 +90,10 @@ export function fanButtons(
   const next =
     form === fanLaws
       ? measureAgain
-      : (has('outOfProportion') && mayBalance) ||
+      : (has('deadOutlet') && readAgain) ||
+        (has('outOfProportion') && mayBalance) ||
         (has('balanced') ? report : (take ?? report));
-  const first = form === outlets ? readAgain : working;
+  const first = form === outlets && next !== readAgain ? readAgain : working;
   return {
     main: [first, { ...next, filled: true }],
     more: present(mayBalance, take, working, clear, newFan).filter(

@@ -4,13 +4,13 @@ import { OptionsDialog } from '../../components/dialogs/OptionsDialog';
 import { Phrases } from '../../components/Phrases';
 import { Words } from '../../components/Words';
 import { Form } from '../../state/forms/define/form';
-import { solveAsAnother } from '../../state/forms/job/solveJob';
 import { Line, linesOf, wordsOf } from '../../state/forms/present/names';
 import { fanLaws } from '../../state/panels/fan/fanLaws/form';
 import { Source } from '../../state/panels/fan/job/link';
 import {
   driveSettingOf,
   hasPlannedChange,
+  typedElsewhere,
   untiedValues,
 } from '../../state/panels/fan/job/steps';
 import { JOB_WORDS } from '../../state/panels/fan/job/words';
@@ -19,6 +19,7 @@ import { currentSettings, currentStrings } from '../../state/stores/data';
 import {
   fanJob,
   showAnyError,
+  solveAsAnotherFan,
   solveAsSameFan,
   startMeasuringAgain,
   startReadingAgain,
@@ -27,6 +28,9 @@ import {
 import { closeDialog, showDialog } from '../DialogScreen';
 import { AskStillUse } from '../panel/askAndSolve';
 import { afterUpdating } from '../saving/askToUpdate';
+
+/** With more, the answers would be out of view on a small phone. */
+const MOST_NAMED = 8;
 
 function sameFanDialog(
   lines: readonly Line[],
@@ -43,7 +47,16 @@ function sameFanDialog(
         { testID: 'other-fan', label: words.otherFan, onPress: onOther },
       ]}
     >
-      {lines.length > 0 && <Phrases label={words.holds} lines={lines} />}
+      {lines.length > 0 && (
+        <Phrases
+          label={words.holds}
+          lines={
+            lines.length > MOST_NAMED
+              ? [...lines.slice(0, MOST_NAMED), ['…', '']]
+              : lines
+          }
+        />
+      )}
       <Words size={13} tone="muted">
         {words.holdsMore}
       </Words>
@@ -51,11 +64,16 @@ function sameFanDialog(
   );
 }
 
-export const askIfSameFan: AskStillUse = (lines, solve) =>
+export const askIfSameFan: AskStillUse = (form, lines, solve) =>
   sameFanDialog(
-    lines,
+    [
+      ...lines,
+      ...typedElsewhere(fanJob(), form, currentSettings()).flatMap(
+        ([other, figures]) => linesOf(other, figures, currentStrings()),
+      ),
+    ],
     () => solve(solveAsSameFan),
-    () => solve(solveAsAnother),
+    () => solve(solveAsAnotherFan),
   );
 
 export function askAndTake(source: Source): void {
@@ -83,6 +101,11 @@ export function askAndMeasureAgain(startAt?: Form): void {
   const job = fanJob();
   const setting = driveSettingOf(job, currentSettings());
   const options = setting?.options ?? [];
+  // Read again has just asked.
+  if (startAt && !setting) {
+    startMeasuringAgain(null, null, startAt);
+    return;
+  }
   showDialog(
     <OptionsDialog
       title={setting ? words.whatWasSet : words.measureAgain}

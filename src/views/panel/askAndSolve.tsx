@@ -12,9 +12,11 @@ import { Solver, solveForm } from '../../state/stores/forms';
 import { editorOf } from '../../state/stores/jobs';
 import { PanelId } from '../../state/strings/catalogue';
 import { closeDialog, showDialog } from '../DialogScreen';
+import { askToUpdateEnded } from '../saving/askToUpdate';
 
 /** A panel's own way to ask whether kept values are still to be used. */
 export type AskStillUse = (
+  form: Form,
   lines: readonly Line[],
   solve: (solver: Solver) => void,
 ) => ReactElement;
@@ -42,7 +44,10 @@ export function askAndSolve(
   askStillUse?: AskStillUse,
   solver?: Solver,
 ): void {
-  const question = solveForm(panel, form, solver);
+  const { question, ended } = solveForm(panel, form, solver);
+  if (ended) {
+    askToUpdateEnded(panel, form, ended);
+  }
   if (!question) {
     return;
   }
@@ -57,6 +62,7 @@ export function askAndSolve(
   showDialog(
     question.asks === 'stillUse' ? (
       (askStillUse?.(
+        form,
         values.map(([, line]) => line),
         solve,
       ) ?? (

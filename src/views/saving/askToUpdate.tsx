@@ -2,12 +2,13 @@
 import { OptionsDialog } from '../../components/dialogs/OptionsDialog';
 import { Words } from '../../components/Words';
 import { Form } from '../../state/forms/define/form';
-import { isEdited } from '../../state/forms/job/job';
+import { isEdited, Job } from '../../state/forms/job/job';
 import { jobKindOf, panelOf } from '../../state/panels';
 import { Naming } from '../../state/storage/rows';
 import { currentStrings } from '../../state/stores/data';
 import { jobOf } from '../../state/stores/jobs';
 import {
+  endedJobToSave,
   freeName,
   hasChangedElsewhere,
   itemOf,
@@ -71,6 +72,31 @@ export async function update(
   then?.();
 }
 
+function askToUpdate(
+  name: string,
+  onUpdate: () => void,
+  onSkip: () => void,
+): void {
+  const { saved } = currentStrings();
+  showDialog(
+    <OptionsDialog
+      title={saved.updateQuestion(name)}
+      onClose={closeDialog}
+      options={[
+        {
+          testID: 'update-saved',
+          label: saved.update,
+          filled: true,
+          onPress: onUpdate,
+        },
+        { testID: 'skip-update', label: saved.skipUpdate, onPress: onSkip },
+      ]}
+    >
+      <Words tone="muted">{saved.hasChanges}</Words>
+    </OptionsDialog>,
+  );
+}
+
 /** Asks whether to update each of these forms' jobs that has changes, and then goes on. Cancel goes no further. */
 export function afterUpdating(forms: readonly Form[], then: () => void): void {
   const form = forms.find(one => isEdited(jobOf(one)) && itemOf({ form: one }));
@@ -78,7 +104,6 @@ export function afterUpdating(forms: readonly Form[], then: () => void): void {
     then();
     return;
   }
-  const { saved } = currentStrings();
   const { name, note } = jobOf(form);
   const goOn = (): void =>
     afterUpdating(
@@ -93,21 +118,17 @@ export function afterUpdating(forms: readonly Form[], then: () => void): void {
       goOn();
     }
   };
-  showDialog(
-    <OptionsDialog
-      title={saved.updateQuestion(name)}
-      onClose={closeDialog}
-      options={[
-        {
-          testID: 'update-saved',
-          label: saved.update,
-          filled: true,
-          onPress: onUpdate,
-        },
-        { testID: 'skip-update', label: saved.skipUpdate, onPress: goOn },
-      ]}
-    >
-      <Words tone="muted">{saved.hasChanges}</Words>
-    </OptionsDialog>,
-  );
+  askToUpdate(name, onUpdate, goOn);
+}
+
+/** For a job that another has been typed over. Its changes are in History either way. */
+export function askToUpdateEnded(panel: string, form: Form, job: Job): void {
+  const { name, note } = job;
+  if (isEdited(job) && itemOf({ item: job.saved })) {
+    askToUpdate(
+      name,
+      () => update(endedJobToSave(panel, form, job), { name, note }),
+      () => {},
+    );
+  }
 }

@@ -7,7 +7,7 @@ import { Form } from '../define/form';
 import { choicesIn, flatten, idsIn, variantOf } from '../define/layout';
 import { Measure, scaleNow } from '../define/measure';
 import { hasValue, Input, isConverted, valueIn } from '../input';
-import { cellsOf, Sheet, withColumn, without } from '../sheet';
+import { cellsOf, isFilled, Sheet, withColumn, without } from '../sheet';
 import { Editor, focusOf, focusOn, reachable } from './editor';
 import { entryTo } from './next';
 import { submit } from './submit';
@@ -55,7 +55,7 @@ function withChoices(
     );
 }
 
-/** Typing goes on at the first field after the choice, unless that only picks among the answers. */
+/** Typing goes on at the first field after the choice, or if that is filled, at one that the choice has brought in. */
 export function choose(
   form: Form,
   editor: Editor,
@@ -87,7 +87,13 @@ export function choose(
       ),
     ),
   );
-  const first = reachable(form, chosen).find(field => after.includes(field.id));
+  const fields = reachable(form, chosen).filter(field =>
+    after.includes(field.id),
+  );
+  const hadASay = variantOf(form, sheet.choices).fields;
+  const first = isFilled(sheet.values[fields[0]?.id ?? ''])
+    ? (fields.find(field => !hadASay.has(field.id)) ?? fields[0])
+    : fields[0];
   return focusOn(
     chosen,
     first ? entryTo(form, chosen.sheet, first, settings) : 'end',

@@ -3,21 +3,16 @@ import { parseKeys } from '../../calculator/keys';
 import { pressAll } from '../../calculator/reducer';
 import { splitKeys } from '../../entry/entryKeys';
 import { formById } from '../../panels';
+import { flagsOf } from '../../panels/fan/traverse/probeGrid';
 import { DEFAULT_SETTINGS as IP } from '../../settings';
 import { CATALOGUE } from '../../strings/catalogue';
 import { inputText } from '../input';
-import { listViewOf } from '../present/listView';
 import { messagesOf } from '../present/messages';
 import { cellOf, viewOf } from '../present/view';
 import { choose } from './choose';
-import {
-  BLANK_EDITOR,
-  focusOn,
-  submit,
-  toggleFold,
-  undoReplaced,
-} from './editor';
+import { BLANK_EDITOR, focusOn, toggleFold } from './editor';
 import { pressPad } from './pad';
+import { submit, undoReplaced } from './submit';
 
 const SI = { ...IP, airUnits: 'si' };
 
@@ -37,32 +32,32 @@ function open(id) {
     view,
     pad(keys, settings = IP, display = null) {
       for (const key of splitKeys(keys)) {
-        const next =
+        ({ editor, refusal: user.refusal = null } =
           key === 'solve'
-            ? submit(form, editor, settings)
-            : pressPad(form, editor, key, settings, display);
-        user.refusal = typeof next === 'string' ? next : null;
-        editor = user.refusal ? editor : next;
+            ? { editor: submit(form, editor, settings) }
+            : pressPad(form, editor, key, { settings, display, now: '' }));
       }
       return user;
     },
-    tap: (name, index) => then(focusOn(editor, { id: name, index })),
+    tap: (name, row) => then(focusOn(editor, { id: name, row })),
     fold: name => then(toggleFold(form, editor, name)),
     choose: (name, option, settings = IP) =>
       then(choose(form, editor, name, option, settings)),
-    undo: () => then(undoReplaced(form, editor)),
+    undo: () => then(undoReplaced(form, editor, IP)),
     text: (name, settings) =>
       cellOf(view(settings), view().variant.fields.get(name)).text,
     readings: (settings = IP) =>
-      editor.sheet.items.map(
+      editor.sheet.columns.readings.map(
         held =>
           held &&
-          inputText(held.input, view().variant.list.measure, settings).split(
-            ' ',
-          )[0],
+          inputText(
+            held.input,
+            view().variant.fields.get('readings').measure,
+            settings,
+          ).split(' ')[0],
       ),
     messages: () =>
-      messagesOf(view().answers, editor, CATALOGUE.en).map(
+      messagesOf(view().answers, editor.solve.submitted, CATALOGUE.en).map(
         ({ headline, advice }) => `${headline}. ${advice}`,
       ),
     focus: () => view().focus?.place,
@@ -167,9 +162,13 @@ test('a far-off reading is marked as it is typed', () => {
   const traverse = open('traverse')
     .tap('readings', 0)
     .pad('.15 next .16 next .14 next 1.2 next 1500');
-  expect(
-    listViewOf(traverse.view(), traverse.view().variant.list).marks,
-  ).toEqual([null, null, null, 'odd', 'invalid']);
+  expect(flagsOf(traverse.view().editor.sheet)).toEqual([
+    null,
+    null,
+    null,
+    'odd',
+    'invalid',
+  ]);
 });
 
 test('readings left from the last Solve are called out among new ones', () => {
@@ -246,7 +245,7 @@ test('the 201st reading is refused', () => {
   const traverse = open('traverse')
     .tap('readings', 0)
     .pad('1 next '.repeat(200));
-  expect(traverse.pad('1').refusal).toBe('listFull');
+  expect(traverse.pad('1').refusal).toBe('tableFull');
   expect(traverse.readings()).toHaveLength(200);
 });
 

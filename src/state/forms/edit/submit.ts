@@ -1,11 +1,14 @@
 /** What Solve does to a form, once nothing is left to ask. */
 import { Settings } from '../../settings';
 import { Form } from '../define/form';
+import { choicesIn, variantOf } from '../define/layout';
 import {
   allKept,
   filledColumns,
   filledFields,
   isEmpty,
+  isOverridden,
+  withoutChoices,
   mapValues,
   Sheet,
 } from '../sheet';
@@ -27,10 +30,28 @@ export function goalsIn(
   ]);
 }
 
+/** A choice that a typed value has replaced is forgotten, and a default that only one system of units has is fixed in the job. */
+function settled(form: Form, typed: Sheet, { airUnits }: Settings): Sheet {
+  const sheet = withoutChoices(
+    typed,
+    choicesIn(form.layout).flatMap(choice =>
+      isOverridden(choice, typed) ? choice.id : [],
+    ),
+  );
+  const dependsOnUnits = [
+    ...variantOf(form, sheet.choices).fields.values(),
+  ].some(({ fallback }) => fallback && !fallback('ip') !== !fallback('si'));
+  return dependsOnUnits && !sheet.defaultsFor
+    ? { ...sheet, defaultsFor: airUnits }
+    : sheet;
+}
+
 /** The values are kept even where one is refused, so that the next problem can be typed over them. */
 export function submit(form: Form, editor: Editor, settings: Settings): Editor {
   const submitted =
-    editor.solve && isSolved(editor) ? editor.solve.submitted : editor.sheet;
+    editor.solve && isSolved(editor)
+      ? editor.solve.submitted
+      : settled(form, editor.sheet, settings);
   const outcome = outcomeOf(form, submitted, settings);
   const failed = outcome instanceof Failure;
   const isShort = failed && outcome.fault.reason === 'blank';

@@ -1,7 +1,7 @@
 /** Solve, for values that may have been typed over another problem. Where there are two readings, it asks. */
 import { Settings } from '../../settings';
 import { Form } from '../define/form';
-import { fieldIn } from '../define/layout';
+import { changedIn, fieldIn, variantOf } from '../define/layout';
 import { BLANK_EDITOR, Editor, isSolved } from '../edit/editor';
 import { goalsIn, submit } from '../edit/submit';
 import {
@@ -11,12 +11,14 @@ import {
   filledFields,
   isEmpty,
   isFilled,
+  isOverridden,
+  withoutChoices,
   mapValues,
   Sheet,
 } from '../sheet';
 import { Failure } from '../solve/failure';
-import { frameOf, goalsReached, isSurplus } from '../solve/reach';
-import { outcomeOf } from '../solve/solve';
+import { frameOf, isSurplus, reach } from '../solve/reach';
+import { outcomeOf, solutionOf } from '../solve/solve';
 import { BLANK_JOB, editorIn, Job, withEditor } from './job';
 
 export interface Question {
@@ -29,6 +31,17 @@ export type Solving =
   | { readonly question: Question; readonly job: Job }
   /** `ended` is the job as it was before the typing over, where another has begun. */
   | { readonly question?: undefined; readonly job: Job; readonly ended?: Job };
+
+/** A pill that stands for a value is left from the last problem just as a typed value is. */
+const keptPresets = (form: Form, { sheet, lastProblem }: Editor): string[] =>
+  changedIn(form.layout, variantOf(form, sheet.choices).choices).flatMap(
+    choice =>
+      choice.presets &&
+      !isOverridden(choice, sheet) &&
+      sheet.choices[choice.id] === lastProblem?.choices[choice.id]
+        ? choice.id
+        : [],
+  );
 
 /** Null unless this may be another problem. Otherwise the kept values, by whether the new ones determine them. */
 function leftovers(
@@ -55,10 +68,20 @@ function leftovers(
   );
   const fresh = [...fields.filter(id => !sheet.values[id]?.kept), ...retyped];
   const answered = goalsIn(form, lastProblem, settings);
+  const lead = form.lead.find(id =>
+    solutionOf(form, lastProblem, settings)?.steps.has(id),
+  );
+  const given = reach(frame, fresh, false);
   const mayBeAnother =
-    retyped.some(id => 2 * count(id, false) > Math.max(2, solvedIn(id))) ||
+    retyped.some(
+      id =>
+        fieldIn(frame.variant, id).measured &&
+        2 * count(id, false) > Math.max(2, solvedIn(id)),
+    ) ||
     (fresh.length > 1 &&
-      goalsReached(frame, fresh, false).some(goal => answered.includes(goal)));
+      [...answered, ...(lead && !fresh.includes(lead) ? [[lead]] : [])].some(
+        goal => goal.every(id => given.has(id)),
+      ));
   if (!mayBeAnother) {
     return null;
   }
@@ -67,13 +90,23 @@ function leftovers(
   const inFormOrder = [...frame.variant.fields.keys()];
   return {
     determined,
-    remaining: inFormOrder.filter(id =>
-      columns.includes(id)
-        ? count(id, true) > 0
-        : kept.includes(id) && !determined.includes(id),
-    ),
+    remaining: [
+      ...inFormOrder.filter(id =>
+        columns.includes(id)
+          ? count(id, true) > 0
+          : kept.includes(id) && !determined.includes(id),
+      ),
+      ...keptPresets(form, editor),
+    ],
   };
 }
+
+/** Whether the form has been typed over with what may be another problem, and not yet solved. */
+export const mayBeAnotherProblem = (
+  form: Form,
+  editor: Editor,
+  settings: Settings,
+): boolean => leftovers(form, editor, settings) !== null;
 
 const withoutKept = (sheet: Sheet, ids?: readonly string[]): Sheet =>
   mapValues(sheet, (value, id) =>
@@ -87,7 +120,11 @@ export function solveAsAnother(
   settings: Settings,
 ): Solving {
   const editor = editorIn(job, form);
-  const sheet = { ...withoutKept(editor.sheet), texts: {}, defaultsFor: null };
+  const sheet = {
+    ...withoutChoices(withoutKept(editor.sheet), keptPresets(form, editor)),
+    texts: {},
+    defaultsFor: null,
+  };
   const left = editor.lastProblem ?? EMPTY_SHEET;
   const started = { ...BLANK_EDITOR, sheet, openFolds: editor.openFolds };
   return {
@@ -109,7 +146,10 @@ export function solveWithout(
 ): Solving {
   const editor = editorIn(job, form);
   const { determined = [] } = leftovers(form, editor, settings) ?? {};
-  const sheet = withoutKept(editor.sheet, [...leftOut, ...determined]);
+  const sheet = withoutChoices(
+    withoutKept(editor.sheet, [...leftOut, ...determined]),
+    leftOut,
+  );
   return solveJob(
     withEditor(job, form, { ...editor, sheet, isSameJob: true }),
     form,

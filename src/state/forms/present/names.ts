@@ -135,7 +135,13 @@ export const linesOf = (
   figures.map(({ id, text }) =>
     choicesIn(form.layout).some(choice => choice.id === id)
       ? [labelOf(form, id, strings), labelOf(form, text, strings)]
-      : [nameOf(form, id, strings), text],
+      : [
+          nameOf(form, id, strings),
+          form.fields.some(field => field.id === id && field.table) &&
+          /^\d+$/.test(text)
+            ? `× ${text}`
+            : text,
+        ],
   );
 
 export const inOneLine = (lines: readonly Line[]): string =>

@@ -1,8 +1,9 @@
 /** A solved form's tables of results, as they read and as they are shared. */
+import { Settings } from '../../settings';
 import type { Strings } from '../../strings/types';
 import { across, Listing } from '../define/form';
 import { fieldIn } from '../define/layout';
-import { AnswerTexts } from './answers';
+import { answersOf, AnswerTexts } from './answers';
 import { labelOf, linesOf, nameOf, typedFigures, wordsOf } from './names';
 
 export interface ResultRow {
@@ -35,12 +36,31 @@ export function listingsOf({ solution, columns }: AnswerTexts): Listing[] {
   ).flatMap(listing => (listing && listing.rows.length > 0 ? listing : []));
 }
 
+/** A tenth of a millimetre, in each metric unit. */
+const TAPE_DECIMALS: Partial<Record<string, Settings['decimals']>> = {
+  mm: 1,
+  cm: 2,
+};
+
+/** A pattern is marked with a tape, so its tables read no finer than one does. */
+function toTape(answers: AnswerTexts): AnswerTexts {
+  const { context } = answers.solution;
+  const decimals = TAPE_DECIMALS[context.unit ?? ''];
+  return decimals !== undefined && decimals < context.settings.decimals
+    ? answersOf({
+        ...answers.solution,
+        context: { ...context, settings: { ...context.settings, decimals } },
+      })
+    : answers;
+}
+
 /** A table of one column goes by that column's name. */
 export function resultTablesOf(
   answers: AnswerTexts,
   strings: Strings,
 ): ResultTable[] {
   const { form } = answers.solution;
+  const { textOf } = form.pattern ? toTape(answers) : answers;
   const label = (id: string): string => labelOf(form, id, strings);
   return listingsOf(answers).map(({ id, heads, rows }) => {
     const names = (rows[0]?.cells ?? []).map(cell =>
@@ -57,7 +77,7 @@ export function resultTablesOf(
         name: label(name),
         cells: cells.map(cell => ({
           ...cell,
-          text: answers.textOf(cell.id, cell.row) ?? '',
+          text: textOf(cell.id, cell.row) ?? '',
         })),
       })),
     };

@@ -1,7 +1,13 @@
 /** How each answer came about, and what went into it. */
 import { namesIn } from '../../math/formula';
 import type { Strings } from '../../strings/types';
-import { changedIn, fieldIn, foldsIn, idsIn } from '../define/layout';
+import {
+  changedIn,
+  choicesIn,
+  fieldIn,
+  foldsIn,
+  idsIn,
+} from '../define/layout';
 import { AnswerTexts } from './answers';
 import { Line, linesOf, nameOf } from './names';
 
@@ -71,15 +77,26 @@ export function usedOutOfSight(
   );
   const isAssumed = (id: string): boolean =>
     !steps.has(id) && inWorking.includes(id) && values.get(id)?.sign() !== 0;
-  const options = [...new Set(changedIn(closed, variant.choices))].map(
-    ({ id }) => ({
-      id,
-      text: variant.choices[id] ?? '',
-    }),
-  );
+  // A pattern's inputs lie under its tables, and an offset is easily left from the last fitting.
+  const offsets = choicesIn(form.layout).filter(({ presets }) => presets);
+  const options = [
+    ...new Set([
+      ...changedIn(closed, variant.choices),
+      ...changedIn(form.layout, variant.choices).filter(choice =>
+        offsets.includes(choice),
+      ),
+    ]),
+  ].map(({ id }) => ({
+    id,
+    text: variant.choices[id] ?? '',
+  }));
   const figures = variant.inputs
     .filter(({ id }) =>
-      known.typed(id) ? folded.includes(id) && used.has(id) : isAssumed(id),
+      known.typed(id)
+        ? (folded.includes(id) ||
+            offsets.some(({ presets }) => presets === id)) &&
+          used.has(id)
+        : isAssumed(id),
     )
     .map(({ id, wordsOf = id }) => ({ id: wordsOf, text: textOf(id) ?? '' }));
   return linesOf(form, [...options, ...figures], strings);

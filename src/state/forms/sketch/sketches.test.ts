@@ -140,8 +140,10 @@ test('elbows that overlap are not drawn', () => {
   ).toEqual([]);
 });
 
-const PLAIN = FORMS.filter(({ layout }) =>
-  layout.every(({ type }) => type !== 'fold'),
+// A duct's airflow and friction are no part of its shape.
+const PLAIN = FORMS.filter(
+  ({ id, layout }) =>
+    id !== 'ductSize' && layout.every(({ type }) => type !== 'fold'),
 );
 
 test.each([

@@ -67,20 +67,26 @@ function closure(
   return known;
 }
 
-/** All that these typed fields would give. */
-export const reach = (frame: Frame, typed: readonly string[]): Set<string> =>
-  closure(frame, rulesFor(frame, typed).rules, typed);
-
-/** The form's goals that these typed fields reach. Unless it may `assume`, no estimate or last resort counts. */
-export function goalsReached(
+/** All that these typed fields would give. Unless it may `assume`, no estimate or last resort counts. */
+export const reach = (
   frame: Frame,
   typed: readonly string[],
   assume = true,
-): (readonly string[])[] {
-  const rules = rulesFor(frame, typed).rules.filter(
-    rule => assume || !(rule.estimate || rule.lastResort),
+): Set<string> =>
+  closure(
+    frame,
+    rulesFor(frame, typed).rules.filter(
+      rule => assume || !(rule.estimate || rule.lastResort),
+    ),
+    typed,
   );
-  const known = closure(frame, rules, typed);
+
+/** The form's goals that these typed fields reach. */
+export function goalsReached(
+  frame: Frame,
+  typed: readonly string[],
+): (readonly string[])[] {
+  const known = reach(frame, typed);
   return goalsOf(frame.form).filter(goal => goal.every(id => known.has(id)));
 }
 

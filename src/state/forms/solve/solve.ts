@@ -120,11 +120,6 @@ function unusedNote(
   return names.length > 0 && { id: 'notUsed', tone: 'amber', names };
 }
 
-const hasDefaultByUnits = ({ fields }: Variant): boolean =>
-  [...fields.values()].some(
-    ({ fallback }) => fallback && !fallback('ip') !== !fallback('si'),
-  );
-
 function run(form: Form, sheet: Sheet, settings: Settings): Solution {
   const frame = frameOf(form, sheet, settings);
   const { variant } = frame;
@@ -196,9 +191,7 @@ function run(form: Form, sheet: Sheet, settings: Settings): Solution {
     form,
     variant,
     context: contextOf(variant, left, settings),
-    sheet: hasDefaultByUnits(variant)
-      ? { ...left, defaultsFor: left.defaultsFor ?? settings.airUnits }
-      : left,
+    sheet: left,
     known,
     notes: lastNote ? [...ownNotes, lastNote] : ownNotes,
     replaced,

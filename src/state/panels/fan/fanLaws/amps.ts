@@ -57,7 +57,9 @@ export function legRules({ typed }: Situation<Id>): MotorRule[] {
     ...([...AMP_LEGS, 'ratedAmps'] as const).map(amps =>
       must(`{noLoadAmps} < {${amps}}`, 'noLoadAmps', 'noLoadTooHigh'),
     ),
-    computes('highestAmps', AMP_LEGS, (a, b, c) => highest([a, b, c])),
+    typed('ampsB')
+      ? computes('highestAmps', AMP_LEGS, (a, b, c) => highest([a, b, c]))
+      : gives('highestAmps', '{amps1}'),
     gives('meanAmps', '({amps1} + {ampsB} + {ampsC}) ÷ 3'),
     gives('meanVolts', '({volts} + {voltsB} + {voltsC}) ÷ 3'),
     computes(

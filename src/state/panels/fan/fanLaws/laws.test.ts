@@ -13,9 +13,8 @@ const SI_SIZE = {
   bhp: 745.7,
   sheave: 0.0254,
   hz: 1,
-  amps: 1,
 };
-const LAW = { cfm: 1, rpm: 1, sp: 2, bhp: 3, sheave: 1, hz: 1, amps: 3 };
+const LAW = { cfm: 1, rpm: 1, sp: 2, bhp: 3, sheave: 1, hz: 1 };
 
 const density = (feet, degrees) =>
   (0.075 * (1 - 6.8754e-6 * feet) ** 5.2559 * 529.67) / (459.67 + degrees);
@@ -47,7 +46,7 @@ const rowsOf = ({ drive }) => [
   'rpm',
   'sp',
   'bhp',
-  ...(drive === 'vfd' ? ['hz'] : ['sheave', 'amps']),
+  ...(drive === 'vfd' ? ['hz'] : ['sheave']),
 ];
 const typed = values =>
   Object.fromEntries(Object.entries(values).map(([id, n]) => [id, keysFor(n)]));
@@ -106,6 +105,7 @@ const motorJob = given => ({
     ...given.air,
     motorHp: given.motorHp,
     ratedAmps: given.ratedAmps,
+    amps1: given.now.amps,
     ratedHz: 60,
     rpm2: given.now.rpm * given.ratio,
   }),

@@ -32,7 +32,7 @@ function missing({ values, choices }: KnownValues<Id>): Id[] {
   return [
     ...(forPower.length < forAmps.length ? forPower : forAmps),
     ...(onVfd(choices) ? blank('hz1', 'ratedHz') : []),
-    ...(values.ratio ? [] : blank('cfm2')),
+    ...(values.ratio ? [] : blank('cfm1', 'cfm2')),
   ];
 }
 

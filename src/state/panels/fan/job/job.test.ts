@@ -1,260 +1,244 @@
-import Papa from 'papaparse';
-import { typeAndSolve } from '../../../../../scripts/replayCase';
-import { BLANK_JOB, editorIn, withEditor } from '../../../forms/job';
-import { answersOf } from '../../../forms/present/answers';
-import { typedFigures } from '../../../forms/present/names';
-import { solutionOf } from '../../../forms/solve/solve';
-import { DEFAULT_SETTINGS as settings } from '../../../settings';
-import { CATALOGUE } from '../../../strings/catalogue';
-import { fanLaws } from '../fanLaws/form';
-import { traverse } from '../traverse/form';
-import { reportsCsv, reportText } from './export';
-import {
-  carry,
-  carryTrouble,
-  formInError,
-  measureAgain,
-  ownValues,
-  settingOf,
-} from './job';
-import { reportOf } from './report';
+import { balanceWholeSystem, startApp } from '../../../../../tests/user';
 
-const { en } = CATALOGUE;
-const type = (job, form, script) =>
-  withEditor(
-    job,
-    form,
-    typeAndSolve(form, editorIn(job, form), script, settings),
-  );
-const held = (job, form) =>
-  Object.fromEntries(
-    typedFigures(form, editorIn(job, form).sheet, settings).map(
-      ({ id, text }) => [id, text],
-    ),
-  );
-const sheetsOf = job =>
-  Object.fromEntries(
-    Object.entries(job.editors).map(([id, { sheet }]) => [id, sheet]),
-  );
-const report = job => reportOf(sheetsOf(job), job.before, settings, en);
+jest.useFakeTimers();
+afterEach(() => jest.clearAllTimers());
 
 // 0.25 in. w.c. is 2002.5 FPM, and 4005 CFM in 2 sq ft.
-const measured = type(BLANK_JOB, traverse, {
-  method: 'list',
-  width: '24',
-  height: '12',
-  designCfm: '4500',
-  readings: ['.25', '.25'],
-});
-const solvedJob = type(carry(measured, true, settings), fanLaws, {
-  rpm1: '900',
-  sp1: '1.2 neg',
-  motorHp: '5',
-  ratedAmps: '7.6',
-  amps1: '5.2',
-  sheave1: '4.6',
-});
+const measured = async (more = {}) =>
+  (await startApp())
+    .open('traverse')
+    .type({
+      method: 'list',
+      width: '24',
+      height: '12',
+      designCfm: '4500',
+      readings: ['.25', '.25'],
+      ...more,
+    })
+    .solve();
 
-test('the measured airflow goes to Now, and the design to New', () => {
-  const job = carry(measured, true, settings);
-  expect(held(job, fanLaws)).toEqual({
+const planned = async () =>
+  (await measured())
+    .take('traverse')
+    .type({
+      rpm1: '900',
+      sp1: '1.2 neg',
+      motorHp: '5',
+      ratedAmps: '7.6',
+      amps1: '5.2',
+      sheave1: '4.6',
+    })
+    .solve();
+
+test('the measured airflow goes to Now and the design to New, and Next passes over what those give', async () => {
+  const user = (await measured()).take('traverse');
+  expect(user.typed()).toEqual({
     cfm1: '4005 CFM',
     cfm2: '4500 CFM',
     designCfm: '4500 CFM',
   });
-  expect(ownValues(job, settings)).toEqual([]);
+  expect(user.tap('sheave1').pad('4.6 next 8.6 next').focus()).toEqual({
+    id: 'centers',
+  });
 });
 
-test("the traverse's air goes with it, so that a cold start is seen", () => {
-  const hot = type(
-    carry(
-      type(measured, traverse, { temp: '400', designCfm: '5200' }),
-      true,
-      settings,
-    ),
-    fanLaws,
-    { bhp1: '4', motorHp: '5' },
+test('taking an airflow never replaces a typed New value', async () => {
+  const user = (await measured())
+    .open('fanLaws')
+    .type({ cfm2: '4200' })
+    .take('traverse');
+  expect(user.typed()).toMatchObject({ cfm1: '4005 CFM', cfm2: '4200 CFM' });
+});
+
+test('the Now airflow follows its source, and is blank while that has an error', async () => {
+  const user = await planned();
+  const now = script =>
+    user.open('traverse').type(script).solve().open('fanLaws');
+  expect(now({ width: '12' }).results().rpm2).toBe('2022.5 RPM');
+  expect(now({ readings: ['160'] }).typed().cfm1).toBeUndefined();
+  expect(user.app.formInError(user.job(), user.app.currentSettings()).id).toBe(
+    'traverse',
   );
-  expect(
-    solutionOf(fanLaws, editorIn(hot, fanLaws).sheet, settings).notes.map(
-      ({ id }) => id,
-    ),
-  ).toContain('coldStart');
 });
 
-test("for another fan nothing of the last one's stays, and for the same fan all of it does", () => {
-  const next = type(solvedJob, traverse, {
-    readings: ['1'],
-    designCfm: 'back',
-  });
-  expect(ownValues(next, settings).map(({ id }) => id)).toEqual([
-    'rpm1',
-    'sp1',
-    'motorHp',
-    'ratedAmps',
-    'amps1',
-    'sheave1',
-  ]);
-  expect(held(carry(next, false, settings), fanLaws)).toEqual({
-    cfm1: '8010 CFM',
-  });
-  expect(held(carry(next, true, settings), fanLaws)).toMatchObject({
-    cfm1: '8010 CFM',
-    motorHp: '5 HP',
-  });
-  expect(report(next).rounds[0].warnings[0]).toMatch("not this traverse's");
-});
-
-test('a stock sheave is tried without losing the design airflow', () => {
-  const tried = type(solvedJob, fanLaws, { sheave2: '5' });
-  const { textOf } = answersOf(
-    solutionOf(fanLaws, editorIn(tried, fanLaws).sheet, settings),
+test("the traverse's air is the job's, so that a cold start is seen", async () => {
+  const user = (await measured({ temp: '400', designCfm: '5200' })).take(
+    'traverse',
   );
-  expect(['cfm2', 'percentOfDesign'].map(textOf)).toEqual([
-    '4353.3 CFM',
-    '96.7%',
-  ]);
+  expect(user.type({ bhp1: '4', motorHp: '5' }).solve().notes()).toContain(
+    'coldStart',
+  );
 });
 
-function again(job) {
-  const { id, options } = settingOf(job, settings);
-  return measureAgain(job, id, options[0].input);
-}
-const after = type(
-  carry(
-    type(again(solvedJob), traverse, { readings: ['.3025', '.3025'] }),
-    true,
-    settings,
-  ),
-  fanLaws,
-  { rpm1: '990' },
-);
-
-test('Measure again blanks what was measured, keeps the rest, and keeps the first Before', () => {
-  expect(held(again(solvedJob), fanLaws)).toEqual({
-    designCfm: '4500 CFM',
-    motorHp: '5 HP',
-    ratedAmps: '7.6 A',
-    sheave1: '5.169 IN',
-  });
-  expect(held(again(solvedJob), traverse)).toEqual({
-    method: 'list',
-    width: '24 IN',
-    height: '12 IN',
-    designCfm: '4500 CFM',
-  });
-  expect(again(after).before).toBe(after.before);
+test('a typed density, which Fan laws has no field for, asks for the temperature', async () => {
+  const user = (await measured({ density: '.046' })).take('traverse');
+  const trouble = () =>
+    user.app.troubleWith(
+      user.job(),
+      user.app.SOURCES[0],
+      user.app.currentSettings(),
+    );
+  expect(trouble()).toBe('densityNotCarried');
+  user.type({ temp1: '400' });
+  expect(trouble()).toBeUndefined();
 });
 
-test('the report has measured values only', () => {
+test('a stock sheave is tried without losing the design airflow', async () => {
   expect(
-    report(after).rows.map(({ name, figures }) => [name, ...figures]),
+    (await planned()).type({ sheave2: '5' }).solve().results(),
+  ).toMatchObject({ cfm2: '4353.3 CFM', percentOfDesign: '96.7%' });
+});
+
+test('Measure again blanks every measurement, keeps the rest and the first Before, and proposes no change', async () => {
+  const user = (await planned())
+    .open('unit')
+    .type({ inlet: '.2', fanOutlet: '.6', ratedStatic: '1' })
+    .solve()
+    .measureAgain();
+  expect(
+    ['fanLaws', 'traverse', 'unit'].map(id => user.open(id).typed()),
   ).toEqual([
-    ['Airflow', '4500', '4005', '4405.5'],
-    ['Of design', '', '89', '97.9'],
-    ['Fan speed', '', '900', '990'],
-    ['Static', '', '-1.2', ''],
-    ['Amps', '', '5.2', ''],
-    ['Motor sheave', '', '4.6', '5.169'],
-  ]);
-  const text = reportText(
     {
-      name: 'AHU-1',
-      note: '',
-      time: '2027-01-06T12:00:00',
-      report: report(after),
+      designCfm: '4500 CFM',
+      motorHp: '5 HP',
+      ratedAmps: '7.6 A',
+      sheave1: '5.169 IN',
     },
-    en,
-  );
-  expect(text).toMatch(
-    'AHU-1\n2027-01-06\n\nAirflow: Design 4500 CFM, Before 4005 CFM, After 4405.5 CFM',
-  );
-  expect(text).toMatch('! Airflow is 89% of design');
-});
-
-test('a spreadsheet has a row for each job, figures as numbers, and names as text', () => {
-  const names = ['=2+2', '-1+1\n@x', 'Azotea, "Niño" 空调', '1-2', '007'];
-  const csv = reportsCsv(
-    names.map((name, index) => ({
-      name,
-      note: name,
-      time: '2027-01-06T12:00:00',
-      report: report(index ? after : measured),
-    })),
-    en,
-  );
-  expect(csv[0]).toBe('\uFEFF');
-  const { data, errors } = Papa.parse(csv, {
-    header: true,
-    skipEmptyLines: true,
-  });
-  expect(errors).toEqual([]);
-  expect(data.map(row => row.Name)).toEqual([
-    "'=2+2",
-    "'-1+1\n@x",
-    'Azotea, "Niño" 空调',
-    "'1-2",
-    "'007",
+    { method: 'list', width: '24 IN', height: '12 IN', designCfm: '4500 CFM' },
+    { ratedStatic: '1 IN WC' },
   ]);
-  expect(data[0]).toMatchObject({
-    Date: '2027-01-06',
-    'Before: Airflow (CFM)': '4005',
-    'After: Airflow (CFM)': '',
+  const { before } = user.job();
+  user
+    .open('traverse')
+    .type({ readings: ['.3025', '.3025'] })
+    .solve()
+    .take('traverse')
+    .type({ amps1: '7.3' })
+    .solve();
+  expect([
+    user.question,
+    user.results().motorLoad,
+    user.notes(),
+    user.view().answers.lead.id,
+  ]).toEqual([undefined, '96.1%', ['motorCarries'], 'percentOfDesign']);
+  expect(user.measureAgain().job().before).toBe(before);
+});
+
+test("typing over most of the readings asks, and another fan has nothing of the last one's", async () => {
+  const user = balanceWholeSystem(await startApp());
+  user
+    .open('traverse')
+    .type({ width: '12', height: '12', readings: Array(25).fill('.16') })
+    .solve();
+  expect(user.question.asks).toBe('stillUse');
+  user.solve(user.app.solveAsAnother);
+  expect([
+    user.job().before,
+    user.open('outlets').typed(),
+    user.open('fanLaws').typed(),
+  ]).toEqual([null, {}, { cfm1: '1602 CFM' }]);
+  expect(user.reopen(user.history()[1]).report().ofDesign).toBe('97.9%');
+});
+
+test('Balance takes the key again, outlives a restart, and Read again keeps the first pass', async () => {
+  let user = (await startApp())
+    .open('outlets')
+    .type({ designs: ['100', '200', '300'], readings: ['80', '240', '270'] })
+    .solve();
+  expect(user.results()).toMatchObject({
+    key: '1',
+    order: ['3', '2'],
+    targets: ['240 CFM', '160 CFM'],
   });
-  expect(data[1]).toMatchObject({
-    Note: "'-1+1\n@x",
-    'Before: Static (IN WC)': '-1.2',
-    'After: Reading 2 (IN WC)': '0.3025',
+  user.app.startBalancing();
+  user.app.advanceBalance();
+  user = await user.pad('85').restart();
+  expect([user.focus(), user.app.tabOf(user.app.BALANCE)]).toEqual([
+    { id: 'keyAgain' },
+    '1',
+  ]);
+  user.app.stopBalancing();
+  expect(user.results()).toMatchObject({
+    key: '1',
+    targets: ['255 CFM', '170 CFM'],
   });
+  user.app.startReadingAgain();
+  user.pad('99 next 201 next 290 solve');
+  expect([
+    user.question,
+    user.notes(),
+    user.report().outlets.rows[1].figures,
+  ]).toEqual([undefined, ['balanced'], ['', '200', '240', '201', '100.5%']]);
 });
 
-test.each([
-  [{}, null],
-  [{ designCfm: '5000' }, 'traverseChanged'],
-  [{ readings: ['.25', '.3'] }, 'traverseChanged'],
-  [{ temp: '70.5' }, 'traverseChanged'],
-])('after a traverse is given %j, the fan laws say %s', (change, wanted) => {
-  const job = type(solvedJob, traverse, change);
-  expect(carryTrouble(job, settings)).toBe(wanted);
-  expect(carryTrouble(carry(job, true, settings), settings)).toBeNull();
-});
+const outletsRead = async (more = {}) =>
+  (await startApp())
+    .open('outlets')
+    .type({
+      designs: ['100', '200', '300'],
+      ...more,
+      readings: ['60', '220', '290'],
+    })
+    .solve();
 
-test('a typed density, which cannot be carried, asks for the temperature', () => {
-  const job = carry(
-    type(measured, traverse, { density: '.046' }),
-    true,
-    settings,
+test("another fan's velocities wait for their own Ak, and are never taken for airflows", async () => {
+  const user = await outletsRead({ factors: ['.5', '.5', '.5'] });
+  user
+    .type({ designs: ['300', '300', '300'], readings: ['500', '520', '510'] })
+    .solve()
+    .solve(user.app.solveAsAnotherFan);
+  expect(user.messages()[0].advice).toMatch(
+    'Outlet 1, Ak: Type its area factor',
   );
-  expect(carryTrouble(job, settings)).toBe('densityNotCarried');
+  expect(user.pad('.4 next .4 next .4 solve').results().total).toBe('612 CFM');
+});
+
+test('an Ak beside a reading says that the unit has changed', async () => {
+  expect((await outletsRead()).tap('factors', 0).pad('.5').notice()).toBe(
+    'rowRelabelled',
+  );
+});
+
+test('the first pass is kept once Balance starts, and a later pass opens the key as far as the next lowest', async () => {
+  const user = await outletsRead();
+  const steps = () =>
+    require('../outlets/walk')
+      .stepsOf(user.view().answers.solution)
+      .map(({ does }) => does);
+  user.app.startBalancing();
+  user.app.stopBalancing();
+  expect(steps()).toEqual(['set', 'set', 'finish']);
+  user.type({ readings: ['95', '150', '270'] }).solve();
+  expect([
+    user.report().outlets.rows[0].figures[2],
+    steps()[0],
+    user.view().answers.textOf('keyTarget'),
+  ]).toEqual(['60', 'openKey', '180 CFM']);
+  user.app.startBalancing();
+  user.app.advanceBalance();
+  expect([user.notice(), user.app.tabOf(user.app.BALANCE)]).toEqual([
+    'readKeyFirst',
+    '0',
+  ]);
+  user.pad('1800').app.stopBalancing();
+  expect(user.notes()).toContain('oddKey');
+});
+
+test('readings that may be another fan’s give nothing to the other tabs until Solve has asked', async () => {
+  const user = (await planned()).open('traverse');
   expect(
-    carryTrouble(type(job, fanLaws, { temp1: '400' }), settings),
-  ).toBeNull();
-});
-
-test('a change that was only planned is called so, and is no part of Before', () => {
-  const tried = type(solvedJob, fanLaws, { sheave2: '5.4' });
-  const warnings = job => report(job).rounds[0].warnings.join(' ');
-  expect(warnings(tried)).toContain(
-    'planned change, not measured: Motor overloaded',
-  );
-  expect(warnings(measureAgain(tried, 'sheave1', null))).not.toContain(
-    'overloaded',
-  );
-});
-
-test('a report of two sizes of duct warns that it may be of two fans', () => {
-  const second = measureAgain(solvedJob, 'sheave1', null);
-  const warnings = script =>
-    report(
-      type(second, traverse, { ...script, readings: ['.3'] }),
-    ).rounds[1].warnings.join(' ');
-  expect(warnings({ width: '12' })).toContain('same fan');
-  expect(warnings({})).not.toContain('same fan');
-});
-
-test('a traverse with an error is not ready to be kept as Before', () => {
-  expect(formInError(solvedJob, settings)).toBeUndefined();
-  expect(
-    formInError(type(solvedJob, traverse, { readings: ['160'] }), settings),
-  ).toBe(traverse);
+    user
+      .type({ readings: ['.36'] })
+      .pad('next')
+      .open('fanLaws')
+      .typed().cfm1,
+  ).toBe('4405.5 CFM');
+  user
+    .open('traverse')
+    .solve()
+    .type({ width: '20', readings: ['.09', '.09', '.09'] });
+  expect([
+    user.open('fanLaws').typed().cfm1,
+    user.app.formInDoubt(user.job(), user.app.currentSettings()).id,
+  ]).toEqual([undefined, 'traverse']);
 });

@@ -9,6 +9,7 @@ import {
   sheetIn,
   withEditor,
 } from '../../../forms/job/job';
+import { mayBeAnotherProblem } from '../../../forms/job/solveJob';
 import { answersOf } from '../../../forms/present/answers';
 import {
   filledFields,
@@ -129,7 +130,7 @@ function share(
     : put(job, to, value && { ...value, kept: true, from: origin });
 }
 
-/** A form that is being typed in has no answer until it is solved. */
+/** A form has no answer while it is being typed in, or holds what may be another fan's readings. */
 export function answerOf(
   job: Job,
   [form, id]: Spot,
@@ -139,6 +140,7 @@ export function answerOf(
   const editor = editorIn(job, form);
   const solution =
     (form !== typingIn || isSolved(editor)) &&
+    !mayBeAnotherProblem(form, editor, settings) &&
     solutionOf(form, editor.sheet, settings);
   const result = solution ? answersOf(solution).results.get(id) : undefined;
   return result && { recalled: result.quantity, si: false };

@@ -16,6 +16,7 @@ import {
   sheetsOf,
   withEditor,
 } from '../../../forms/job/job';
+import { mayBeAnotherProblem } from '../../../forms/job/solveJob';
 import { answersOf } from '../../../forms/present/answers';
 import { Figure, typedFigures } from '../../../forms/present/names';
 import {
@@ -74,6 +75,8 @@ const READ_AT_SPEED = new Map<Form, readonly string[]>([
     ],
   ],
 ]);
+
+const BELT_DRIVE = ['sheave1', 'sheave2', 'fanSheave1', 'fanSheave2'];
 
 const PLANNED = [
   'cfm2',
@@ -159,6 +162,29 @@ export const formInError = (job: Job, settings: Settings): Form | undefined =>
     return outcome instanceof Failure && outcome.fault.reason !== 'blank';
   });
 
+/** A form that was typed over, and left before Solve could ask whether this is the same fan. */
+export const formInDoubt = (job: Job, settings: Settings): Form | undefined =>
+  FAN_JOB.forms.find(form =>
+    mayBeAnotherProblem(form, editorIn(job, form), settings),
+  );
+
+/** What was typed in the job's other forms, by form. */
+export const typedElsewhere = (
+  job: Job,
+  form: Form,
+  settings: Settings,
+): (readonly [Form, Figure[]])[] =>
+  FAN_JOB.forms
+    .filter(other => other !== form)
+    .map(other => [
+      other,
+      typedFigures(
+        other,
+        mapValues(sheetIn(job, other), value => (value.from ? null : value)),
+        settings,
+      ),
+    ]);
+
 /** The fan laws as they stand, with no change planned. */
 export const asMeasured = (sheet: Sheet): Sheet =>
   without(sheet, [...PLANNED, 'altitude2', 'temp2']);
@@ -177,7 +203,7 @@ export interface DriveSetting {
   }[];
 }
 
-/** Null for an ECM, whose setting is not predicted. */
+/** Null for an ECM, whose setting is not predicted, and for a drive that the job knows nothing of. */
 export function driveSettingOf(
   job: Job,
   settings: Settings,
@@ -185,7 +211,10 @@ export function driveSettingOf(
   const { sheet } = editorIn(job, fanLaws);
   const variant = variantOf(fanLaws, sheet.choices);
   const { choices } = variant;
-  if (onEcm(choices)) {
+  if (
+    onEcm(choices) ||
+    !(onVfd(choices) || BELT_DRIVE.some(id => sheet.values[id]))
+  ) {
     return null;
   }
   const row = onVfd(choices)
@@ -274,10 +303,28 @@ export const clearReadings = (job: Job, form: Form): Job =>
     nextRound(form, sheetIn(job, form), ['readings', 'keyAgain']),
   );
 
-export function readAgain(job: Job, settings: Settings): Job {
+export function keepFirstPass(job: Job, settings: Settings): Job {
   const editor = editorIn(job, outlets);
   const sheet = withFirstPass(editor.sheet, editor.sheet, settings);
-  return clearReadings(withEditor(job, outlets, { ...editor, sheet }), outlets);
+  return withEditor(job, outlets, { ...editor, sheet });
+}
+
+export const readAgain = (job: Job, settings: Settings): Job =>
+  clearReadings(keepFirstPass(job, settings), outlets);
+
+/** A reading that was typed as a velocity stays one, and waits for its own Ak in place of the last fan's. */
+export function withFactorsWanted(job: Job): Job {
+  const editor = editorIn(job, outlets);
+  const readings = cellsOf(editor.sheet, 'readings');
+  const factors = cellsOf(editor.sheet, 'factors').map((factor, row) =>
+    factor?.kept && readings[row]?.kept === false
+      ? { input: { ...NO_INPUT, keys: '0' }, kept: false }
+      : factor,
+  );
+  return withEditor(job, outlets, {
+    ...editor,
+    sheet: withColumn(editor.sheet, 'factors', factors),
+  });
 }
 
 /** Keeps the first round as Before, and blanks every reading. On `ask`, the keypad waits for the drive's setting. */

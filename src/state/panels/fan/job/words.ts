@@ -35,6 +35,8 @@ const en = {
   clearReadings: 'Clear readings',
   newFan: 'New fan',
   isSameFan: 'Is this the same fan?',
+  solveFirst: (form: string) =>
+    `${form} has been typed over. Solve it, and say which fan it is.`,
   holds: 'Still there from before:',
   holdsMore:
     'Another fan starts with only what you have just typed. This one stays in History.',
@@ -55,9 +57,8 @@ const en = {
   totalOf: (design: string) => `Total, of ${design}`,
   keyMark: 'KEY',
   balance: 'Balance',
-  openKey: (key: string) => `Open ${key} fully`,
   openKeyWhy:
-    'It is the key, and an earlier pass may have throttled it. Then read it again.',
+    'Or fully, if it stays under that. It is the key: type what it then reads.',
   throttle: (outlet: string) => `Throttle ${outlet} to`,
   openUp: (outlet: string) => `Open ${outlet} to`,
   because: (read: string, share: string) =>
@@ -90,6 +91,8 @@ const es: typeof en = {
     outlets: 'El caudal actual sigue a las salidas.',
     unit: 'La estática actual sigue a la de la unidad.',
   },
+  solveFirst: form =>
+    `Hay valores nuevos en ${form}. Resuélvalo y diga de qué ventilador son.`,
   sourceIsBlank: [
     '{names} aún no da resultado',
     'Termínelo allá, o escriba aquí el valor.',
@@ -129,9 +132,8 @@ const es: typeof en = {
   totalOf: design => `Total, de ${design}`,
   keyMark: 'CLAVE',
   balance: 'Balancear',
-  openKey: key => `Abra toda la ${key}`,
   openKeyWhy:
-    'Es la clave, y una pasada anterior pudo cerrarla un poco. Luego léala otra vez.',
+    'O del todo, si no llega. Es la clave: escriba lo que marque entonces.',
   throttle: outlet => `Cierre ${outlet} hasta`,
   openUp: outlet => `Abra ${outlet} hasta`,
   because: (read, share) =>

@@ -8,6 +8,8 @@ const NEAR_ENOUGH = 1.05;
 export interface Plan {
   /** Rows count from 0. */
   readonly key: number;
+  /** The share of the next lowest, which a key that was throttled is opened to. */
+  readonly nextShare: Real;
   /** The rows to throttle, lowest share first. */
   readonly order: readonly number[];
 }
@@ -27,11 +29,12 @@ function plan(columnOf: ColumnOf): Plan | null {
   const ranked = shares
     .flatMap((share, row) => (share?.exceeds(0) ? { share, row } : []))
     .sort((a, b) => a.share.compare(b.share) || a.row - b.row);
-  const [key] = ranked;
+  const [key, next] = ranked;
   const near = key?.share.times(NEAR_ENOUGH);
   return key && near && shares.every(Boolean)
     ? {
         key: key.row,
+        nextShare: (next ?? key).share,
         order: ranked
           .filter(({ share }) => share.exceeds(near))
           .map(({ row }) => row),

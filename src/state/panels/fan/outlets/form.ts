@@ -35,12 +35,24 @@ import { words } from './words';
 /** Further than this from the traverse, the outlets' total is worth a word. */
 const MOST_LEAKAGE = 0.1;
 
+/** A key that is read again this many times from the next lowest outlet is likely a slip. */
+const FURTHEST_KEY = 3;
+
 // One side of the system is read at a time, so a reading's sign says nothing.
 const BY_HOOD: Measure = { ...WHOLE_AIRFLOW, sign: 1 };
 const BY_VELOCITY: Measure = { ...WHOLE_VELOCITY, sign: 1 };
 
 const readingIn = (columnOf: ColumnOf, row = -1): Measure =>
   columnOf('factors')[row] ? BY_VELOCITY : BY_HOOD;
+
+const keyReadingIn = (columnOf: ColumnOf): Measure =>
+  readingIn(columnOf, planOf(columnOf)?.key);
+
+/** What a row reads at this share of its design. */
+const readingAt = (columnOf: ColumnOf, row: number, share: Real): Real =>
+  share
+    .times(columnOf('designs')[row] ?? 0)
+    .over(columnOf('factors')[row] ?? 1);
 
 export const OUTLETS: Table = { id: 'outlets' };
 
@@ -76,7 +88,10 @@ export const outlets = defineForm({
     ...table(OUTLETS, {
       tags: text(),
       designs: input(WHOLE_AIRFLOW, { inEveryRow: true }),
-      factors: input(DUCT_AREA, { optional: true }),
+      factors: input(DUCT_AREA, {
+        optional: true,
+        range: { above: 0, problem: 'needsFactor' },
+      }),
       readings: input(BY_HOOD, {
         measured: true,
         range: NOT_NEGATIVE,
@@ -100,10 +115,11 @@ export const outlets = defineForm({
     keyAgain: input(BY_HOOD, {
       optional: true,
       offLayout: true,
-      measureBy: columnOf => readingIn(columnOf, planOf(columnOf)?.key),
+      measureBy: keyReadingIn,
     }),
     traversed: given(WHOLE_AIRFLOW),
     keyShare: step(SHARE),
+    keyTarget: step(BY_HOOD, { measureBy: keyReadingIn }),
   },
   layout: [
     fields('designs', 'factors', 'readings'),
@@ -132,14 +148,16 @@ export const outlets = defineForm({
           ({ key }, columnOf) => columnOf('percents')[key] ?? ZERO,
         ),
     planned('targets', ['keyShare'], ({ order }, columnOf, lookup) =>
-      order.map(row =>
-        columnOf('designs')
-          [row]?.times(lookup('keyShare'))
-          .over(columnOf('factors')[row] ?? 1),
-      ),
+      order.map(row => readingAt(columnOf, row, lookup('keyShare'))),
+    ),
+    planned('keyTarget', [], ({ key, nextShare }, columnOf) =>
+      readingAt(columnOf, key, nextShare),
     ),
   ],
-  notes: ({ values: { total, traversed, tolerance = ZERO }, columns }) => {
+  notes: ({
+    values: { total, traversed, keyAgain, keyTarget, tolerance = ZERO },
+    columns,
+  }) => {
     const shares = filledIn(columns.percents);
     const lowest = shares.reduce(
       (least, share) => least.min(share),
@@ -148,17 +166,24 @@ export const outlets = defineForm({
     const isInProportion =
       lowest.exceeds(0) &&
       !highest(shares).exceeds(lowest.times(tolerance.plus(1)));
+    const isDead = shares.some(share => share.sign() === 0);
     return [
-      shares.some(share => share.sign() === 0) && {
-        id: 'deadOutlet',
-        tone: 'red',
-      },
+      isDead && { id: 'deadOutlet', tone: 'red' },
+      keyAgain &&
+        keyTarget &&
+        keyAgain
+          .max(keyTarget)
+          .exceeds(keyAgain.min(keyTarget).times(FURTHEST_KEY)) && {
+          id: 'oddKey',
+          tone: 'amber',
+        },
       !total && { id: 'unreadOutlets', tone: 'amber', wants: 'readings' },
       total &&
         (shares.every(share => isWithin(share, tolerance))
           ? { id: 'balanced', tone: 'good' }
           : {
               id: isInProportion ? 'inProportion' : 'outOfProportion',
+              wordsOf: isDead ? 'notYetBalanced' : undefined,
               tone: 'amber',
             }),
       traversed &&

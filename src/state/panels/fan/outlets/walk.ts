@@ -1,6 +1,6 @@
 /** Balance, as the steps that the screen leads through. */
 import { filledIn } from '../../../forms/define/rule';
-import { cellsOf, Sheet } from '../../../forms/sheet';
+import { Sheet } from '../../../forms/sheet';
 import { Solution } from '../../../forms/solve/solve';
 
 export type Step =
@@ -18,11 +18,17 @@ export const keyRowOf = ({ values }: Solution): number =>
 export const rowsToSet = ({ columns }: Solution): number[] =>
   filledIn(columns.get('order')).map(number => Number(number.round()) - 1);
 
-/** On a later pass the key may have been throttled, so it is opened first. */
+const isLaterPass = ({ columns }: Solution): boolean =>
+  (columns.get('firstFlows') ?? []).some(
+    (first, row) => first && columns.get('flows')?.[row]?.compare(first) !== 0,
+  );
+
+/**
+ * On a later pass the key may have been throttled, so it is first opened as far as the next lowest.
+ * Opening it fully would raise every target, and undo the pass before.
+ */
 export const stepsOf = (solution: Solution): Step[] => [
-  ...(cellsOf(solution.sheet, 'firstFlows').length > 0
-    ? [{ does: 'openKey' } as const]
-    : []),
+  ...(isLaterPass(solution) ? [{ does: 'openKey' } as const] : []),
   ...rowsToSet(solution).map(
     (row, turn) => ({ does: 'set', row, turn }) as const,
   ),

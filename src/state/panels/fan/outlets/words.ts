@@ -32,11 +32,15 @@ export const words = defineWords(
       keyAgain: ['Key, read again'],
       traversed: ['Traverse'],
       keyShare: ["The key's share"],
+      keyTarget: ["The key's target"],
     },
     labels: {
       outletsRow: 'Outlet {n}',
       tolerance: 'Tolerance',
       factors: 'Ak, to read by velocity',
+    },
+    problems: {
+      needsFactor: 'Type its area factor, or clear it for a hood reading',
     },
     notes: {
       balanced: [
@@ -49,12 +53,14 @@ export const words = defineWords(
       ],
       outOfProportion: [
         'Out of proportion',
-        'Leave outlet {key} wide open, and throttle {order} of the others.',
+        'Leave outlet {key} open, and throttle {order} of the others.',
       ],
       unreadOutlets: [
         'Some outlets are not read',
         'There is no total until all {designs} are.',
       ],
+      notYetBalanced: ['Out of proportion'],
+      oddKey: ['Check the key', '{keyAgain} is far from what it read.'],
       deadOutlet: [
         'An outlet reads zero',
         'Look for a shut damper or a loose duct before you balance.',
@@ -96,11 +102,15 @@ export const words = defineWords(
       keyAgain: ['Clave, leída otra vez'],
       traversed: ['Recorrido'],
       keyShare: ['Parte de la clave'],
+      keyTarget: ['Meta de la clave'],
     },
     labels: {
       outletsRow: 'Salida {n}',
       tolerance: 'Tolerancia',
       factors: 'Ak, para leer por velocidad',
+    },
+    problems: {
+      needsFactor: 'Escriba su factor de área, o bórrelo si lee con campana',
     },
     notes: {
       balanced: [
@@ -113,8 +123,10 @@ export const words = defineWords(
       ],
       outOfProportion: [
         'Fuera de proporción',
-        'Deje toda abierta la salida {key} y cierre un poco {order} de las demás.',
+        'Deje abierta la salida {key} y cierre un poco {order} de las demás.',
       ],
+      notYetBalanced: ['Fuera de proporción'],
+      oddKey: ['Revise la clave', '{keyAgain} queda lejos de lo que marcaba.'],
       unreadOutlets: [
         'Faltan salidas por leer',
         'No hay total hasta leer las {designs}.',

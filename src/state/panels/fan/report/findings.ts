@@ -130,6 +130,8 @@ export function verdictOn(
     } else {
       facts.push(words.motorAt(figure));
     }
+  } else if (first.laws.known('loadNow')) {
+    find('amber', words.motorNotReadAgain);
   }
 
   const share = design?.sign() ? airflow?.over(design) : undefined;

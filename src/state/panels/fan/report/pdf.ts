@@ -12,7 +12,7 @@ import { REPORT_WORDS } from './words';
 
 // In points.
 const MARGIN = 48;
-const FIGURE_WIDTH = 78;
+const FIGURE_WIDTH = 88;
 const ROW_HEIGHT = 15.6;
 const GAP = 13;
 

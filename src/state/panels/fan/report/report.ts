@@ -3,7 +3,7 @@ import { Sheets, dateOf } from '../../../forms/job/job';
 import { Settings } from '../../../settings';
 import type { Strings } from '../../../strings/types';
 import { Finding, ofDesign, verdictOn } from './findings';
-import { Round, roundOf } from './round';
+import { asFound, Round, roundOf } from './round';
 import {
   figureSections,
   gridSection,
@@ -68,7 +68,9 @@ export function reportOf(
 ): Report {
   const words = REPORT_WORDS[strings.language];
   const last = roundOf(fan.sheets, settings);
-  const first = fan.before ? roundOf(fan.before, settings) : last;
+  const first = fan.before
+    ? roundOf(asFound(fan.before, fan.sheets), settings)
+    : last;
   const rounds: readonly Round[] = fan.before ? [first, last] : [last];
   const design = [last, first]
     .flatMap(({ traverse, laws }) => [

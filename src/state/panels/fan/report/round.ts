@@ -4,10 +4,13 @@ import { fieldIn, variantOf } from '../../../forms/define/layout';
 import { valueIn } from '../../../forms/input';
 import { Sheets } from '../../../forms/job/job';
 import {
+  cellsOf,
   EMPTY_SHEET,
   filledFields,
   inputAt,
   Sheet,
+  withColumn,
+  without,
 } from '../../../forms/sheet';
 import { Failure } from '../../../forms/solve/failure';
 import { outcomeOf, Solution } from '../../../forms/solve/solve';
@@ -37,6 +40,8 @@ export interface Round {
   readonly outlets: Reading;
   readonly unit: Reading;
   readonly airflow: Real | undefined;
+  /** The table that gave it, unless it was typed. */
+  readonly airflowFrom: Form | undefined;
   readonly isMeasured: boolean;
 }
 
@@ -56,6 +61,38 @@ function readingOf(form: Form, sheet: Sheet, settings: Settings): Reading {
   return { form, sheet, outcome, solution, typed, known };
 }
 
+/**
+ * The first round, with what the job has learnt since: the site's air, and the first pass
+ * of outlets whose readings had been blanked for the next.
+ */
+export function asFound(before: Sheets, last: Sheets): Sheets {
+  const {
+    [traverse.id]: duct = EMPTY_SHEET,
+    [outlets.id]: pass = EMPTY_SHEET,
+  } = before;
+  const { altitude, temp } = last[traverse.id]?.values ?? {};
+  const firsts = cellsOf(pass, 'firstFlows');
+  return {
+    ...before,
+    [traverse.id]:
+      duct.values.density || duct.values.barometer
+        ? duct
+        : {
+            ...duct,
+            values: {
+              ...(temp && { temp }),
+              ...duct.values,
+              ...(altitude && { altitude }),
+            },
+          },
+    [outlets.id]: isMeasured(pass, outlets)
+      ? pass
+      : firsts.length > 0
+        ? withColumn(without(pass, ['factors']), 'readings', firsts)
+        : EMPTY_SHEET,
+  };
+}
+
 export function roundOf(sheets: Sheets, settings: Settings): Round {
   const read = (form: Form, change = (sheet: Sheet) => sheet): Reading =>
     readingOf(form, change(sheets[form.id] ?? EMPTY_SHEET), settings);
@@ -72,13 +109,21 @@ export function roundOf(sheets: Sheets, settings: Settings): Round {
   const source = SOURCES.find(
     ({ form }) => form.id === forms.laws.sheet.values.cfm1?.from,
   );
+  const airflow =
+    (source?.form === outlets ? totalled : undefined) ??
+    traversed ??
+    forms.laws.typed('cfm1') ??
+    totalled;
   return {
     ...forms,
-    airflow:
-      (source?.form === outlets ? totalled : undefined) ??
-      traversed ??
-      forms.laws.typed('cfm1') ??
-      totalled,
+    airflow,
+    airflowFrom:
+      airflow &&
+      (airflow === traversed
+        ? traverse
+        : airflow === totalled
+          ? outlets
+          : undefined),
     isMeasured: Object.values(forms).some(({ form, sheet }) =>
       isMeasured(sheet, form),
     ),

@@ -144,6 +144,10 @@ export function figureSections(
     typedInLaws(id, nameOf(fanLaws, id, strings));
   const fan = [
     inWords(
+      words.airflowFrom,
+      ({ airflowFrom }) => airflowFrom?.words[strings.language].name ?? '',
+    ),
+    inWords(
       words.ofDesign,
       round =>
         design?.sign() && round.airflow

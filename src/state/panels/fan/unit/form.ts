@@ -70,7 +70,7 @@ export const unit = defineForm({
     ),
     fold(
       'outside',
-      fields('returnTemp', 'mixedTemp', 'outsideTemp', 'cfm', 'designOutside'),
+      fields('returnTemp', 'mixedTemp', 'outsideTemp', 'designOutside', 'cfm'),
     ),
   ],
   rules: ({ choices }) => {

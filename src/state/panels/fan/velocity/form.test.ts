@@ -86,14 +86,14 @@ test('velocity, airflow and duct size come back from every direction', () => {
   );
 });
 
-test('only another size displaces a duct size', () => {
+test('a duct size gives way only to another size, or once the user says so', () => {
   const earlier = { width: '24', height: '12', vp: '0.25' };
   expect(
     solved('velocity', { velocity: '500', cfm: '2000' }, {}, earlier),
-  ).toEqual({ error: 'Error' });
-  expect(solved('velocity', { area: '4' }, {}, earlier).results.width).toBe(
-    '48 IN',
-  );
+  ).toEqual({ asks: ['width', 'height'] });
+  expect(solved('velocity', { area: '4' }, {}, earlier)).toEqual({
+    asks: ['width', 'height'],
+  });
 });
 
 test('a density or barometer left from the last job gives way to new air, and says so', () => {
