@@ -100,16 +100,17 @@ check(
     assert.match(await user.read('saved-row'), /^AHU-199\.9%/);
     await user.find('saved-search').fill('lincoln');
     const { pages } = await pdfFrom(user, 'share-fans', 'share-pdf');
-    const listed = [...pages[0].matchAll(/(AHU-\d+) \S+ 99\.9% \D+ (\d+)/g)];
-    assert.deepEqual(
-      listed.map(([, name]) => name),
-      fans.slice(0, 20).map(({ name }) => name),
+    const names = fans.slice(0, 20).map(({ name }) => name);
+    const starts = names.map(
+      name =>
+        1 +
+        pages.findIndex(page =>
+          page.includes(`${name} Project Lincoln School`),
+        ),
     );
-    assert.ok(
-      listed.every(([, name, page]) =>
-        pages[page - 1].includes(`${name} Project Lincoln School`),
-      ),
-    );
+    assert.deepEqual(pages[0].match(/AHU-\d+/g), names);
+    // The page numbers are drawn last.
+    assert.ok(pages[0].includes(starts.join(' ')));
   },
 );
 

@@ -325,8 +325,8 @@ check('Saved moves to a new phone by Back up and Restore', async user => {
   await other.tap('open-settings');
   for (const [file, outcome] of [
     ['package.json', /not a .* backup/i],
-    [backup, /1 item/],
-    [backup, /already/],
+    [backup, /added: 1/],
+    [backup, /added: 0. Already here: 1/],
   ]) {
     const chooser = other.page.waitForEvent('filechooser');
     await other.tap('restore');

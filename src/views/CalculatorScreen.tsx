@@ -59,8 +59,10 @@ function explains(params: { topic?: string; panel?: PanelId }): boolean {
 const openPanel = (panel: PanelId): unknown =>
   explains({ panel }) || stack.navigate('Panel', { panel });
 
+/** A long-press ends as a tap too, by when its dialog is in front. */
 const openTape = (): unknown =>
-  explains({ topic: 'tape' }) || stack.navigate('Tape');
+  stack.getCurrentRoute()?.name === 'Calculator' &&
+  (explains({ topic: 'tape' }) || stack.navigate('Tape'));
 
 /** The only part of the screen that an ordinary key press redraws. */
 function LiveDisplay({ compact }: { readonly compact: boolean }): ReactElement {

@@ -78,7 +78,6 @@ export function Display({
       tabIndex={-1}
       android_disableSound
       {...tapsAnywhere}
-      onLongPress={onSave}
       style={[styles.card, compact && styles.tight]}
     >
       <View

@@ -13,8 +13,10 @@ import { REPORT_WORDS } from './words';
 // In points.
 const MARGIN = 48;
 const FIGURE_WIDTH = 88;
-const ROW_HEIGHT = 15.6;
-const GAP = 13;
+const ROW_HEIGHT = 14.4;
+const GAP = 11;
+/** In rows. */
+const SHORT_TABLE = 8;
 
 const FONT = 'Inter';
 const MOST_COLUMNS = 10;
@@ -95,7 +97,7 @@ class Pages {
         fontSize: 9,
         textColor: 0,
         lineColor: 190,
-        cellPadding: { vertical: 2.6, horizontal: 4 },
+        cellPadding: { vertical: 2, horizontal: 4 },
         ...styles,
       },
       didDrawPage: ({ cursor }) => {
@@ -168,17 +170,17 @@ function drawHead(
 }
 
 const findingCell = ({ tone, text }: Finding): CellDef =>
-  cell(`${tone === 'red' ? '■' : '□'} ${text}`, tone === 'red' ? BOLD : {});
+  cell(`${tone === 'red' ? '■' : '•'} ${text}`, tone === 'red' ? BOLD : {});
 
 /** A short table stays on one page, and a long one is drawn a page at a time. */
 async function drawSection(
   pages: Pages,
-  { title, heads, rows, isGrid }: Section,
+  { title, heads, rows }: Section,
   pause: () => Promise<void>,
 ): Promise<void> {
   const width = Math.min(
     FIGURE_WIDTH,
-    (pages.width - (isGrid ? 100 : 130)) / heads.length,
+    (pages.width - (heads.length > 7 ? 100 : 140)) / heads.length,
   );
   const columnStyles = Object.fromEntries(
     [pages.width - width * heads.length, ...heads.map(() => width)].map(
@@ -188,7 +190,7 @@ async function drawSection(
   const head = [cell(title), ...heads.map(text => cell(text, RIGHT))];
   let rest = rows;
   while (rest.length > 0) {
-    if (pages.rowsLeft <= Math.min(rest.length, 15)) {
+    if (pages.rowsLeft <= Math.min(rest.length, SHORT_TABLE)) {
       pages.turn();
     }
     const here = rest.slice(0, pages.rowsLeft - 1);
@@ -235,6 +237,7 @@ async function drawFan(
   const box = (title: string, lines: CellDef[]): void =>
     pages.table({
       body: [cell(title, BOLD), ...lines].map(line => [line]),
+      pageBreak: 'avoid',
       tableLineColor: 0,
       tableLineWidth: 0.75,
       styles: {
@@ -340,7 +343,7 @@ async function drawSummary(
         ),
         didDrawCell: ({ section, column, cell: { y } }) => {
           if (section === 'body' && column.index === widths.length - 1) {
-            spots.push({ page: pages.count, y: y + 10.25 });
+            spots.push({ page: pages.count, y: y + 9.65 });
           }
         },
       },
