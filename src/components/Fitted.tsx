@@ -1,4 +1,4 @@
-import { ReactElement } from 'react';
+import { memo, ReactElement } from 'react';
 import { Text } from 'react-native';
 import { textScale } from './platform/textScale';
 import { emsOf } from '../state/format/textWidth';
@@ -24,10 +24,10 @@ const fit = (size: number, width: number, ems: number): number =>
   Math.floor(Math.max(SMALLEST, Math.min(grown(size), width / ems)));
 
 /** One line that shrinks to its room. */
-export function Fitted({ size, width, ...rest }: Props): ReactElement {
+export const Fitted = memo(({ size, width, ...rest }: Props): ReactElement => {
   const fitted = fit(size, width, emsOf(rest.children));
   return <Words {...rest} size={fitted} allowFontScaling={false} />;
-}
+});
 
 /** Splits a value's text into figures, at even places, and units. */
 const UNITS = /( °[FC]| IN\/100 FT| [A-Z](?:[A-Z/ ]*[A-Z])?)/;

@@ -1,4 +1,4 @@
-import { ReactElement } from 'react';
+import { memo, ReactElement } from 'react';
 import { Glyph, GlyphProps } from './platform/Glyph';
 import { Tone, useTheme } from './theme';
 
@@ -10,6 +10,8 @@ interface Props {
   readonly size?: number;
 }
 
-export function Icon({ name, tone = 'ink', size = 24 }: Props): ReactElement {
-  return <Glyph name={name} size={size} color={useTheme()[tone]} />;
-}
+export const Icon = memo(
+  ({ name, tone = 'ink', size = 24 }: Props): ReactElement => {
+    return <Glyph name={name} size={size} color={useTheme()[tone]} />;
+  },
+);

@@ -1,7 +1,7 @@
 import { ReactElement, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../components/Button';
-import { Display } from '../components/keypad/Display';
+import { Display, DisplayCard } from '../components/keypad/Display';
 import { Revert } from '../components/keypad/fingers';
 import { KeyName } from '../components/keypad/keyLooks';
 import { Keypad } from '../components/keypad/Keypad';
@@ -131,7 +131,9 @@ export function CalculatorScreen({
     >
       <View style={[styles.display, compact && styles.compact]}>
         <LongPress onHold={saveDisplay}>
-          <LiveDisplay compact={compact} />
+          <DisplayCard compact={compact} onOpenTape={openTape}>
+            <LiveDisplay compact={compact} />
+          </DisplayCard>
         </LongPress>
         <Notices style={styles.notice} />
       </View>

@@ -23,7 +23,7 @@ import { Figure, Fitted } from '../Fitted';
 import { FormActions } from '../form/actions';
 import { RowName } from '../form/InputTable';
 import { MessageCard } from '../form/MessageCard';
-import { TableLine } from '../form/TableLine';
+import { TableLines } from '../form/TableLines';
 import { useNearLines } from '../form/useNearLines';
 import { GUTTER, themed, TOUCH, usePageWidth, useTheme } from '../theme';
 import { Words } from '../Words';
@@ -171,7 +171,9 @@ export function OutletResults({
             row === key ? JOB_WORDS[strings.language].keyMark : undefined
           }
           width={NAME_WIDTH}
-          onPress={() => actions.openRow(OUTLETS, row)}
+          table={OUTLETS}
+          row={row}
+          actions={actions}
         />
         {flow('designs', row, textOf('designs', row))}
         {flow(
@@ -216,13 +218,12 @@ export function OutletResults({
           {head('flows', FLOW_WIDTH)}
           {head('percents', barWidth + PERCENT_WIDTH)}
         </View>
-        {shares.map((_, row) => (
-          <TableLine
-            key={row}
-            from={[answers, strings, theme, barWidth]}
-            draw={isNear(row) ? () => line(row) : undefined}
-          />
-        ))}
+        <TableLines
+          lines={shares.map((_, row) => ({
+            from: [answers, strings, theme, barWidth],
+            draw: isNear(row) ? () => line(row) : undefined,
+          }))}
+        />
       </Card>
     </>
   );

@@ -16,7 +16,7 @@ import { FormActions } from '../form/actions';
 import { Remark } from '../form/Remark';
 import { SolvedSketch } from '../form/SolvedSketch';
 import { Heading, TableCell } from '../form/TableCell';
-import { TableLine } from '../form/TableLine';
+import { TableLines } from '../form/TableLines';
 import { useNearLines } from '../form/useNearLines';
 import { GUTTER, TOUCH, usePageWidth } from '../theme';
 import { useFlags } from './useFlags';
@@ -108,26 +108,26 @@ export function ProbeGrid({
       />
     );
   }
-  const lines = (from: number, to: number, heading: string): ReactElement[] =>
-    range(from, to, perLine).map(first => {
-      const end = Math.min(to, first + perLine);
-      const isCurrent = at >= first && at < end;
-      const draw = (): ReactElement => (
-        <>
-          {isTable && (
-            <Heading
-              text={heading}
-              isCurrent={isCurrent}
-              width={HEADING_WIDTH}
-            />
-          )}
-          {range(first, end).map(cell)}
-        </>
-      );
-      return (
-        <TableLine
-          key={first}
-          from={[
+  const lines = (from: number, to: number, heading: string): ReactElement => (
+    <TableLines
+      key={from}
+      lines={range(from, to, perLine).map(first => {
+        const end = Math.min(to, first + perLine);
+        const isCurrent = at >= first && at < end;
+        const draw = (): ReactElement => (
+          <>
+            {isTable && (
+              <Heading
+                text={heading}
+                isCurrent={isCurrent}
+                width={HEADING_WIDTH}
+              />
+            )}
+            {range(first, end).map(cell)}
+          </>
+        );
+        return {
+          from: [
             grid?.layout,
             field,
             settings,
@@ -138,15 +138,14 @@ export function ProbeGrid({
             answers,
             isCurrent && editor,
             ...cells.slice(first, end),
-            range(first, end)
-              .map(row => flags[row] ?? '')
-              .join(),
-          ]}
-          reveal={isCurrent}
-          draw={isNear(first / perLine) ? draw : undefined}
-        />
-      );
-    });
+            flags.slice(first, end).join('').length > 0 && flags,
+          ],
+          reveal: isCurrent,
+          draw: isNear(first / perLine) ? draw : undefined,
+        };
+      })}
+    />
+  );
   function hole(number: number): ReactElement[] {
     const mark = holes[number];
     const name = labelOf(traverse, 'row', strings).replace(
@@ -159,14 +158,14 @@ export function ProbeGrid({
       mark ? figureIn(mark) : name,
     );
     return isTable
-      ? own
+      ? [own]
       : [
           <HoleTitle
             key={name}
             text={mark ? `${name} · ${mark}` : name}
             isCurrent={Math.floor(at / columns) === number}
           />,
-          ...own,
+          own,
         ];
   }
 

@@ -5,7 +5,7 @@ import { useStrings } from '../../state/stores/data';
 import { spoken } from '../../state/strings/spoken';
 import { Tappable } from '../Button';
 import { Figure, Fitted } from '../Fitted';
-import { RADIUS, themed } from '../theme';
+import { RADIUS, SEALED, themed, TOUCH } from '../theme';
 import { FormActions } from './actions';
 import { useReveal } from './RevealingScroll';
 
@@ -47,7 +47,7 @@ export const FieldBox = memo(
         ? 'solved'
         : kept && text && 'kept';
     return (
-      <View ref={view} collapsable={false}>
+      <View ref={view} collapsable={false} style={{ width, height: TOUCH }}>
         <Tappable
           testID={testID}
           label={`${name}: ${value}${state ? `, ${strings.form[state]}` : ''}`}
@@ -59,7 +59,6 @@ export const FieldBox = memo(
           onLongPress={solved ? () => actions.saveResult(id) : undefined}
           style={[
             styles.box,
-            { width },
             kept && styles.kept,
             solved && styles.solved,
             focused && styles.focused,
@@ -90,6 +89,7 @@ export const FieldBox = memo(
 
 const useStyles = themed(theme => ({
   box: {
+    ...SEALED,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',

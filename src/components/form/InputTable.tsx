@@ -1,4 +1,4 @@
-import { ReactElement } from 'react';
+import { memo, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { cutTo } from '../../state/format/textWidth';
 import { measureAt } from '../../state/forms/cells';
@@ -25,41 +25,59 @@ import { Fitted } from '../Fitted';
 import { GUTTER, usePageWidth } from '../theme';
 import { FormActions } from './actions';
 import { Heading, TableCell } from './TableCell';
-import { TableLine } from './TableLine';
+import { TableLines } from './TableLines';
 import { useNearLines } from './useNearLines';
 
 const NAME_SIZE = 15;
 const SMALLEST_NAME = 11;
 
 /** A row's name or number, which opens what can be done to the row. */
-export function RowName(props: {
-  readonly testID: string;
-  readonly label: string;
-  readonly text: string;
-  readonly width: number;
-  readonly onPress: () => void;
-  readonly caption?: string;
-}): ReactElement {
-  const text = cutTo(props.text, (props.width - 4) / SMALLEST_NAME);
-  return (
-    <Tappable
-      testID={props.testID}
-      label={props.label}
-      printed={[text, props.caption].filter(Boolean).join(' ')}
-      onPress={props.onPress}
-      style={[styles.name, { width: props.width }]}
-    >
-      <Fitted bold size={NAME_SIZE} width={props.width - 4} tone="blue">
-        {text}
-      </Fitted>
-      {props.caption && (
-        <Fitted bold size={10} width={props.width} tone="muted">
-          {props.caption}
+export const RowName = memo(
+  (props: {
+    readonly testID: string;
+    readonly label: string;
+    readonly text: string;
+    readonly width: number;
+    readonly table: Table;
+    readonly row: number;
+    readonly actions: FormActions;
+    readonly caption?: string;
+  }): ReactElement => {
+    const text = cutTo(props.text, (props.width - 4) / SMALLEST_NAME);
+    return (
+      <Tappable
+        testID={props.testID}
+        label={props.label}
+        printed={[text, props.caption].filter(Boolean).join(' ')}
+        onPress={() => props.actions.openRow(props.table, props.row)}
+        style={[styles.name, { width: props.width }]}
+      >
+        <Fitted bold size={NAME_SIZE} width={props.width - 4} tone="blue">
+          {text}
         </Fitted>
-      )}
-    </Tappable>
-  );
-}
+        {props.caption && (
+          <Fitted bold size={10} width={props.width} tone="muted">
+            {props.caption}
+          </Fitted>
+        )}
+      </Tappable>
+    );
+  },
+);
+
+const AddColumn = memo(
+  (props: {
+    readonly id: string;
+    readonly name: string;
+    readonly actions: FormActions;
+  }): ReactElement => (
+    <TextButton
+      testID={`fold-${props.id}`}
+      label={`+ ${props.name}`}
+      onPress={() => props.actions.toggleFold(props.id)}
+    />
+  ),
+);
 
 interface Props {
   readonly form: Form;
@@ -128,13 +146,27 @@ export function InputTable({ form, table, actions }: Props): ReactElement {
         label={rowName(form, sheet, table, row, strings)}
         text={tagOf(form, sheet, table, row) || String(row + 1)}
         width={nameWidth}
-        onPress={() => actions.openRow(table, row)}
+        table={table}
+        row={row}
+        actions={actions}
       />
       {columns.map(field => cell(field, row))}
     </>
   );
   const cells = columns.map(({ id }) => cellsOf(sheet, id));
-  const shared = [settings, strings, width, failure, sheet.texts];
+  const lines = Array.from({ length: count }, (_, row) => ({
+    from: [
+      settings,
+      strings,
+      width,
+      failure,
+      sheet.texts,
+      row === at && editor,
+      ...cells.map(column => column[row]),
+    ],
+    reveal: row === at && focus?.field,
+    draw: isNear(row) ? () => line(row) : undefined,
+  }));
   return (
     <View testID={`table-${table.id}`}>
       <View style={styles.heads}>
@@ -152,26 +184,15 @@ export function InputTable({ form, table, actions }: Props): ReactElement {
           />
         ))}
       </View>
-      {Array.from({ length: count }, (_, row) => (
-        <TableLine
-          key={row}
-          from={[
-            shared,
-            ...cells.map(column => column[row]),
-            row === at && editor,
-          ].flat()}
-          reveal={row === at && focus?.field}
-          draw={isNear(row) ? () => line(row) : undefined}
-        />
-      ))}
+      <TableLines lines={lines} />
       {typed
         .filter(field => !columns.includes(field))
         .map(({ id }) => (
-          <TextButton
+          <AddColumn
             key={id}
-            testID={`fold-${id}`}
-            label={`+ ${labelOf(form, id, strings)}`}
-            onPress={() => actions.toggleFold(id)}
+            id={id}
+            name={labelOf(form, id, strings)}
+            actions={actions}
           />
         ))}
     </View>

@@ -21,5 +21,5 @@ function click(): void {
 
 /** Waits for the frame, so that the sound never holds up the display. */
 export function playKeyClick(): void {
-  requestAnimationFrame(() => setTimeout(click));
+  requestAnimationFrame(() => setTimeout(click, 5));
 }

@@ -27,11 +27,11 @@ import { AnswerTexts } from '../../state/forms/present/answers';
 import { inSpeech, Message } from '../../state/forms/present/messages';
 import { placeName } from '../../state/forms/present/names';
 import { answersAsText, listingsOf } from '../../state/forms/present/tables';
-import { cellOf, FormView } from '../../state/forms/present/view';
+import { cellOf, FormView, viewOf } from '../../state/forms/present/view';
 import { workingOf } from '../../state/forms/present/working';
-import { useStrings } from '../../state/stores/data';
+import { useSettings, useStrings } from '../../state/stores/data';
 import { pressPadKey, startNewJob } from '../../state/stores/forms';
-import { edit } from '../../state/stores/jobs';
+import { edit, useEditor } from '../../state/stores/jobs';
 import { PanelId } from '../../state/strings/catalogue';
 import { closeDialog, showDialog } from '../DialogScreen';
 import { Notices } from '../Page';
@@ -142,10 +142,28 @@ function LiveBody(props: PaneProps): ReactElement {
   );
 }
 
-function LiveFoot(props: PaneProps): ReactElement {
-  const { panel, form, askStillUse, drawPlace } = props;
+/** The cell being typed, whose table's headings may have scrolled away. */
+function LivePlace({ form, drawPlace }: PaneProps): ReactNode {
   const strings = useStrings();
-  const { view, docked } = useFormView(form, true);
+  const view = viewOf(form, useEditor(form), useSettings());
+  const { focus, editor } = view;
+  const row = focus?.place.row;
+  return (
+    focus &&
+    row !== undefined &&
+    (drawPlace?.(view, row) ?? (
+      <PlaceLine
+        place={placeName(form, editor.sheet, focus.place, strings)}
+        tally={cellOf(view, focus.field, row).placeholder}
+        warning=""
+      />
+    ))
+  );
+}
+
+function LiveFoot(props: PaneProps): ReactElement {
+  const { panel, form, askStillUse } = props;
+  const { view, docked } = useFormView(form);
   const { main } = useButtons(props, view);
   const onKey = useCallback(
     (key: KeyName) =>
@@ -157,23 +175,14 @@ function LiveFoot(props: PaneProps): ReactElement {
   if (view.answered) {
     return <ButtonRow actions={main} />;
   }
-  const { focus, editor } = view;
-  const row = focus?.place.row;
+  const { focus } = view;
   return (
     <FormDock
       layout={formLayout(focus?.field.measure.kind ?? 'none')}
       message={docked}
       onKey={onKey}
     >
-      {focus &&
-        row !== undefined &&
-        (drawPlace?.(view, row) ?? (
-          <PlaceLine
-            place={placeName(form, editor.sheet, focus.place, strings)}
-            tally={cellOf(view, focus.field, row).placeholder}
-            warning=""
-          />
-        ))}
+      {focus?.field.table && <LivePlace {...props} />}
     </FormDock>
   );
 }

@@ -6,17 +6,14 @@ import {
 } from '../../state/forms/present/messages';
 import {
   FormView,
-  isSameOutsideTables,
+  differOnlyInTyping,
   viewOf,
 } from '../../state/forms/present/view';
 import { useSettings, useStrings } from '../../state/stores/data';
 import { useEditor } from '../../state/stores/jobs';
 
-/** The form as it stands. Unless it `followsCells`, a key in a table draws nothing again. */
-export function useFormView(
-  form: Form,
-  followsCells = false,
-): {
+/** The form as it stands. A digit draws nothing again: the field or table in hand follows the keys by itself. */
+export function useFormView(form: Form): {
   view: FormView;
   messages: Message[];
   /** The one that goes above the keypad. */
@@ -24,10 +21,7 @@ export function useFormView(
 } {
   const strings = useStrings();
   const settings = useSettings();
-  const editor = useEditor(
-    form,
-    followsCells ? undefined : isSameOutsideTables,
-  );
+  const editor = useEditor(form, differOnlyInTyping);
   const view = viewOf(form, editor, settings);
   const { answers, failure, answered } = view;
   const submitted = editor.solve?.submitted ?? editor.sheet;

@@ -102,18 +102,25 @@ export function cellOf(
   };
 }
 
-/** Whether the two differ only in a table's cells, and in which of those has the focus. */
-export function isSameOutsideTables(one: Editor, other: Editor): boolean {
+/** Whether the two differ only in a table's cells, or in the digits of the field in hand. Nothing else on screen can tell. */
+export function differOnlyInTyping(one: Editor, other: Editor): boolean {
   const parts = ({ sheet, focus, openFolds, solve }: Editor): unknown[] => [
-    typeof focus !== 'string' && focus.row !== undefined,
-    sheet.values,
+    typeof focus === 'string' ? focus : focus.id,
     sheet.choices,
+    Object.keys(sheet.columns).length,
     openFolds,
     solve?.left === sheet && solve,
+    ...Object.entries(sheet.values).map(([id, value]) =>
+      typeof focus !== 'string' && id === focus.id && 'keys' in value.input
+        ? `${value.input.keys.replace(/[\d. ]/g, '')} ${value.input.si} ${value.input.unit}`
+        : value,
+    ),
   ];
   const [mine, others] = [parts(one), parts(other)];
   return (
-    mine[0] === true && mine.every((part, index) => part === others[index])
+    typeof one.focus !== 'string' &&
+    mine.length === others.length &&
+    mine.every((part, index) => part === others[index])
   );
 }
 

@@ -139,6 +139,7 @@ export function answerOf(
 ): Input | undefined {
   const editor = editorIn(job, form);
   const solution =
+    !isEmpty(editor.sheet) &&
     (form !== typingIn || isSolved(editor)) &&
     !mayBeAnotherProblem(form, editor, settings) &&
     solutionOf(form, editor.sheet, settings);
