@@ -1,7 +1,7 @@
 import { memo, ReactElement } from 'react';
 import { Text } from 'react-native';
-import { textScale } from './platform/textScale';
 import { emsOf } from '../state/format/textWidth';
+import { textScale } from './platform/textScale';
 import { useTheme } from './theme';
 import { Words, WordsProps } from './Words';
 

@@ -1,7 +1,7 @@
 import { ReactElement, useEffect } from 'react';
 import { StyleProp, View, ViewStyle } from 'react-native';
 import { useStrings } from '../state/stores/data';
-import { dismissNotice, useNotice, leaveNotice } from '../state/stores/notices';
+import { dismissNotice, leaveNotice, useNotice } from '../state/stores/notices';
 import { TextButton } from './Button';
 import { grown } from './Fitted';
 import { RADIUS, themed } from './theme';

@@ -1,8 +1,8 @@
 import { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Real } from '../../state/math/real';
 import { AnswerTexts } from '../../state/forms/present/answers';
 import { figureIn, rowName } from '../../state/forms/present/names';
+import { Real } from '../../state/math/real';
 import { JOB_WORDS } from '../../state/panels/fan/job/words';
 import { OUTLETS, outlets } from '../../state/panels/fan/outlets/form';
 import { keyRowOf, rowsToSet, Step } from '../../state/panels/fan/outlets/walk';

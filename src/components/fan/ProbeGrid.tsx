@@ -19,8 +19,8 @@ import { Heading, TableCell } from '../form/TableCell';
 import { TableLines } from '../form/TableLines';
 import { useNearLines } from '../form/useNearLines';
 import { GUTTER, TOUCH, usePageWidth } from '../theme';
-import { useFlags } from './useFlags';
 import { Words } from '../Words';
+import { useFlags } from './useFlags';
 
 const PLAIN_COLUMNS = 5;
 const HEADING_WIDTH = 46;

@@ -1,12 +1,12 @@
 import { Fragment, memo, ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
+import { emsOf } from '../../state/format/textWidth';
 import { rowKey } from '../../state/forms/define/shapes';
 import { figureIn } from '../../state/forms/present/names';
 import {
   ResultRow,
   ResultTable as TableText,
 } from '../../state/forms/present/tables';
-import { emsOf } from '../../state/format/textWidth';
 import { useStrings } from '../../state/stores/data';
 import { spoken } from '../../state/strings/spoken';
 import { Tappable } from '../Button';

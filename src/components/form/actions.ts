@@ -1,6 +1,6 @@
 import { Table } from '../../state/forms/define/field';
-import { Place } from '../../state/forms/sheet';
 import { FormView } from '../../state/forms/present/view';
+import { Place } from '../../state/forms/sheet';
 
 /** What the parts of a form report. */
 export interface FormActions {

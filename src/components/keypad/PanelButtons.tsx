@@ -1,7 +1,7 @@
 import { memo, ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { PANEL_IDS, PanelId } from '../../state/strings/catalogue';
 import { useStrings } from '../../state/stores/data';
+import { PANEL_IDS, PanelId } from '../../state/strings/catalogue';
 import { IconButton } from '../Button';
 import { IconName } from '../Icon';
 import { Pill } from '../Pills';

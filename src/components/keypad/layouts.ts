@@ -1,9 +1,9 @@
 /** Each keypad's keys, row by row. A name that repeats is one larger key. */
 import { ViewStyle } from 'react-native';
 import { Kind } from '../../state/math/dimension';
+import { isExtent } from '../../state/math/quantity';
 import { LENGTH_UNITS } from '../../state/math/units';
 import { KeyName } from './keyLooks';
-import { isExtent } from '../../state/math/quantity';
 
 export const COLUMNS = 5;
 

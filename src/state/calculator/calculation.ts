@@ -10,14 +10,8 @@ import {
 import { ARC_CONSTANT, quantity, Quantity } from '../math/quantity';
 import { PI } from '../math/real';
 import { DEFAULT_SETTINGS, Settings } from '../settings';
-import {
-  apply,
-  attachUnit,
-  changeSign,
-  convert,
-  percent,
-  settle,
-} from './valueKeys';
+import { Draft, editing, Refusal, shownValue } from './draft';
+import { EMPTY_SUM, operand, Sign } from './expression';
 import {
   close,
   enterConstant,
@@ -30,9 +24,15 @@ import {
   startEntry,
   startTerm,
 } from './expressionKeys';
-import { Draft, editing, Refusal, shownValue } from './draft';
-import { EMPTY_SUM, operand, Sign } from './expression';
 import { EditKey, FUNCTIONS, OPERATORS } from './keys';
+import {
+  apply,
+  attachUnit,
+  changeSign,
+  convert,
+  percent,
+  settle,
+} from './valueKeys';
 
 export const MAX_KEYS = 500;
 

@@ -21,8 +21,8 @@ import {
   Outcome,
   Sign,
   Sum,
-  throughLastOperand,
   Term,
+  throughLastOperand,
   Token,
 } from './expression';
 import { OperatorKey } from './keys';

@@ -13,7 +13,6 @@ import {
 } from '../math/quantity';
 import { real } from '../math/real';
 import { Settings } from '../settings';
-import { append, dropLast, endsInNeg } from './expressionKeys';
 import { converted } from './conversion';
 import { committed, Draft, editing, gave, Refusal, shownIn } from './draft';
 import { asAnswer, negated } from './evaluate';
@@ -27,6 +26,7 @@ import {
   Sum,
   valueOf,
 } from './expression';
+import { append, dropLast, endsInNeg } from './expressionKeys';
 import { ACTIONS } from './functions';
 
 const HUNDRED = quantity(real(100));

@@ -1,11 +1,11 @@
-import { Fault } from '../math/fault';
 import { EXTENTS } from '../math/dimension';
+import { Fault } from '../math/fault';
 import { angleOf, quantity, Quantity } from '../math/quantity';
-import { leadingUnit, LengthUnit, unitSize } from '../math/units';
 import { decimal, powerOfTen, Real } from '../math/real';
+import { leadingUnit, LengthUnit, unitSize } from '../math/units';
 import { Entry, isDivisor } from './entry';
 import { UnitKey } from './entryKeys';
-import { TypedIn, mixedNumber, unitOf } from './meaning';
+import { mixedNumber, TypedIn, unitOf } from './meaning';
 
 function fractionOf(term: Entry, denominator: string, typedIn: TypedIn): Real {
   const { digits, resolution } = term;

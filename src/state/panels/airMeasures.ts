@@ -9,18 +9,6 @@ import {
   Scales,
   VELOCITY_PRESSURE_SCALES,
 } from '../format/scales';
-import { DIMENSIONS, Kind } from '../math/dimension';
-import { quantity, Style } from '../math/quantity';
-import {
-  CELSIUS_ZERO,
-  FAHRENHEIT_DEGREE,
-  FAHRENHEIT_ZERO,
-  INCH_OF_MERCURY,
-  LengthUnit,
-  METRES,
-  POUND_PER_CUBIC_FOOT,
-  unitSize,
-} from '../math/units';
 import {
   both,
   Context,
@@ -31,11 +19,22 @@ import {
   Measure,
   scaleNow,
 } from '../forms/define/measure';
+import { DIMENSIONS, Kind } from '../math/dimension';
+import { quantity, Style } from '../math/quantity';
 import { ONE, Real, real } from '../math/real';
+import {
+  CELSIUS_ZERO,
+  FAHRENHEIT_DEGREE,
+  FAHRENHEIT_ZERO,
+  INCH_OF_MERCURY,
+  LengthUnit,
+  METRES,
+  POUND_PER_CUBIC_FOOT,
+  unitSize,
+} from '../math/units';
 import { Settings } from '../settings';
 
-export const airIsSi = (settings: Settings): boolean =>
-  settings.airUnits === 'si';
+const airIsSi = (settings: Settings): boolean => settings.airUnits === 'si';
 
 const TAPE = extentMeasure('length', airIsSi);
 

@@ -31,7 +31,7 @@ export const DUCT_BLOCKS = [
 
 type Id = keyof typeof DUCT_FIELDS;
 
-const SIDES = [
+export const SIDES = [
   ['width', 'height'],
   ['height', 'width'],
 ] as const;

@@ -6,13 +6,12 @@ import { denominatorOf, isOnTape } from '../entry/meaning';
 import { formatFraction } from '../format/fraction';
 import { formatNumber } from '../format/number';
 import { scale } from '../format/scales';
+import { both, isMetric, Measure } from '../forms/define/measure';
 import { DIMENSIONS } from '../math/dimension';
 import { Fault } from '../math/fault';
 import { expectKind, kindOf, quantity, Quantity } from '../math/quantity';
-import { isImperial } from '../math/units';
-import { both, isMetric, Measure } from '../forms/define/measure';
 import { decimal, ONE, Real } from '../math/real';
-import { METRES } from '../math/units';
+import { isImperial, METRES } from '../math/units';
 
 const PER_FOOT = scale('IN', ONE.over(12), 4);
 const PER_METRE = scale('MM/M', ONE.over(1000), 4);

@@ -1,8 +1,7 @@
 /** What the user does to the fan job as a whole. */
 import { Form } from '../forms/define/form';
-import { focusOn } from '../forms/edit/editor';
 import { submit } from '../forms/edit/submit';
-import { Input, inputKey } from '../forms/input';
+import { Input } from '../forms/input';
 import {
   BLANK_JOB,
   editorIn,
@@ -10,25 +9,21 @@ import {
   sheetIn,
   withEditor,
 } from '../forms/job/job';
-import { solveAsAnother, Solving, solveWithout } from '../forms/job/solveJob';
-import { cellsOf, isFilled, mapValues } from '../forms/sheet';
-import { solutionOf } from '../forms/solve/solve';
+import { solveAsAnother, solveWithout, Solving } from '../forms/job/solveJob';
+import { mapValues } from '../forms/sheet';
 import { fanLaws } from '../panels/fan/fanLaws/form';
 import { Source, sourceOf } from '../panels/fan/job/link';
 import {
   clearReadings,
   DriveSetting,
-  formInError,
   isMeasured,
-  keepFirstPass,
   measureAgain,
   readAgain,
-  take,
   withFactorsWanted,
   withFirstPass,
-} from '../panels/fan/job/steps';
+} from '../panels/fan/job/rounds';
+import { formInError, take } from '../panels/fan/job/steps';
 import { outlets } from '../panels/fan/outlets/form';
-import { stepsOf } from '../panels/fan/outlets/walk';
 import { traverse } from '../panels/fan/traverse/form';
 import { Settings } from '../settings';
 import { currentSettings } from './data';
@@ -36,21 +31,12 @@ import { keptInHistory } from './jobHistory';
 import {
   changeJob,
   edit,
-  editorOf,
   jobOf,
   linked,
   replaceJob,
   setJob,
-  setTab,
   showTab,
-  tabOf,
 } from './jobs';
-import { notify } from './notices';
-
-/** Where Balance keeps its step. */
-export const BALANCE = 'balance';
-/** The readings that the step is for. */
-const BALANCED = 'balanced';
 
 export const fanJob = (): Job => jobOf(fanLaws);
 
@@ -142,55 +128,6 @@ export function clearReadingsOf(form: Form): void {
   setJob(form, keptInHistory(fanJob()));
   changeJob(form, 'readingsCleared', clearReadings(fanJob(), form));
 }
-
-/** Balance is on for as long as the keypad is on the key's reading. */
-export function goToBalanceStep(step: number): void {
-  setTab(BALANCE, String(step));
-  edit(outlets, editor =>
-    focusOn({ ...editor, isSameJob: true }, { id: 'keyAgain' }),
-  );
-}
-
-/** Goes on from where it stopped, unless a reading has changed since. Dampers are about to move, so the first pass is kept. */
-export function startBalancing(): void {
-  const readings = cellsOf(editorOf(outlets).sheet, 'readings')
-    .map(cell => cell && inputKey(cell.input))
-    .join();
-  const solution = solutionOf(
-    outlets,
-    editorOf(outlets).sheet,
-    currentSettings(),
-  );
-  const at = Number(tabOf(BALANCE) ?? 0);
-  const goesOn =
-    tabOf(BALANCED) === readings &&
-    solution &&
-    stepsOf(solution)[at]?.does === 'set';
-  setTab(BALANCED, readings);
-  setJob(outlets, keepFirstPass(fanJob(), currentSettings()));
-  goToBalanceStep(goesOn ? at : 0);
-}
-
-/** A reading that is being typed is taken first, so that the target it gives is seen before the next damper. */
-export function advanceBalance(): void {
-  const { sheet, selected } = editorOf(outlets);
-  const solution = solutionOf(outlets, sheet, currentSettings());
-  const at = Number(tabOf(BALANCE) ?? 0);
-  const does = solution && stepsOf(solution)[at]?.does;
-  // Every target rests on what the key reads once it has been opened.
-  const needsKey = does === 'openKey' && !isFilled(sheet.values.keyAgain);
-  const staysHere = !solution || needsKey || (!selected && does === 'set');
-  if (needsKey) {
-    notify('readKeyFirst');
-  }
-  goToBalanceStep(staysHere ? at : at + 1);
-}
-
-export const stopBalancing = (): void =>
-  edit(outlets, editor => ({
-    ...submit(outlets, editor, currentSettings()),
-    isSameJob: true,
-  }));
 
 /** The next fan starts where this one did. */
 export function startNewFan(): void {

@@ -1,31 +1,15 @@
 /** What the user does to a form. */
 import { measureAt } from '../forms/cells';
-import { Table } from '../forms/define/field';
 import { Form } from '../forms/define/form';
-import { choicesIn, columnsOf, variantOf } from '../forms/define/layout';
+import { choicesIn, variantOf } from '../forms/define/layout';
 import { choose } from '../forms/edit/choose';
-import {
-  Editor,
-  focusOf,
-  focusOn,
-  isSolved,
-  placeOf,
-  reselect,
-} from '../forms/edit/editor';
-import { rowsIn } from '../forms/edit/next';
+import { Editor } from '../forms/edit/editor';
 import { PadKey, pressPad } from '../forms/edit/pad';
 import { fill } from '../forms/edit/script';
 import { editorFor } from '../forms/edit/submit';
 import { BLANK_JOB, Job, withEditor } from '../forms/job/job';
 import { Question, solveJob, Solving } from '../forms/job/solveJob';
-import {
-  isFilled,
-  isOverridden,
-  MOST_ROWS,
-  valueAt,
-  withRowMoved,
-  withText,
-} from '../forms/sheet';
+import { isFilled, isOverridden, valueAt } from '../forms/sheet';
 import { jobKindOf, panelOf } from '../panels';
 import { DEFAULT_SETTINGS, Settings } from '../settings';
 import { ONLY } from '../storage/database';
@@ -46,8 +30,11 @@ import {
 } from './jobs';
 import { notify, revertible, withdrawUndo } from './notices';
 
-const editWithUndo = (form: Form, notice: Notice, editor: Editor): void =>
-  changeJob(form, notice, withEditor(jobOf(form), form, editor));
+export const editWithUndo = (
+  form: Form,
+  notice: Notice,
+  editor: Editor,
+): void => changeJob(form, notice, withEditor(jobOf(form), form, editor));
 
 /** A job of several forms is reported, and keeps who measured it. */
 function stampFirm(form: Form): void {
@@ -186,57 +173,4 @@ export function loadExample(form: Form, from?: PanelId): PanelId {
   showTab(panel, form.id);
   replaceJob(form, 'exampleLoaded', linked(form, job, BLANK_JOB));
   return panel;
-}
-
-/** A name changes no answer, so a solved form stays solved. */
-export const nameRow = (
-  form: Form,
-  id: string,
-  row: number,
-  name: string,
-): void =>
-  edit(form, editor => {
-    const sheet = withText(editor.sheet, id, row, name);
-    const solve =
-      editor.solve && isSolved(editor)
-        ? {
-            submitted: withText(editor.solve.submitted, id, row, name),
-            left: sheet,
-          }
-        : null;
-    return reselect({ ...editor, sheet, solve });
-  });
-
-/** The keypad goes to the new row, or to the first blank cell once one is removed. */
-export function moveRow(
-  form: Form,
-  table: Table,
-  row: number,
-  change: 'insert' | 'remove',
-): void {
-  const editor = editorOf(form);
-  const columns = columnsOf(variantOf(form, editor.sheet.choices), table);
-  if (change === 'insert' && rowsIn(form, editor.sheet, table) >= MOST_ROWS) {
-    notify('tableFull');
-    return;
-  }
-  const sheet = withRowMoved(
-    editor.sheet,
-    columns.map(({ id }) => id),
-    row,
-    change,
-  );
-  const first = columns.find(({ role }) => role === 'input');
-  const focus = focusOf(form, editor, currentSettings());
-  const field =
-    typeof focus !== 'string' && focus.field.table ? focus.field : first;
-  if (change === 'insert' && first) {
-    edit(form, () => focusOn({ ...editor, sheet }, { id: first.id, row }));
-  } else if (field) {
-    editWithUndo(
-      form,
-      'rowRemoved',
-      focusOn({ ...editor, sheet }, placeOf(field, sheet)),
-    );
-  }
 }

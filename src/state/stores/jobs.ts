@@ -12,7 +12,7 @@ import {
   withEditor,
 } from '../forms/job/job';
 import { isEmpty } from '../forms/sheet';
-import { formById, jobKindOf, PANELS, panelOf } from '../panels';
+import { formById, jobKindOf, panelOf, PANELS } from '../panels';
 import { HistoryRecord, SavedJob } from '../storage/rows';
 import { PanelId } from '../strings/catalogue';
 import type { Notice } from '../strings/types';

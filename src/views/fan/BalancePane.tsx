@@ -27,13 +27,13 @@ import {
   rowsToSet,
   stepsOf,
 } from '../../state/panels/fan/outlets/walk';
-import { useSettings, useStrings } from '../../state/stores/data';
 import {
   advanceBalance,
   BALANCE,
   goToBalanceStep,
   stopBalancing,
-} from '../../state/stores/fan';
+} from '../../state/stores/balance';
+import { useSettings, useStrings } from '../../state/stores/data';
 import { pressPadKey } from '../../state/stores/forms';
 import { useEditor, useTab } from '../../state/stores/jobs';
 import { Notices } from '../Page';

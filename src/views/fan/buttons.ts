@@ -7,11 +7,8 @@ import { SOURCES } from '../../state/panels/fan/job/link';
 import { JOB_WORDS } from '../../state/panels/fan/job/words';
 import { outlets } from '../../state/panels/fan/outlets/form';
 import { rowsToSet } from '../../state/panels/fan/outlets/walk';
-import {
-  clearReadingsOf,
-  startBalancing,
-  startNewFan,
-} from '../../state/stores/fan';
+import { startBalancing } from '../../state/stores/balance';
+import { clearReadingsOf, startNewFan } from '../../state/stores/fan';
 import { showTab } from '../../state/stores/jobs';
 import type { Language } from '../../state/strings/types';
 import { Buttons } from '../panel/FormPane';

@@ -10,9 +10,8 @@ import { Source } from '../../state/panels/fan/job/link';
 import {
   driveSettingOf,
   hasPlannedChange,
-  typedElsewhere,
-  untiedValues,
-} from '../../state/panels/fan/job/steps';
+} from '../../state/panels/fan/job/rounds';
+import { typedElsewhere, untiedValues } from '../../state/panels/fan/job/steps';
 import { JOB_WORDS } from '../../state/panels/fan/job/words';
 import { outlets } from '../../state/panels/fan/outlets/form';
 import { currentSettings, currentStrings } from '../../state/stores/data';

@@ -10,9 +10,9 @@ import { database, useSettings, useStrings } from '../../state/stores/data';
 import { showTab, useJob } from '../../state/stores/jobs';
 import { jobToSave } from '../../state/stores/saving';
 import { PanelId } from '../../state/strings/catalogue';
-import { askToSave } from '../saving/askToSave';
 import { Page } from '../Page';
 import { stack } from '../routes';
+import { askToSave } from '../saving/askToSave';
 
 interface Props {
   readonly panel: PanelId;

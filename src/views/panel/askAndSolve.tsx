@@ -8,7 +8,7 @@ import { answerQuestion, Question } from '../../state/forms/job/solveJob';
 import { Line, linesOf, typedFigures } from '../../state/forms/present/names';
 import { mapValues } from '../../state/forms/sheet';
 import { currentSettings, currentStrings } from '../../state/stores/data';
-import { Solver, solveForm } from '../../state/stores/forms';
+import { solveForm, Solver } from '../../state/stores/forms';
 import { editorOf } from '../../state/stores/jobs';
 import { PanelId } from '../../state/strings/catalogue';
 import { closeDialog, showDialog } from '../DialogScreen';

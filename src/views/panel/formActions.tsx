@@ -13,13 +13,14 @@ import { Quantity } from '../../state/math/quantity';
 import { MAX_NAME } from '../../state/naming';
 import { sendToCalculator } from '../../state/stores/calculator';
 import { currentSettings } from '../../state/stores/data';
-import { chooseOption, moveRow, nameRow } from '../../state/stores/forms';
+import { chooseOption } from '../../state/stores/forms';
 import { edit, editorOf } from '../../state/stores/jobs';
+import { moveRow, nameRow } from '../../state/stores/rows';
 import { resultToSave } from '../../state/stores/saving';
 import type { Strings } from '../../state/strings/types';
-import { askToSave } from '../saving/askToSave';
 import { closeDialog, showDialog } from '../DialogScreen';
 import { stack } from '../routes';
+import { askToSave } from '../saving/askToSave';
 
 function send(value: Quantity): void {
   sendToCalculator(value);

@@ -5,8 +5,8 @@ import {
   messagesOf,
 } from '../../state/forms/present/messages';
 import {
-  FormView,
   differOnlyInTyping,
+  FormView,
   viewOf,
 } from '../../state/forms/present/view';
 import { useSettings, useStrings } from '../../state/stores/data';

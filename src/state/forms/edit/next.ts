@@ -18,7 +18,7 @@ import { solutionWithoutTables } from '../solve/solve';
 import { Editor, Focus, focusOn, reachable } from './editor';
 
 /** How many rows the form's other values call for. Zero where they don't say. */
-export function rowsExpected(
+function rowsExpected(
   form: Form,
   sheet: Sheet,
   { rowCount: id }: Table,

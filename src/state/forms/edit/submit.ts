@@ -8,9 +8,9 @@ import {
   filledFields,
   isEmpty,
   isOverridden,
-  withoutChoices,
   mapValues,
   Sheet,
+  withoutChoices,
 } from '../sheet';
 import { Failure } from '../solve/failure';
 import { frameOf, goalsReached } from '../solve/reach';

@@ -12,9 +12,9 @@ import {
   isEmpty,
   isFilled,
   isOverridden,
-  withoutChoices,
   mapValues,
   Sheet,
+  withoutChoices,
 } from '../sheet';
 import { Failure } from '../solve/failure';
 import { frameOf, isSurplus, reach } from '../solve/reach';

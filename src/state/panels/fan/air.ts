@@ -1,6 +1,4 @@
 /** The air, and the velocity that a pitot reading means in it. */
-import { CRITICAL_TEMPERATURE, saturationPressure } from '../../math/air';
-import { real } from '../../math/real';
 import {
   always,
   ANY,
@@ -11,6 +9,8 @@ import {
 } from '../../forms/define/field';
 import { fields, fold } from '../../forms/define/form';
 import { Check, computes, gives, must, Rule } from '../../forms/define/rule';
+import { CRITICAL_TEMPERATURE, saturationPressure } from '../../math/air';
+import { real } from '../../math/real';
 import {
   fahrenheit,
   FPM,
@@ -34,7 +34,7 @@ import {
 
 const measured = true;
 
-export const STANDARD_TEMPERATURE = fahrenheit(70);
+const STANDARD_TEMPERATURE = fahrenheit(70);
 
 export const AIR_CONSTANTS = {
   SEA_LEVEL: constant(BAROMETER, INCH_OF_MERCURY.times(29.921)),

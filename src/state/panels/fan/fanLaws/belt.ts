@@ -1,5 +1,5 @@
 /** The belt drive: its length and number, the distance between the shafts, and the turns of an adjustable sheave. */
-import { Note, Situation, KnownValues } from '../../../forms/define/form';
+import { KnownValues, Note, Situation } from '../../../forms/define/form';
 import {
   Check,
   estimate,

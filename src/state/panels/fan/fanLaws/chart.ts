@@ -2,8 +2,8 @@
 import { readingOn } from '../../../format/scales';
 import { KnownValues } from '../../../forms/define/form';
 import { Point } from '../../../forms/define/shapes';
-import { AIRFLOW, HERTZ, POWER, RPM, SHEAVE } from '../../airMeasures';
 import { Settings } from '../../../settings';
+import { AIRFLOW, HERTZ, POWER, RPM, SHEAVE } from '../../airMeasures';
 import { Id } from './fields';
 
 export interface Chart {

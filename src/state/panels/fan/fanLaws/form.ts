@@ -6,7 +6,7 @@ import {
   pills,
 } from '../../../forms/define/form';
 import { must } from '../../../forms/define/rule';
-import { words } from './words';
+import { ampsRules, legRules, powerEstimate } from './amps';
 import { beltNotes, beltRules, speedEstimate } from './belt';
 import {
   change,
@@ -18,9 +18,9 @@ import {
   section,
 } from './fields';
 import { lawRules } from './laws';
-import { ampsRules, legRules, powerEstimate } from './amps';
 import { loadRules } from './load';
 import { motorNotes } from './motorNotes';
+import { words } from './words';
 
 const AFTER_A_CHANGE = [
   'cfm2',

@@ -8,7 +8,7 @@ const hasNewAir = ({ typed }: Situation<Id>): boolean =>
   typed('altitude2') || typed('temp2');
 
 /** What static and power are multiplied by, besides the speed. */
-export const byAir = (situation: Situation<Id>): ' × {densityRatio}' | '' =>
+const byAir = (situation: Situation<Id>): ' × {densityRatio}' | '' =>
   hasNewAir(situation) ? ' × {densityRatio}' : '';
 
 function airRules({ typed }: Situation<Id>): Rule<Id>[] {

@@ -131,7 +131,7 @@ function share(
 }
 
 /** A form has no answer while it is being typed in, or holds what may be another fan's readings. */
-export function answerOf(
+function answerOf(
   job: Job,
   [form, id]: Spot,
   settings: Settings,

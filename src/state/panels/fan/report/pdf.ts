@@ -1,143 +1,23 @@
 /** Reports as a PDF: black on white, with real text. It is loaded only when one is asked for. */
-import { jsPDF } from 'jspdf';
-import { autoTable, CellDef, RowInput, UserOptions } from 'jspdf-autotable';
-import fonts from '../../../../../assets/pdfFonts.json';
+import { CellDef } from 'jspdf-autotable';
 import { Progress } from '../../../progress';
 import { Settings } from '../../../settings';
 import type { Strings } from '../../../strings/types';
 import { Finding } from './findings';
+import { cell, GAP, GREY, MARGIN, Pages } from './pdfPages';
 import { Report, sectionsOf } from './report';
 import { Section } from './sections';
 import { REPORT_WORDS } from './words';
 
-// In points.
-const MARGIN = 48;
 const FIGURE_WIDTH = 88;
-const ROW_HEIGHT = 14.4;
-const GAP = 11;
 /** In rows. */
 const SHORT_TABLE = 8;
 
-const FONT = 'Inter';
 const MOST_COLUMNS = 10;
-const GREY = 90;
-
 type Words = (typeof REPORT_WORDS)['en'];
-
-const PRINTABLE = new Set([...fonts.characters, '\n']);
-
-/** A character that the font lacks becomes a question mark, and a mark that only joins or hides is left out. */
-const printable = (text: string): string =>
-  [
-    ...text
-      .normalize()
-      .replace(/[^\S\n]/g, ' ')
-      .replace(/[\p{M}\p{Cf}]/gu, ''),
-  ]
-    .map(character => (PRINTABLE.has(character) ? character : '?'))
-    .join('');
-
-const cell = (
-  text: string,
-  styles?: CellDef['styles'],
-  colSpan = 1,
-): CellDef => ({
-  content: printable(text),
-  styles,
-  colSpan,
-});
 
 const BOLD = { fontStyle: 'bold' } as const;
 const RIGHT = { halign: 'right' } as const;
-
-/** Lays tables down the pages, one under another. */
-class Pages {
-  readonly doc: jsPDF;
-  readonly width: number;
-  readonly bottom: number;
-  y = MARGIN;
-
-  constructor(format: 'letter' | 'a4') {
-    this.doc = new jsPDF({ unit: 'pt', format, putOnlyUsedFonts: true });
-    for (const style of ['normal', 'bold'] as const) {
-      this.doc.addFileToVFS(`${style}.ttf`, fonts[style]);
-      this.doc.addFont(`${style}.ttf`, FONT, style);
-    }
-    const { pageSize } = this.doc.internal;
-    this.width = pageSize.getWidth() - 2 * MARGIN;
-    this.bottom = pageSize.getHeight() - MARGIN - GAP;
-  }
-
-  get count(): number {
-    return this.doc.getNumberOfPages();
-  }
-
-  get rowsLeft(): number {
-    return Math.floor((this.bottom - this.y) / ROW_HEIGHT);
-  }
-
-  turn(): void {
-    this.doc.addPage();
-    this.y = MARGIN;
-  }
-
-  table({ styles, ...options }: UserOptions, gap = GAP): void {
-    autoTable(this.doc, {
-      theme: 'plain',
-      startY: this.y,
-      margin: {
-        top: MARGIN,
-        left: MARGIN,
-        right: MARGIN,
-        bottom: MARGIN + GAP,
-      },
-      rowPageBreak: 'avoid',
-      styles: {
-        font: FONT,
-        fontSize: 9,
-        textColor: 0,
-        lineColor: 190,
-        cellPadding: { vertical: 2, horizontal: 4 },
-        ...styles,
-      },
-      didDrawPage: ({ cursor }) => {
-        this.y = (cursor?.y ?? this.y) + gap;
-      },
-      ...options,
-    });
-  }
-
-  ruled(head: CellDef[], body: RowInput[], options: UserOptions): void {
-    this.table({
-      head: [head],
-      body,
-      headStyles: { fillColor: 232, lineColor: 0, lineWidth: { bottom: 0.75 } },
-      bodyStyles: { lineWidth: { bottom: 0.4 } },
-      ...options,
-    });
-  }
-
-  /** Small words on a page that is already laid out, cut to one line. */
-  note(
-    page: number,
-    text: string,
-    x: number,
-    y: number,
-    align: 'left' | 'right',
-    size = 8,
-  ): void {
-    const doc = this.doc
-      .setPage(page)
-      .setFont(FONT, 'normal')
-      .setFontSize(size)
-      .setTextColor(size > 8 ? 0 : GREY);
-    const [line = ''] = doc.splitTextToSize(
-      printable(text),
-      0.8 * this.width,
-    ) as string[];
-    doc.text(line, x, y, { align });
-  }
-}
 
 function drawHead(
   pages: Pages,

@@ -1,15 +1,12 @@
 /** A fan's report as data, from measured values only. The screen, the text, the PDF and the CSV all draw it. */
-import { Sheets, dateOf } from '../../../forms/job/job';
+import { dateOf, Sheets } from '../../../forms/job/job';
 import { Settings } from '../../../settings';
 import type { Strings } from '../../../strings/types';
+import { figureSections } from './figures';
 import { Finding, ofDesign, verdictOn } from './findings';
+import { gridSection, outletsSection } from './readings';
 import { asFound, Round, roundOf } from './round';
-import {
-  figureSections,
-  gridSection,
-  outletsSection,
-  Section,
-} from './sections';
+import { Section } from './sections';
 import { REPORT_WORDS } from './words';
 
 export const DETAILS = [

@@ -18,7 +18,7 @@ import { Real } from '../../../math/real';
 import { Settings } from '../../../settings';
 import { fanLaws } from '../fanLaws/form';
 import { SOURCES } from '../job/link';
-import { asMeasured, isMeasured } from '../job/steps';
+import { asMeasured, isMeasured } from '../job/rounds';
 import { outlets } from '../outlets/form';
 import { traverse } from '../traverse/form';
 import { unit } from '../unit/form';

@@ -31,7 +31,13 @@ import {
   VELOCITY,
   VELOCITY_PRESSURE,
 } from '../../airMeasures';
-import { words } from './words';
+import {
+  DUCT_BLOCKS,
+  DUCT_FIELDS,
+  ductRules,
+  ductShapes,
+  shape,
+} from '../../duct';
 import {
   AIR_CONSTANTS,
   AIR_FIELDS,
@@ -42,13 +48,6 @@ import {
   pitotRules,
   standardFlowRule,
 } from '../air';
-import {
-  DUCT_BLOCKS,
-  DUCT_FIELDS,
-  ductRules,
-  ductShapes,
-  shape,
-} from '../../duct';
 import { TOLERANCE } from '../tolerance';
 import { Method, placesOf, pointsAcross, pointsAlong } from './points';
 import {
@@ -58,6 +57,7 @@ import {
   whichAreGood,
   whichAreOdd,
 } from './readings';
+import { words } from './words';
 
 const EVEN_ABOVE = 0.75;
 

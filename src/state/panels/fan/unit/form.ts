@@ -10,8 +10,8 @@ import { defineForm, fields, fold, pills } from '../../../forms/define/form';
 import { Measure } from '../../../forms/define/measure';
 import { gives, must } from '../../../forms/define/rule';
 import { FAHRENHEIT_DEGREE } from '../../../math/units';
-import { AIR_FIELDS } from '../air';
 import { SHARE, STATIC, TEMPERATURE, WHOLE_AIRFLOW } from '../../airMeasures';
+import { AIR_FIELDS } from '../air';
 import { unitShapes } from './drawing';
 import { words } from './words';
 

@@ -2,7 +2,7 @@ import { input, NOT_NEGATIVE, result } from '../../../forms/define/field';
 import { defineForm, fields } from '../../../forms/define/form';
 import { gives } from '../../../forms/define/rule';
 import { AIRFLOW, VELOCITY, VELOCITY_PRESSURE } from '../../airMeasures';
-import { words } from './words';
+import { DUCT_BLOCKS, DUCT_FIELDS, ductRules, ductShapes } from '../../duct';
 import {
   AIR_CONSTANTS,
   AIR_FIELDS,
@@ -12,7 +12,7 @@ import {
   pitotRules,
   standardFlowRule,
 } from '../air';
-import { DUCT_BLOCKS, DUCT_FIELDS, ductRules, ductShapes } from '../../duct';
+import { words } from './words';
 
 const range = NOT_NEGATIVE;
 

@@ -10,7 +10,7 @@ import { byImportance } from '../divisions';
 import { drawable, heading, stationsOn, Unrolled } from '../unrolled';
 
 /** Clockwise from the seam. */
-export const CORNERS = ['B', 'C', 'D', 'A'] as const;
+const CORNERS = ['B', 'C', 'D', 'A'] as const;
 export const END_1 = ['seam', ...CORNERS, 'seam'] as const;
 
 /** Each bend line: its corner, its place among that corner's lines, and the station that it goes to. */

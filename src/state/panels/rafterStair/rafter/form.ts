@@ -11,8 +11,8 @@ import {
   Point,
   stroke,
 } from '../../../forms/define/shapes';
-import { words } from './words';
 import { PITCH } from '../../pitch';
+import { words } from './words';
 
 const roof = choice('roof', ['regular', 'irregular']);
 const when = is(roof, 'irregular');

@@ -19,8 +19,8 @@ import {
   stroke,
 } from '../../../forms/define/shapes';
 import { MOST_ROWS } from '../../../forms/sheet';
-import { words } from './words';
 import { evenMarks } from '../../marks';
+import { words } from './words';
 
 export const spacing = defineForm({
   id: 'spacing',

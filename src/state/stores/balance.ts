@@ -1,0 +1,67 @@
+/** Where the user is in Balance. */
+import { focusOn } from '../forms/edit/editor';
+import { submit } from '../forms/edit/submit';
+import { inputKey } from '../forms/input';
+import { cellsOf, isFilled } from '../forms/sheet';
+import { solutionOf } from '../forms/solve/solve';
+import { keepFirstPass } from '../panels/fan/job/rounds';
+import { outlets } from '../panels/fan/outlets/form';
+import { stepsOf } from '../panels/fan/outlets/walk';
+import { currentSettings } from './data';
+import { fanJob } from './fan';
+import { edit, editorOf, setJob, setTab, tabOf } from './jobs';
+import { notify } from './notices';
+
+/** Where Balance keeps its step. */
+export const BALANCE = 'balance';
+/** The readings that the step is for. */
+const BALANCED = 'balanced';
+
+/** Balance is on for as long as the keypad is on the key's reading. */
+export function goToBalanceStep(step: number): void {
+  setTab(BALANCE, String(step));
+  edit(outlets, editor =>
+    focusOn({ ...editor, isSameJob: true }, { id: 'keyAgain' }),
+  );
+}
+
+/** Goes on from where it stopped, unless a reading has changed since. Dampers are about to move, so the first pass is kept. */
+export function startBalancing(): void {
+  const readings = cellsOf(editorOf(outlets).sheet, 'readings')
+    .map(cell => cell && inputKey(cell.input))
+    .join();
+  const solution = solutionOf(
+    outlets,
+    editorOf(outlets).sheet,
+    currentSettings(),
+  );
+  const at = Number(tabOf(BALANCE) ?? 0);
+  const goesOn =
+    tabOf(BALANCED) === readings &&
+    solution &&
+    stepsOf(solution)[at]?.does === 'set';
+  setTab(BALANCED, readings);
+  setJob(outlets, keepFirstPass(fanJob(), currentSettings()));
+  goToBalanceStep(goesOn ? at : 0);
+}
+
+/** A reading that is being typed is taken first, so that the target it gives is seen before the next damper. */
+export function advanceBalance(): void {
+  const { sheet, selected } = editorOf(outlets);
+  const solution = solutionOf(outlets, sheet, currentSettings());
+  const at = Number(tabOf(BALANCE) ?? 0);
+  const does = solution && stepsOf(solution)[at]?.does;
+  // Every target rests on what the key reads once it has been opened.
+  const needsKey = does === 'openKey' && !isFilled(sheet.values.keyAgain);
+  const staysHere = !solution || needsKey || (!selected && does === 'set');
+  if (needsKey) {
+    notify('readKeyFirst');
+  }
+  goToBalanceStep(staysHere ? at : at + 1);
+}
+
+export const stopBalancing = (): void =>
+  edit(outlets, editor => ({
+    ...submit(outlets, editor, currentSettings()),
+    isSameJob: true,
+  }));
