@@ -118,6 +118,6 @@ check(
     await tap('open-fan');
     await fill({ rpm1: '1000', bhp1: '1', rpm2: '1200' });
     await tap('fold-motor', 'pad-1', 'solve');
-    await eventually(() => times(/Motor overloaded\. 172\.8/), 1);
+    await eventually(() => times(/Would overload\. 172\.8/), 1);
   },
 );

@@ -35,8 +35,13 @@ interface Props {
 }
 
 const Block = memo(
-  ({ lines }: Props): ReactElement => (
-    <View style={[styles.block, { height: lines.length * TOUCH }]}>
+  ({
+    lines,
+    isOneOfMany,
+  }: Props & { readonly isOneOfMany: boolean }): ReactElement => (
+    <View
+      style={[isOneOfMany && styles.block, { height: lines.length * TOUCH }]}
+    >
       {lines.map((line, index) => (
         <TableLine key={index} {...line} />
       ))}
@@ -54,6 +59,7 @@ export const TableLines = ({ lines }: Props): ReactElement[] =>
     (_, block) => (
       <Block
         key={block}
+        isOneOfMany={lines.length > 2 * LINES_IN_BLOCK}
         lines={lines.slice(
           block * LINES_IN_BLOCK,
           (block + 1) * LINES_IN_BLOCK,

@@ -52,8 +52,8 @@ interface Pending<Value> {
 
 const FIRST_RETRY_MS = 500;
 const LAST_RETRY_MS = 4000;
-/** SQLite takes fewer than 1,000 keys in a query. */
-const BATCH = 250;
+/** Few enough that checking them never holds up the screen. SQLite takes fewer than 1,000 keys in a query. */
+const BATCH = 50;
 
 export function createShelf<Value>(
   storage: KeyValueStorage,

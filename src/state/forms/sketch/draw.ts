@@ -1,5 +1,5 @@
 /** Fits a sketch to its frame, with its dimension lines and labels. */
-import { Callout, Dimension, Point, Shape } from '../define/shapes';
+import { Callout, Dimension, ORIGIN, Point, Shape } from '../define/shapes';
 import { boxAround, cornersOf, Drawing, Label, Path } from './drawing';
 import { labelAt, spread } from './labels';
 
@@ -8,6 +8,7 @@ const MARGIN = 6;
 const STEP = 11;
 /** A label on a line this short takes two rows. */
 const SHORT = 110;
+const CAPTION = 14;
 const TICK = 3.5;
 const CORNER_RADIUS = 20;
 /** A shape thinner than this is stretched to it. */
@@ -206,7 +207,7 @@ export function draw(
   // The labels keep their size, so the shape gives up what they take, down to a third of the frame.
   const [roomX, roomY] = [
     width - 2 * MARGIN,
-    mostHeight - 2 * MARGIN - (note === undefined ? 0 : STEP),
+    mostHeight - 2 * MARGIN - (note === undefined ? 0 : CAPTION),
   ];
   const largest = Math.min(roomX / wide, roomY / tall);
   let size = largest;
@@ -237,7 +238,13 @@ export function draw(
   const caption =
     note === undefined
       ? []
-      : [labelAt([0, height], [0.7, -0.7], [note], false, roomX)];
+      : [
+          {
+            ...labelAt(ORIGIN, ORIGIN, [note], false, roomX),
+            left: MARGIN,
+            top: height,
+          },
+        ];
   const isLit = ({ pinned, strong }: Label): number =>
     Number(pinned && strong) || 0;
   return {

@@ -130,6 +130,7 @@ async function drawFan(
     ...findings.map(findingCell),
     ...(summary ? [cell(summary)] : []),
   ]);
+  await pause();
   for (const section of sectionsOf(report, MOST_COLUMNS)) {
     await drawSection(pages, section, pause);
   }
@@ -246,6 +247,7 @@ export async function pdfOf(
   await progress(0);
   const pages = new Pages(settings.airUnits === 'si' ? 'a4' : 'letter');
   const { doc, width, bottom } = pages;
+  await progress(0);
   const spots = withSummary
     ? await drawSummary(pages, reports, words, () => progress(0))
     : [];

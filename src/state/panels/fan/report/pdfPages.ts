@@ -79,7 +79,6 @@ export class Pages {
         font: FONT,
         fontSize: 9,
         textColor: 0,
-        lineColor: 190,
         cellPadding: { vertical: 2, horizontal: 4 },
         ...styles,
       },
@@ -90,13 +89,27 @@ export class Pages {
     });
   }
 
+  /** One rule under each row makes half the file that a border on each cell would. */
   ruled(head: CellDef[], body: RowInput[], options: UserOptions): void {
     this.table({
       head: [head],
       body,
-      headStyles: { fillColor: 232, lineColor: 0, lineWidth: { bottom: 0.75 } },
-      bodyStyles: { lineWidth: { bottom: 0.4 } },
+      headStyles: { fillColor: 232 },
       ...options,
+      didDrawCell: drawn => {
+        const {
+          section,
+          column,
+          cell: { y, height },
+        } = drawn;
+        if (column.index === head.length - 1) {
+          this.doc
+            .setDrawColor(section === 'head' ? 0 : 190)
+            .setLineWidth(section === 'head' ? 0.75 : 0.4)
+            .line(MARGIN, y + height, MARGIN + this.width, y + height);
+        }
+        options.didDrawCell?.(drawn);
+      },
     });
   }
 

@@ -110,14 +110,14 @@ export const elbow = defineForm({
   sketch: sizes => cheekOf(sizes).shapes,
   pattern: sizes => {
     const { edges, shapes } = cheekOf(sizes);
-    const { angle = 0, throatRadius = 0, heelRadius = 0 } = sizes;
+    const { width = 0, angle = 0, throatRadius = 0, heelRadius = 0 } = sizes;
     return [
       ...shapes,
       ...edges.flatMap((edge, row) => [
         rowLine('seam', edge, rowKey('edges', row)),
         callout(
           toward(ORIGIN, row ? heelRadius : throatRadius, angle / 2),
-          toward(ORIGIN, 1, angle / 2),
+          toward(ORIGIN, row === 0 && throatRadius > width ? -1 : 1, angle / 2),
           { text: row ? 'heel' : 'throat', rows: [rowKey('edges', row)] },
         ),
       ]),
