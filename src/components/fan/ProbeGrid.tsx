@@ -7,6 +7,7 @@ import { cellOf, viewOf } from '../../state/forms/present/view';
 import { cellsOf, MOST_ROWS } from '../../state/forms/sheet';
 import { areVelocities, traverse } from '../../state/panels/fan/traverse/form';
 import {
+  PLAIN_COLUMNS,
   pointName,
   probeGridOf,
 } from '../../state/panels/fan/traverse/probeGrid';
@@ -22,7 +23,6 @@ import { GUTTER, TOUCH, usePageWidth } from '../theme';
 import { Words } from '../Words';
 import { useFlags } from './useFlags';
 
-const PLAIN_COLUMNS = 5;
 const HEADING_WIDTH = 46;
 
 const range = (from: number, to: number, step = 1): number[] =>

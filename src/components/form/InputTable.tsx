@@ -144,7 +144,7 @@ export function InputTable({ form, table, actions }: Props): ReactElement {
       <RowName
         testID={`field-${names}-${row}`}
         label={rowName(form, sheet, table, row, strings)}
-        text={tagOf(form, sheet, table, row) || String(row + 1)}
+        text={tagOf(form, sheet, table, row)}
         width={nameWidth}
         table={table}
         row={row}

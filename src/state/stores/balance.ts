@@ -14,7 +14,7 @@ import { notify } from './notices';
 
 /** Where Balance keeps its step. */
 export const BALANCE = 'balance';
-/** The readings that the step is for. */
+/** The table that the step is for. */
 const BALANCED = 'balanced';
 
 /** Balance is on for as long as the keypad is on the key's reading. */
@@ -25,9 +25,10 @@ export function goToBalanceStep(step: number): void {
   );
 }
 
-/** Goes on from where it stopped, unless a reading has changed since. Dampers are about to move, so the first pass is kept. */
+/** Goes on from where it stopped, unless the table has changed since. Dampers are about to move, so the first pass is kept. */
 export function startBalancing(): void {
-  const readings = cellsOf(editorOf(outlets).sheet, 'readings')
+  const table = ['designs', 'factors', 'readings']
+    .flatMap(id => cellsOf(editorOf(outlets).sheet, id))
     .map(cell => cell && inputKey(cell.input))
     .join();
   const solution = solutionOf(
@@ -37,10 +38,10 @@ export function startBalancing(): void {
   );
   const at = Number(tabOf(BALANCE) ?? 0);
   const goesOn =
-    tabOf(BALANCED) === readings &&
+    tabOf(BALANCED) === table &&
     solution &&
     stepsOf(solution)[at]?.does === 'set';
-  setTab(BALANCED, readings);
+  setTab(BALANCED, table);
   setJob(outlets, keepFirstPass(fanJob(), currentSettings()));
   goToBalanceStep(goesOn ? at : 0);
 }

@@ -10,7 +10,7 @@ import {
   withEditor,
 } from '../forms/job/job';
 import { solveAsAnother, solveWithout, Solving } from '../forms/job/solveJob';
-import { mapValues } from '../forms/sheet';
+import { isFilled, mapValues } from '../forms/sheet';
 import { fanLaws } from '../panels/fan/fanLaws/form';
 import { Source, sourceOf } from '../panels/fan/job/link';
 import {
@@ -22,7 +22,7 @@ import {
   withFactorsWanted,
   withFirstPass,
 } from '../panels/fan/job/rounds';
-import { formInError, take } from '../panels/fan/job/steps';
+import { formInDoubt, formInError, take } from '../panels/fan/job/steps';
 import { outlets } from '../panels/fan/outlets/form';
 import { traverse } from '../panels/fan/traverse/form';
 import { Settings } from '../settings';
@@ -37,6 +37,7 @@ import {
   setJob,
   showTab,
 } from './jobs';
+import { notify } from './notices';
 
 export const fanJob = (): Job => jobOf(fanLaws);
 
@@ -57,10 +58,13 @@ export function takeIntoFanLaws(source: Source, isSameFan = true): void {
       );
   const next = linked(fanLaws, take(start, source, currentSettings()), start);
   showTab('fan', fanLaws.id);
-  if (isSameFan) {
-    setJob(fanLaws, next);
-  } else {
+  const held = sheetIn(job, fanLaws).values[source.to];
+  if (!isSameFan) {
     replaceJob(fanLaws, 'newFan', next);
+  } else if (isFilled(held) && held.from !== source.form.id) {
+    changeJob(fanLaws, 'valueReplaced', next);
+  } else {
+    setJob(fanLaws, next);
   }
 }
 
@@ -93,8 +97,14 @@ export const solveAsAnotherFan = (
     settings,
   );
 
-/** Goes to the form that has an error, and says whether there was one. */
-export function showAnyError(): boolean {
+/** Goes to a form that has an error, or may hold another fan's values, and says whether there was one. */
+export function showAnyUnsettled(): boolean {
+  const doubted = formInDoubt(fanJob(), currentSettings());
+  if (doubted) {
+    showTab('fan', doubted.id);
+    notify('solveFirst');
+    return true;
+  }
   const form = formInError(fanJob(), currentSettings());
   if (form) {
     showTab('fan', form.id);

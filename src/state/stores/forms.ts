@@ -10,13 +10,12 @@ import { editorFor } from '../forms/edit/submit';
 import { BLANK_JOB, Job, withEditor } from '../forms/job/job';
 import { Question, solveJob, Solving } from '../forms/job/solveJob';
 import { isFilled, isOverridden, valueAt } from '../forms/sheet';
-import { jobKindOf, panelOf } from '../panels';
+import { panelOf } from '../panels';
 import { DEFAULT_SETTINGS, Settings } from '../settings';
-import { ONLY } from '../storage/database';
 import { PanelId } from '../strings/catalogue';
 import type { Notice } from '../strings/types';
 import { displayValue } from './calculator';
-import { currentSettings, database } from './data';
+import { currentSettings } from './data';
 import { keptInHistory, withSolveRecorded } from './jobHistory';
 import {
   changeJob,
@@ -29,27 +28,13 @@ import {
   showTab,
 } from './jobs';
 import { notify, revertible, withdrawUndo } from './notices';
+import { stampFirm } from './reports';
 
 export const editWithUndo = (
   form: Form,
   notice: Notice,
   editor: Editor,
 ): void => changeJob(form, notice, withEditor(jobOf(form), form, editor));
-
-/** A job of several forms is reported, and keeps who measured it. */
-function stampFirm(form: Form): void {
-  const job = jobOf(form);
-  const firm = Object.entries(
-    database.firm.store.getState().values.get(ONLY) ?? {},
-  );
-  const changed = firm.filter(([id, text]) => text && job.details[id] !== text);
-  if (jobKindOf(form).forms.length > 1 && changed.length > 0) {
-    setJob(form, {
-      ...job,
-      details: { ...job.details, ...Object.fromEntries(changed) },
-    });
-  }
-}
 
 /** Whether a key in one cell has given another in its row a different unit. */
 function changesUnitInRow(

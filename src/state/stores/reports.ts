@@ -1,6 +1,7 @@
 /** The open fan and the saved ones, as reports. */
 import { useStore } from 'zustand';
-import { Job, sheetsOf } from '../forms/job/job';
+import { Form } from '../forms/define/form';
+import { editorIn, Job, sheetsOf, withEditor } from '../forms/job/job';
 import { formById } from '../panels';
 import { fanLaws } from '../panels/fan/fanLaws/form';
 import { FAN_JOB } from '../panels/fan/job/link';
@@ -55,7 +56,25 @@ export function setDetails(details: Details): void {
     });
   }
   const entries = Object.entries(details).filter(([, text]) => text !== '');
-  setJob(fanLaws, { ...job, details: Object.fromEntries(entries) });
+  // With a form of its own, a fan that has only its details can go to History.
+  setJob(fanLaws, {
+    ...withEditor(job, fanLaws, editorIn(job, fanLaws)),
+    details: Object.fromEntries(entries),
+  });
+}
+
+/** A fan keeps the firm that it was first measured under. */
+export function stampFirm(form: Form): void {
+  const job = jobOf(form);
+  const missing = Object.entries(currentFirm() ?? {}).filter(
+    ([id, text]) => text && !job.details[id],
+  );
+  if (FAN_JOB.forms.includes(form) && missing.length > 0) {
+    setJob(form, {
+      ...job,
+      details: { ...job.details, ...Object.fromEntries(missing) },
+    });
+  }
 }
 
 /** The project of the fan that was saved last, among those that have been read. */

@@ -32,7 +32,9 @@ export const nameRow = (
             left: sheet,
           }
         : null;
-    return reselect({ ...editor, sheet, solve });
+    const lastProblem =
+      editor.lastProblem === editor.sheet ? sheet : editor.lastProblem;
+    return reselect({ ...editor, sheet, solve, lastProblem });
   });
 
 /** The keypad goes to the new row, or to the first blank cell once one is removed. */

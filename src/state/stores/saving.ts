@@ -2,14 +2,15 @@
 import { mainLine } from '../calculator/readout';
 import { Form } from '../forms/define/form';
 import { isBlankJob, Job, signatureOf } from '../forms/job/job';
+import { mayBeAnotherProblem } from '../forms/job/solveJob';
 import { Quantity } from '../math/quantity';
 import { isSameName, unusedName } from '../naming';
-import { FORMS } from '../panels';
+import { FORMS, jobKindOf } from '../panels';
 import { Naming, SavedContent, SavedRecord } from '../storage/rows';
 import { pack } from '../storage/storedQuantity';
 import { displayValue, useCalculator } from './calculator';
 import { currentSettings, database } from './data';
-import { jobOf, linked, setJob } from './jobs';
+import { editorOf, jobOf, linked, setJob } from './jobs';
 import { notify } from './notices';
 import { packJob } from './storedJob';
 
@@ -25,12 +26,17 @@ export interface ToSave {
 export const savedItem = (id: string): SavedRecord | undefined =>
   database.saved.store.getState().values.get(id);
 
-/** The item that a job may update. */
+const mayBeAnotherJob = (form: Form): boolean =>
+  jobKindOf(form).forms.some(one =>
+    mayBeAnotherProblem(one, editorOf(one), currentSettings()),
+  );
+
+/** The item that a job may update. It has none while another job may have been typed over it. */
 export const itemOf = ({
   form,
   item,
 }: Omit<ToSave, 'content'>): Job['saved'] => {
-  const saved = form ? jobOf(form).saved : item;
+  const saved = form ? !mayBeAnotherJob(form) && jobOf(form).saved : item;
   return saved && database.saved.ids().includes(saved.id) ? saved : null;
 };
 

@@ -17,7 +17,7 @@ import { outlets } from '../../state/panels/fan/outlets/form';
 import { currentSettings, currentStrings } from '../../state/stores/data';
 import {
   fanJob,
-  showAnyError,
+  showAnyUnsettled,
   solveAsAnotherFan,
   solveAsSameFan,
   startMeasuringAgain,
@@ -92,7 +92,7 @@ export function askAndTake(source: Source): void {
 }
 
 export function askAndMeasureAgain(startAt?: Form): void {
-  if (showAnyError()) {
+  if (showAnyUnsettled()) {
     return;
   }
   const strings = currentStrings();

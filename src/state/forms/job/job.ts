@@ -66,8 +66,9 @@ export const sheetsOf = ({ editors }: Job): Sheets =>
     Object.entries(editors).map(([id, { sheet }]) => [id, sheet]),
   );
 
-export const isBlankJob = ({ editors, before }: Job): boolean =>
+export const isBlankJob = ({ editors, before, details }: Job): boolean =>
   before === null &&
+  Object.keys(details).length === 0 &&
   Object.values(editors).every(({ sheet }) => isEmpty(sheet));
 
 /** When the last measurement was typed. */

@@ -15,6 +15,7 @@ import {
   mapValues,
   Sheet,
   withoutChoices,
+  withText,
 } from '../sheet';
 import { Failure } from '../solve/failure';
 import { frameOf, isSurplus, reach } from '../solve/reach';
@@ -113,6 +114,18 @@ const withoutKept = (sheet: Sheet, ids?: readonly string[]): Sheet =>
     value.kept && (ids?.includes(id) ?? true) ? null : value,
   );
 
+/** The names that were given since the last problem. */
+const textsNotIn = (last: Sheet, { texts }: Sheet): Sheet['texts'] =>
+  Object.entries(texts).reduce(
+    (sheet, [id, names]) =>
+      names.reduce(
+        (next, name, row) =>
+          name === last.texts[id]?.[row] ? next : withText(next, id, row, name),
+        sheet,
+      ),
+    EMPTY_SHEET,
+  ).texts;
+
 /** Solves the new values as a job of their own, with the same choices. */
 export function solveAsAnother(
   job: Job,
@@ -120,12 +133,12 @@ export function solveAsAnother(
   settings: Settings,
 ): Solving {
   const editor = editorIn(job, form);
+  const left = editor.lastProblem ?? EMPTY_SHEET;
   const sheet = {
     ...withoutChoices(withoutKept(editor.sheet), keptPresets(form, editor)),
-    texts: {},
+    texts: textsNotIn(left, editor.sheet),
     defaultsFor: null,
   };
-  const left = editor.lastProblem ?? EMPTY_SHEET;
   const started = { ...BLANK_EDITOR, sheet, openFolds: editor.openFolds };
   return {
     job: withEditor(BLANK_JOB, form, submit(form, started, settings)),

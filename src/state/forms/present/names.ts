@@ -48,7 +48,7 @@ export function nameOf(form: Form, id: string, strings: Strings): string {
   return isShared && hint ? `${name} (${hint})` : name;
 }
 
-/** The name that the user gave the row, if any. */
+/** The name that the user gave the row, or else its number. */
 export const tagOf = (
   form: Form,
   sheet: Sheet,
@@ -58,7 +58,7 @@ export const tagOf = (
   form.fields
     .filter(field => field.table === table)
     .map(({ id }) => sheet.texts[id]?.[row])
-    .find(Boolean) ?? '';
+    .find(Boolean) ?? String(row + 1);
 
 export const rowName = (
   form: Form,
@@ -67,9 +67,8 @@ export const rowName = (
   row: number,
   strings: Strings,
 ): string =>
-  labelOf(form, `${table.id}Row`, strings).replace(
-    '{n}',
-    () => tagOf(form, sheet, table, row) || String(row + 1),
+  labelOf(form, `${table.id}Row`, strings).replace('{n}', () =>
+    tagOf(form, sheet, table, row),
   );
 
 /** A field's name, or a cell's row and, where the table has several to type, its column. */

@@ -5,7 +5,7 @@ import { Block, Form } from '../define/form';
 import { changedIn, idsIn, Variant, variantOf } from '../define/layout';
 import { Editor, Focus, focusOf, shownOutcome } from '../edit/editor';
 import { bareUnitOf, typingAt } from '../edit/typing';
-import { bareScale, inputText } from '../input';
+import { bareScale, hasValue, inputText } from '../input';
 import { inputAt, Place, valueAt } from '../sheet';
 import { Failure } from '../solve/failure';
 import { answersOf, AnswerTexts } from './answers';
@@ -112,7 +112,7 @@ export function differOnlyInTyping(one: Editor, other: Editor): boolean {
     solve?.left === sheet && solve,
     ...Object.entries(sheet.values).map(([id, value]) =>
       typeof focus !== 'string' && id === focus.id && 'keys' in value.input
-        ? `${value.input.keys.replace(/[\d. ]/g, '')} ${value.input.si} ${value.input.unit}`
+        ? `${value.input.keys.replace(/[\d. ]/g, '')} ${hasValue(value.input)} ${value.input.si} ${value.input.unit}`
         : value,
     ),
   ];

@@ -50,6 +50,7 @@ export const screens = {
     useConv: 'To change units, press Conv first',
     noComma: 'Commas are left out. Use a point for decimals',
     readKeyFirst: 'Type what the key reads now',
+    solveFirst: 'Solve this first',
     tableFull: 'A table holds 200 rows',
     noField: 'Tap a field to type in, or Solve',
     cleared: 'Cleared',

@@ -52,6 +52,7 @@ export const screens: typeof english = {
     useConv: 'Para cambiar de unidad, pulse antes Conv',
     noComma: 'Las comas se omiten. Use el punto para decimales',
     readKeyFirst: 'Escriba lo que marca ahora la clave',
+    solveFirst: 'Resuelva esto primero',
     tableFull: 'Una tabla admite 200 filas',
     noField: 'Toque un campo para escribir, o Resolver',
     cleared: 'Borrado',

@@ -242,3 +242,56 @@ test('readings that may be another fan’s give nothing to the other tabs until 
     user.app.formInDoubt(user.job(), user.app.currentSettings()).id,
   ]).toEqual([undefined, 'traverse']);
 });
+
+test('another fan leaves the last one whole, with what was added since its table was solved', async () => {
+  const user = await outletsRead();
+  user.app.nameRow(user.view().form, 'tags', 0, 'S-1');
+  await user.open('traverse').type({ tolerance: '5' }).save('AHU-1');
+  user
+    .open('outlets')
+    .type({ designs: ['90', '90', '90'], readings: ['80', '80', '80'] })
+    .app.nameRow(user.view().form, 'tags', 1, 'R-2');
+  expect(user.app.itemOf({ form: user.view().form })).toBeNull();
+  const { ended } = user.app.solveForm(
+    'fan',
+    user.view().form,
+    user.app.solveAsAnotherFan,
+  );
+  expect([user.app.isEdited(ended), user.view().editor.sheet.texts]).toEqual([
+    false,
+    { tags: ['', 'R-2'] },
+  ]);
+});
+
+test("a return's first pass has no sign, and Balance starts over when a design changes", async () => {
+  const user = (await outletsRead()).type({ readings: ['60 neg'] }).solve();
+  user.app.startBalancing();
+  user.app.advanceBalance();
+  expect([
+    user.report().outlets.rows[0].figures[2],
+    user.app.tabOf(user.app.BALANCE),
+  ]).toEqual(['60', '1']);
+  user
+    .type({ designs: ['110'] })
+    .solve()
+    .app.startBalancing();
+  expect(user.app.tabOf(user.app.BALANCE)).toBe('0');
+});
+
+test("a Now static that the unit's replaces comes back with Undo, and a duct's static is read again", async () => {
+  const user = (await measured({ ductStatic: '2' }))
+    .open('fanLaws')
+    .type({ sp1: '1.1' });
+  user
+    .open('unit')
+    .type({ fanInlet: '.9', fanOutlet: '.6' })
+    .solve()
+    .take('unit');
+  expect([user.typed().sp1, user.undo().typed().sp1]).toEqual([
+    '1.5 IN WC',
+    '1.1 IN WC',
+  ]);
+  expect(
+    user.measureAgain().open('traverse').typed().ductStatic,
+  ).toBeUndefined();
+});

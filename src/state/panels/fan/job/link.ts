@@ -15,6 +15,7 @@ import {
   filledFields,
   isEmpty,
   isFilled,
+  Sheet,
   TypedValue,
   withValue,
 } from '../../../forms/sheet';
@@ -86,10 +87,16 @@ function put(
   }
   const [form, id] = spot;
   const editor = editorIn(job, form);
-  const sheet = withValue(editor.sheet, { id }, value ?? null);
+  const changed = (own: Sheet): Sheet => withValue(own, { id }, value ?? null);
+  const sheet = changed(editor.sheet);
+  const { lastProblem } = editor;
   return withEditor(job, form, {
     ...editor,
     sheet,
+    lastProblem:
+      lastProblem === editor.sheet
+        ? sheet
+        : lastProblem && changed(lastProblem),
     solve: isSolved(editor) ? { submitted: sheet, left: sheet } : editor.solve,
     undo: form === typingIn ? editor.undo : [],
   });

@@ -55,7 +55,7 @@ const READ_AT_SPEED = new Map<Form, readonly string[]>([
       'voltsC',
     ],
   ],
-  [traverse, ['readings']],
+  [traverse, ['readings', 'ductStatic']],
   [outlets, ['readings', 'keyAgain']],
   [
     unit,

@@ -9,14 +9,14 @@ import { Failure } from '../../../forms/solve/failure';
 import { outcomeOf, solutionOf } from '../../../forms/solve/solve';
 import { Settings } from '../../../settings';
 import { fanLaws } from '../fanLaws/form';
-import { DESIGN, designOf, FAN_JOB, NO_INPUT, Source } from './link';
+import { DESIGN, designOf, FAN_JOB, NO_INPUT, Source, sourceOf } from './link';
 import { PLANNED } from './rounds';
 
 /** What the user typed in Fan laws, while nothing yet ties it to the airflow of this job. */
 export function untiedValues(job: Job, settings: Settings): Figure[] {
   const { sheet, isSameJob } = editorIn(job, fanLaws);
   const own = mapValues(sheet, value => (value.from ? null : value));
-  return isSameJob || sheet.values.cfm1?.from
+  return isSameJob || sourceOf(job, 'cfm1')
     ? []
     : typedFigures(fanLaws, own, settings);
 }

@@ -97,7 +97,7 @@ export const outlets = defineForm({
         range: NOT_NEGATIVE,
         measureBy: readingIn,
       }),
-      firstFlows: given(WHOLE_AIRFLOW),
+      firstFlows: given(BY_HOOD),
       flows: result(WHOLE_AIRFLOW),
       percents: result(SHARE),
     }),

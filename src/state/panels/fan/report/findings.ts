@@ -7,14 +7,14 @@ import {
   noteMessage,
   ownWarnings,
 } from '../../../forms/present/messages';
-import { tagOf } from '../../../forms/present/names';
 import { Failure } from '../../../forms/solve/failure';
 import { ONE, Real } from '../../../math/real';
 import { Settings } from '../../../settings';
 import type { Strings } from '../../../strings/types';
 import { SHARE } from '../../airMeasures';
 import { isMeasured } from '../job/rounds';
-import { isWithin, OUTLETS } from '../outlets/form';
+import { isWithin } from '../outlets/form';
+import { outletTag } from '../outlets/walk';
 import { USUAL_TOLERANCE } from '../tolerance';
 import { Reading, Round } from './round';
 import { REPORT_WORDS } from './words';
@@ -146,9 +146,7 @@ export function verdictOn(
 
   const shares = outlets.solution?.columns.get('percents') ?? [];
   const off = shares.flatMap((one, row) =>
-    one && !isWithin(one, tolerance)
-      ? tagOf(outlets.form, outlets.sheet, OUTLETS, row) || String(row + 1)
-      : [],
+    one && !isWithin(one, tolerance) ? outletTag(outlets.sheet, row) : [],
   );
   const count = filledIn(shares).length;
   if (off.length > 0) {
@@ -167,7 +165,7 @@ export function verdictOn(
     ),
   );
   if (
-    !laws.sheet.values.cfm1?.from &&
+    laws.sheet.values.cfm1?.from !== outlets.form.id &&
     differ(traverse.known('cfm'), laws.typed('cfm1'))
   ) {
     find('amber', words.airflowsDiffer);

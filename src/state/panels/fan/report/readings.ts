@@ -3,20 +3,16 @@ import { measureAt, typedColumns } from '../../../forms/cells';
 import { fieldIn, variantOf } from '../../../forms/define/layout';
 import { scaleNow } from '../../../forms/define/measure';
 import { filledIn } from '../../../forms/define/rule';
-import {
-  figureIn,
-  labelOf,
-  tagOf,
-  wordsOf,
-} from '../../../forms/present/names';
+import { figureIn, labelOf, wordsOf } from '../../../forms/present/names';
 import { isEmpty } from '../../../forms/sheet';
 import { Real } from '../../../math/real';
 import { sum } from '../../../math/statistics';
 import { DUCT_AREA, WHOLE_AIRFLOW } from '../../airMeasures';
 import { flowOf } from '../outlets/balance';
-import { OUTLETS, outlets } from '../outlets/form';
+import { outlets } from '../outlets/form';
+import { outletTag } from '../outlets/walk';
 import { areVelocities, traverse } from '../traverse/form';
-import { probeGridOf } from '../traverse/probeGrid';
+import { PLAIN_COLUMNS, probeGridOf } from '../traverse/probeGrid';
 import { ofDesign } from './findings';
 import { Round } from './round';
 import { figureOf, Page, roundHeads, Row, Section } from './sections';
@@ -71,7 +67,7 @@ export function outletsSection(page: Page): Section {
     rows: [
       ...Array.from({ length: count }, (_, row) =>
         line(
-          tagOf(outlets, sheet, OUTLETS, row) || String(row + 1),
+          outletTag(sheet, row),
           designs[row],
           factors[row],
           firsts[row],
@@ -91,8 +87,6 @@ export function outletsSection(page: Page): Section {
     ],
   };
 }
-
-const PLAIN_COLUMNS = 5;
 
 /** A row for each hole. Readings past the grid's last point, or in a plain list, go on in rows of the same length. */
 export function gridSection(page: Page, round: Round, index: number): Section {

@@ -217,3 +217,25 @@ test('outlets that were blanked for the next pass still give the Before airflow,
   });
   expect(findingsOf(user)).toBe('Motor not checked since the change.');
 });
+
+test("an airflow typed in Unit that is not the traverse's is a finding", async () => {
+  const user = balanceWholeSystem(await startApp())
+    .open('unit')
+    .type({ cfm: '3000' });
+  expect(findingsOf(user)).toMatch(/not this traverse's/);
+});
+
+test('a fan with only its project is kept, and correcting an old fan does not change who measured it', async () => {
+  const user = await startApp();
+  const details = {
+    project: 'Depot',
+    equipment: '',
+    company: '',
+    technician: 'A',
+    instruments: '',
+  };
+  user.app.setDetails(details);
+  user.newJob().app.setDetails({ ...details, project: '', technician: 'B' });
+  user.reopen(user.history()[0]).type({ rpm1: '900' });
+  expect(user.report().details).toEqual(details);
+});

@@ -12,6 +12,9 @@ import type { Strings } from '../../../strings/types';
 import { areVelocities, READINGS, traverse } from './form';
 import { asPressures, whichAreGood, whichAreOdd } from './readings';
 
+/** How many readings go on a line where there is no layout. */
+export const PLAIN_COLUMNS = 5;
+
 export interface ProbeGrid {
   /** The traverse without its readings. */
   readonly layout: AnswerTexts;
