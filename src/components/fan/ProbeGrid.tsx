@@ -1,4 +1,4 @@
-import { memo, ReactElement } from 'react';
+import { memo, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fieldIn } from '../../state/forms/define/layout';
 import { scaleNow } from '../../state/forms/define/measure';
@@ -17,7 +17,7 @@ import { FormActions } from '../form/actions';
 import { Remark } from '../form/Remark';
 import { SolvedSketch } from '../form/SolvedSketch';
 import { Heading, TableCell } from '../form/TableCell';
-import { TableLines } from '../form/TableLines';
+import { Line, TableLines } from '../form/TableLines';
 import { useNearLines } from '../form/useNearLines';
 import { GUTTER, TOUCH, usePageWidth } from '../theme';
 import { Words } from '../Words';
@@ -108,42 +108,43 @@ export function ProbeGrid({
       />
     );
   }
+  function line(first: number, end: number, heading: string): Line {
+    const isCurrent = at >= first && at < end;
+    const draw = (): ReactNode => [
+      isTable && (
+        <Heading
+          key="heading"
+          text={heading}
+          isCurrent={isCurrent}
+          width={HEADING_WIDTH}
+        />
+      ),
+      range(first, end).map(cell),
+    ];
+    return {
+      from: [
+        grid?.layout,
+        field,
+        settings,
+        strings,
+        width,
+        end,
+        failure,
+        answers,
+        isCurrent && editor,
+        ...cells.slice(first, end),
+        flags.slice(first, end).some(Boolean) && flags,
+      ],
+      reveal: isCurrent,
+      draw: isNear(first / perLine) ? draw : undefined,
+    };
+  }
   const lines = (from: number, to: number, heading: string): ReactElement => (
     <TableLines
       key={from}
-      lines={range(from, to, perLine).map(first => {
-        const end = Math.min(to, first + perLine);
-        const isCurrent = at >= first && at < end;
-        const draw = (): ReactElement => (
-          <>
-            {isTable && (
-              <Heading
-                text={heading}
-                isCurrent={isCurrent}
-                width={HEADING_WIDTH}
-              />
-            )}
-            {range(first, end).map(cell)}
-          </>
-        );
-        return {
-          from: [
-            grid?.layout,
-            field,
-            settings,
-            strings,
-            width,
-            end,
-            failure,
-            answers,
-            isCurrent && editor,
-            ...cells.slice(first, end),
-            flags.slice(first, end).join('').length > 0 && flags,
-          ],
-          reveal: isCurrent,
-          draw: isNear(first / perLine) ? draw : undefined,
-        };
-      })}
+      lines={range(from, to, perLine).map(first =>
+        line(first, Math.min(to, first + perLine), heading),
+      )}
     />
   );
   function hole(number: number): ReactElement[] {

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 /** How many more lines each later frame draws. */
-const STEP = 12;
+const STEP = 7;
 
 /** How many of a long table's lines to draw. They follow a few at a time, so that no key waits for them. */
 export function useReach(count: number, first = STEP): number {

@@ -19,7 +19,7 @@ function click(): void {
   tone.stop(end);
 }
 
-/** Waits for the frame, so that the sound never holds up the display. */
+/** Waits for the frame after the key's own, so that the sound never holds up the display. */
 export function playKeyClick(): void {
-  requestAnimationFrame(() => setTimeout(click, 5));
+  requestAnimationFrame(() => requestAnimationFrame(click));
 }

@@ -22,8 +22,8 @@ import { Work } from './work';
 
 const MAX_HISTORY = 200;
 export const MAX_SAVED = 1000;
-/** Long enough for a key to paint first. */
-const WORK_WAIT_MS = 40;
+/** Long enough for a key to paint first, on a slow phone too. */
+const WORK_WAIT_MS = 60;
 
 /** The id on a shelf of one value. */
 export const ONLY = '';

@@ -13,7 +13,7 @@ import {
 import { solutionOf } from '../forms/solve/solve';
 import { formById, panelOf } from '../panels';
 import { JOB_WORDS } from '../panels/fan/job/words';
-import { reportOf, sectionsOf } from '../panels/fan/report/report';
+import { reportOf } from '../panels/fan/report/report';
 import { Settings } from '../settings';
 import { HistoryRecord, SavedJob, SavedRecord } from '../storage/rows';
 import { unpackSheet } from '../storage/storedSheet';
@@ -126,22 +126,18 @@ function fanSummary(
   strings: Strings,
 ): Omit<Summary, 'title'> {
   const report = reportOf(savedFan(item), settings, strings);
-  const [section] = sectionsOf(report);
-  const [measured] = (section?.rows ?? []).flatMap(
+  const [measured] = report.figures.fan.rows.flatMap(
     ({ name, unit, figures }) => {
-      const figure = figures[figures.length - 1];
+      const figure = figures.slice(1).filter(Boolean).pop();
       return figure && unit && unit !== '%'
         ? `${name} ${withLabel(figure, unit)}`
         : [];
     },
   );
-  const isMeasured = report.figures.fan.rows.some(({ figures }) =>
-    figures.slice(1).some(Boolean),
-  );
   return {
     answer: report.ofDesign
       ? JOB_WORDS[strings.language].ofDesign(report.ofDesign)
-      : (isMeasured && measured) || strings.panels.fan,
+      : (measured ?? strings.panels.fan),
     warning: report.findings[0],
     phrases: [dayText(report.date, strings), report.details.project, item.note],
   };

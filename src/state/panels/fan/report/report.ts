@@ -107,7 +107,10 @@ export function reportOf(
       : [],
     figures: figureSections(page),
     outlets: outletsSection(page),
-    grids: rounds.map((round, index) => gridSection(page, round, index)),
+    // A row of Saved needs all but these, which take the longest.
+    get grids() {
+      return rounds.map((round, index) => gridSection(page, round, index));
+    },
   };
 }
 
