@@ -94,9 +94,26 @@ function packInput(input: Input): StoredInput {
   return shortened({ ...rest, per: defaultDenominator as 16 });
 }
 
+const MOST_SHARED = 2000;
+const shared = new Map<string, Input>();
+
+/** Readings repeat, and an input is worked out once for each object. A thousand fans would otherwise stall the collector. */
+function sharedInput(keys: string): Input {
+  const input = shared.get(keys) ?? {
+    keys,
+    defaultDenominator: USUAL_DENOMINATOR,
+    si: false,
+  };
+  if (shared.size >= MOST_SHARED) {
+    shared.clear();
+  }
+  shared.set(keys, input);
+  return input;
+}
+
 function unpackInput(stored: StoredInput): Input {
   if (typeof stored === 'string') {
-    return { keys: stored, defaultDenominator: USUAL_DENOMINATOR, si: false };
+    return sharedInput(stored);
   }
   if ('recalled' in stored) {
     return { ...stored, recalled: unpack(stored.recalled) };
