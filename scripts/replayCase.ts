@@ -1,27 +1,27 @@
 import { parseKeys } from '../src/state/calculator/keys';
 import { mainLine } from '../src/state/calculator/readout';
 import { pressAll } from '../src/state/calculator/reducer';
-import { Form,Script } from '../src/state/forms/define/form';
+import { Form, Script } from '../src/state/forms/define/form';
 import { shownOutcome } from '../src/state/forms/edit/editor';
 import { fill } from '../src/state/forms/edit/script';
 import {
-BLANK_JOB,
-editorIn,
-Job,
-withEditor,
+  BLANK_JOB,
+  editorIn,
+  Job,
+  withEditor,
 } from '../src/state/forms/job/job';
 import {
-answerQuestion,
-solveJob,
-Solving,
+  answerQuestion,
+  solveJob,
+  Solving,
 } from '../src/state/forms/job/solveJob';
 import { answersOf } from '../src/state/forms/present/answers';
 import { messagesOf } from '../src/state/forms/present/messages';
 import { Failure } from '../src/state/forms/solve/failure';
 import { Solution } from '../src/state/forms/solve/solve';
 import { Fault } from '../src/state/math/fault';
-import { formById,FORMS } from '../src/state/panels';
-import { DEFAULT_SETTINGS,Settings } from '../src/state/settings';
+import { formById, FORMS } from '../src/state/panels';
+import { DEFAULT_SETTINGS, Settings } from '../src/state/settings';
 import { CATALOGUE } from '../src/state/strings/catalogue';
 
 export interface Case {
