@@ -8,10 +8,12 @@ import { useStrings } from '../../state/stores/data';
 import { Card, CARD_PADDING } from '../Card';
 import { Fitted, grown } from '../Fitted';
 import { MessageCard } from '../form/MessageCard';
-import { useNearLines } from '../form/useNearLines';
+import { useReach } from '../form/useNearLines';
 import { GUTTER, themed, usePageWidth } from '../theme';
 import { Words } from '../Words';
 
+/** Only a long list of outlets or readings has more, and draws them after the first frame. */
+const FIRST_ROWS = 16;
 const MOST_COLUMNS = 5;
 const WIDEST_CELL = 72;
 /** The least that a row's name needs, with and without its unit. */
@@ -66,7 +68,7 @@ function SectionCard({
   readonly section: Section;
 }): ReactElement {
   const styles = useStyles();
-  const isNear = useNearLines(rows.length, 0);
+  const drawn = useReach(rows.length, FIRST_ROWS);
   const nameRoom = grown(
     NAME_ROOM[rows.some(({ unit }) => unit) ? 'named' : 'numbered'],
   );
@@ -99,10 +101,9 @@ function SectionCard({
             ))}
           </View>
         )}
-        {rows.map(
-          (row, index) =>
-            isNear(index) && <ReportRow key={index} row={row} width={width} />,
-        )}
+        {rows.slice(0, drawn).map((row, index) => (
+          <ReportRow key={index} row={row} width={width} />
+        ))}
       </View>
     </Card>
   );
