@@ -89,7 +89,7 @@ export class Pages {
     });
   }
 
-  /** One rule under each row makes half the file that a border on each cell would. */
+  /** One rule under each row is less to draw than a border on each cell. */
   ruled(head: CellDef[], body: RowInput[], options: UserOptions): void {
     this.table({
       head: [head],
