@@ -1,13 +1,8 @@
 import { ReactElement, useState } from 'react';
-import {
-  isVisible,
-  lengthOf,
-  MAX_NAME,
-  MAX_NOTE,
-  tidied,
-} from '../../state/naming';
+import { isVisible, MAX_NAME, MAX_NOTE, tidied } from '../../state/naming';
 import { Naming } from '../../state/storage/rows';
 import { useStrings } from '../../state/stores/data';
+import { lengthProblem } from '../../state/strings/describe';
 import { TextButton } from '../Button';
 import { TextField } from '../TextField';
 import { Words } from '../Words';
@@ -26,7 +21,8 @@ interface Props {
 }
 
 export function NameDialog(props: Props): ReactElement {
-  const { saved, common } = useStrings();
+  const strings = useStrings();
+  const { saved, common } = strings;
   const [name, setName] = useState(props.naming?.name ?? '');
   const [note, setNote] = useState(props.naming?.note ?? '');
   const [tried, setTried] = useState(false);
@@ -34,12 +30,10 @@ export function NameDialog(props: Props): ReactElement {
   const updates =
     Boolean(props.mayUpdate) && naming.name === props.naming?.name;
 
-  const overLimit = (text: string, limit: number): string | null =>
-    lengthOf(text) > limit ? saved.tooLong(limit, lengthOf(text)) : null;
   const nameProblem = isVisible(naming.name)
-    ? overLimit(naming.name, MAX_NAME)
+    ? lengthProblem(naming.name, MAX_NAME, strings)
     : saved.nameMissing;
-  const noteProblem = overLimit(naming.note, MAX_NOTE);
+  const noteProblem = lengthProblem(naming.note, MAX_NOTE, strings);
 
   function save(
     how: 'save' | 'update' | 'copy' = updates ? 'update' : 'save',

@@ -1,6 +1,7 @@
 import { ReactElement, ReactNode, useState } from 'react';
-import { lengthOf, tidied } from '../../state/naming';
+import { tidied } from '../../state/naming';
 import { useStrings } from '../../state/stores/data';
+import { lengthProblem } from '../../state/strings/describe';
 import { TextButton } from '../Button';
 import { Action } from '../ButtonRow';
 import { Pill } from '../Pills';
@@ -33,14 +34,13 @@ interface Props<Id extends string> {
 
 /** Asks for a few lines of text, any of which may be left blank. */
 export function TextsDialog<Id extends string>(props: Props<Id>): ReactElement {
-  const { saved, common } = useStrings();
+  const strings = useStrings();
+  const { common } = strings;
   const [texts, setTexts] = useState(props.texts);
   const set = (id: Id, text: string): void =>
     setTexts(all => ({ ...all, [id]: text }));
   const problemOf = ({ id, most }: TextQuestion<Id>): string | null =>
-    lengthOf(tidied(texts[id])) > most
-      ? saved.tooLong(most, lengthOf(tidied(texts[id])))
-      : null;
+    lengthProblem(tidied(texts[id]), most, strings);
 
   function save(then?: () => void): void {
     if (!props.questions.some(problemOf)) {

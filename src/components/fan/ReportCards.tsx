@@ -1,6 +1,6 @@
 import { memo, ReactElement } from 'react';
 import { View } from 'react-native';
-import { Finding } from '../../state/panels/fan/report/findings';
+import { Finding, sentencesOf } from '../../state/panels/fan/report/findings';
 import { Report, sectionsOf } from '../../state/panels/fan/report/report';
 import { Row, Section } from '../../state/panels/fan/report/sections';
 import { REPORT_WORDS } from '../../state/panels/fan/report/words';
@@ -113,20 +113,12 @@ const cardsOf = (
   findings: readonly Finding[],
   prefix: string,
 ): ReactElement[] =>
-  findings.map(({ tone, text }, index) => {
-    const [headline = '', ...advice] = text.split('. ');
-    return (
-      <MessageCard
-        key={index}
-        message={{
-          id: `${prefix}-${index}`,
-          tone,
-          headline: headline.replace(/\.$/, ''),
-          advice: advice.join('. '),
-        }}
-      />
-    );
-  });
+  findings.map(({ tone, text }, index) => (
+    <MessageCard
+      key={index}
+      message={{ id: `${prefix}-${index}`, tone, ...sentencesOf(text) }}
+    />
+  ));
 
 /** What is wrong comes first. */
 export function ReportCards({

@@ -1,5 +1,6 @@
 import { memo, ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { hasSameItems } from '../../state/sameItems';
 import { TOUCH } from '../theme';
 import { useReveal } from './RevealingScroll';
 
@@ -18,8 +19,7 @@ const isSame = (one: Line, other: Line | undefined): boolean =>
   other !== undefined &&
   one.reveal === other.reveal &&
   !one.draw === !other.draw &&
-  one.from.length === other.from.length &&
-  one.from.every((part, index) => part === other.from[index]);
+  hasSameItems(one.from, other.from);
 
 const TableLine = memo(
   ({ reveal, draw }: Line): ReactElement => (

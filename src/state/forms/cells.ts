@@ -1,5 +1,6 @@
 /** The typed cells of a form's tables as values, and the measure that each place has because of them. */
 import { Fault } from '../math/fault';
+import { hasSameItems } from '../sameItems';
 import { Column, ColumnOf, Field } from './define/field';
 import { fieldIn, Variant } from './define/layout';
 import { Measure } from './define/measure';
@@ -16,7 +17,7 @@ export const typedColumns =
     const cells = cellsOf(sheet, id);
     const of = [field, field.measureBy && sheet.columns];
     const known = read.get(cells);
-    if (known?.of.every((part, index) => part === of[index])) {
+    if (known && hasSameItems(known.of, of)) {
       return known.column;
     }
     const column = cells.map((cell, row) => {

@@ -235,3 +235,7 @@ export const withoutChoices = (sheet: Sheet, ids: readonly string[]): Sheet =>
   ids.some(id => id in sheet.choices)
     ? { ...sheet, choices: omit(sheet.choices, ids) }
     : sheet;
+
+/** Without the values that follow another form. */
+export const typedOnly = (sheet: Sheet): Sheet =>
+  mapValues(sheet, value => (value.from ? null : value));

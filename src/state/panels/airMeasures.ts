@@ -75,7 +75,7 @@ export const air = (kind: Kind, scales: Scales, sent: Sent = {}): Measure => ({
   text: (value, { settings }) => formatOn(scales[settings.airUnits], value),
 });
 
-const plain = (label: string, decimals = 1): Measure =>
+export const plain = (label: string, decimals = 1): Measure =>
   air('none', both(scale(label, ONE, decimals)));
 
 export const decimalLength = (

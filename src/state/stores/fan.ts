@@ -10,7 +10,7 @@ import {
   withEditor,
 } from '../forms/job/job';
 import { solveAsAnother, solveWithout, Solving } from '../forms/job/solveJob';
-import { isFilled, mapValues } from '../forms/sheet';
+import { isFilled, typedOnly } from '../forms/sheet';
 import { fanLaws } from '../panels/fan/fanLaws/form';
 import { Source, sourceOf } from '../panels/fan/job/link';
 import {
@@ -45,7 +45,7 @@ export const fanJob = (): Job => jobOf(fanLaws);
 export function takeIntoFanLaws(source: Source, isSameFan = true): void {
   const job = fanJob();
   const editor = editorIn(job, source.form);
-  const sheet = mapValues(editor.sheet, value => (value.from ? null : value));
+  const sheet = typedOnly(editor.sheet);
   const start = isSameFan
     ? job
     : linked(

@@ -1,5 +1,6 @@
 /** Typed values, put into words. */
 import { Fault } from '../math/fault';
+import { lengthOf } from '../naming';
 import type { Strings } from './types';
 
 export const causeOf = (fault: Fault, { reasons, kinds }: Strings): string =>
@@ -39,3 +40,11 @@ export const dayText = (day: string, { language }: Strings): string =>
       day: 'numeric',
     })
     .replace(/ /g, '\u00A0');
+
+/** Null for a text that is within the limit. */
+export const lengthProblem = (
+  text: string,
+  most: number,
+  { saved }: Strings,
+): string | null =>
+  lengthOf(text) > most ? saved.tooLong(most, lengthOf(text)) : null;

@@ -69,9 +69,8 @@ function leftovers(
   );
   const fresh = [...fields.filter(id => !sheet.values[id]?.kept), ...retyped];
   const answered = goalsIn(form, lastProblem, settings);
-  const lead = form.lead.find(id =>
-    solutionOf(form, lastProblem, settings)?.steps.has(id),
-  );
+  const lastSolution = solutionOf(form, lastProblem, settings);
+  const lead = form.lead.find(id => lastSolution?.steps.has(id));
   const given = reach(frame, fresh, false);
   const mayBeAnother =
     retyped.some(

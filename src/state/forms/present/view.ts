@@ -1,4 +1,5 @@
 /** All that the screen needs in order to draw a form. */
+import { hasSameItems } from '../../sameItems';
 import { Settings } from '../../settings';
 import { Field } from '../define/field';
 import { Block, Form } from '../define/form';
@@ -116,11 +117,8 @@ export function differOnlyInTyping(one: Editor, other: Editor): boolean {
         : value,
     ),
   ];
-  const [mine, others] = [parts(one), parts(other)];
   return (
-    typeof one.focus !== 'string' &&
-    mine.length === others.length &&
-    mine.every((part, index) => part === others[index])
+    typeof one.focus !== 'string' && hasSameItems(parts(one), parts(other))
   );
 }
 

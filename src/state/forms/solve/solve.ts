@@ -1,6 +1,7 @@
 import { Fault } from '../../math/fault';
 import { Real } from '../../math/real';
 import { leadingUnit, LengthUnit } from '../../math/units';
+import { hasSameItems } from '../../sameItems';
 import { Settings } from '../../settings';
 import { measureAt } from '../cells';
 import { Column } from '../define/field';
@@ -248,7 +249,7 @@ export function solutionWithoutTables(
   settings: Settings,
 ): Solution | null {
   const of = [form, sheet.values, sheet.choices, settings];
-  if (!latest?.of.every((part, index) => part === of[index])) {
+  if (!latest || !hasSameItems(latest.of, of)) {
     const solution = solutionOf(form, { ...sheet, columns: {} }, settings);
     latest = { of, solution };
   }

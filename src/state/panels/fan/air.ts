@@ -36,14 +36,16 @@ const measured = true;
 
 const STANDARD_TEMPERATURE = fahrenheit(70);
 
+/** The velocity of standard air at a velocity pressure of one inch of water. */
+export const PITOT_VELOCITY = FPM.times(4005);
+
 export const AIR_CONSTANTS = {
   SEA_LEVEL: constant(BAROMETER, INCH_OF_MERCURY.times(29.921)),
   LAPSE: constant(LAPSE, real(0.0000068754).over(METRES.ft)),
   STANDARD_TEMP: constant(TEMPERATURE, STANDARD_TEMPERATURE),
   CRITICAL_TEMP: constant(TEMPERATURE, CRITICAL_TEMPERATURE),
   STANDARD_DENSITY: constant(DENSITY, POUND_PER_CUBIC_FOOT.times(0.075)),
-  /** The velocity of standard air at `UNIT_VP`. */
-  PITOT: constant(PITOT_SPEED, FPM.times(4005)),
+  PITOT: constant(PITOT_SPEED, PITOT_VELOCITY),
   UNIT_VP: constant(VELOCITY_PRESSURE, INCH_OF_WATER),
 };
 

@@ -235,16 +235,15 @@ export function measureAgain(
   set: Input | null | 'ask',
   settings: Settings,
 ): Job {
-  const blanked = FAN_JOB.forms.reduce((next, form) => {
-    const sheet = sheetIn(job, form);
-    const kept =
-      form === outlets ? withFirstPass(sheet, sheet, settings) : sheet;
-    return withEditor(
-      next,
-      form,
-      nextRound(form, kept, READ_AT_SPEED.get(form) ?? []),
-    );
-  }, job);
+  const blanked = FAN_JOB.forms.reduce(
+    (next, form) =>
+      withEditor(
+        next,
+        form,
+        nextRound(form, sheetIn(next, form), READ_AT_SPEED.get(form) ?? []),
+      ),
+    keepFirstPass(job, settings),
+  );
   const editor = editorIn(blanked, fanLaws);
   const isUnchanged =
     setting && set === inputAt(sheetIn(job, fanLaws), { id: setting.id });

@@ -4,7 +4,7 @@ import { goTo } from '../../../forms/edit/editor';
 import { editorIn, Job, sheetIn, withEditor } from '../../../forms/job/job';
 import { mayBeAnotherProblem } from '../../../forms/job/solveJob';
 import { Figure, typedFigures } from '../../../forms/present/names';
-import { isFilled, mapValues, withValue } from '../../../forms/sheet';
+import { isFilled, typedOnly, withValue } from '../../../forms/sheet';
 import { Failure } from '../../../forms/solve/failure';
 import { outcomeOf, solutionOf } from '../../../forms/solve/solve';
 import { Settings } from '../../../settings';
@@ -15,7 +15,7 @@ import { PLANNED } from './rounds';
 /** What the user typed in Fan laws, while nothing yet ties it to the airflow of this job. */
 export function untiedValues(job: Job, settings: Settings): Figure[] {
   const { sheet, isSameJob } = editorIn(job, fanLaws);
-  const own = mapValues(sheet, value => (value.from ? null : value));
+  const own = typedOnly(sheet);
   return isSameJob || sourceOf(job, 'cfm1')
     ? []
     : typedFigures(fanLaws, own, settings);
@@ -101,9 +101,5 @@ export const typedElsewhere = (
     .filter(other => other !== form)
     .map(other => [
       other,
-      typedFigures(
-        other,
-        mapValues(sheetIn(job, other), value => (value.from ? null : value)),
-        settings,
-      ),
+      typedFigures(other, typedOnly(sheetIn(job, other)), settings),
     ]);

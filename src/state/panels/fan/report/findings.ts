@@ -180,3 +180,12 @@ export function verdictOn(
     ),
   };
 }
+
+/** A finding's first sentence, without its full stop, and the rest. */
+export function sentencesOf(text: string): {
+  headline: string;
+  advice: string;
+} {
+  const [first = '', ...rest] = text.split('. ');
+  return { headline: first.replace(/\.$/, ''), advice: rest.join('. ') };
+}

@@ -3,7 +3,7 @@ import { CellDef } from 'jspdf-autotable';
 import { Progress } from '../../../progress';
 import { Settings } from '../../../settings';
 import type { Strings } from '../../../strings/types';
-import { Finding } from './findings';
+import { Finding, sentencesOf } from './findings';
 import { cell, GAP, GREY, MARGIN, Pages } from './pdfPages';
 import { Report, sectionsOf } from './report';
 import { Section } from './sections';
@@ -212,7 +212,7 @@ async function drawSummary(
           cell(ofDesign, RIGHT),
           cell(
             findings
-              .map(({ text }) => `${text.split('. ')[0]?.replace(/\.$/, '')}.`)
+              .map(({ text }) => `${sentencesOf(text).headline}.`)
               .join(' ') || words.nothingWrong,
             findings[0]?.tone === 'red' ? BOLD : {},
           ),

@@ -16,6 +16,7 @@ import {
   air,
   decimalLength,
   DUCT_AREA,
+  plain,
   RATIO,
   WHOLE_AIRFLOW,
   WHOLE_VELOCITY,
@@ -77,8 +78,8 @@ export const FIELDS = {
   area: step(DUCT_AREA),
   perimeter: step(SIZE),
   roundVelocity: step(WHOLE_VELOCITY),
-  reynolds: step(air('none', { ip: scale('', ONE, 0), si: scale('', ONE, 0) })),
-  factor: step(air('none', { ip: scale('', ONE, 5), si: scale('', ONE, 5) })),
+  reynolds: step(plain('', 0)),
+  factor: step(plain('', 5)),
 } satisfies Record<string, FieldSpec>;
 
 export const CONSTANTS = {

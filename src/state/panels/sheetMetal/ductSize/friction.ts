@@ -3,13 +3,14 @@ import { Fault } from '../../../math/fault';
 import { findRoot } from '../../../math/findRoot';
 import { approximately, Real, real } from '../../../math/real';
 import { FPM, INCH_OF_WATER, METRES } from '../../../math/units';
+import { PITOT_VELOCITY } from '../../fan/air';
 
 /** Reynolds' number is 8.5 × inches × FPM. */
 export const REYNOLDS = real(8.5).over(METRES.in.times(FPM));
 
 const PER_SIZE_AND_SPEED = REYNOLDS.toNumber();
 /** A velocity pressure is this times the velocity squared. */
-const HALF_DENSITY = INCH_OF_WATER.over(FPM.times(4005).squared()).toNumber();
+const HALF_DENSITY = INCH_OF_WATER.over(PITOT_VELOCITY.squared()).toNumber();
 
 /** The sizes that are searched, in metres. */
 const SMALLEST = 0.005;
