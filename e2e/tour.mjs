@@ -23,7 +23,7 @@ async function calculator({ page, tap, keys, pad, find }, stop) {
   await stop('tape-error');
   await tap('tape-line-1', 'tape-remove', 'back', 'save-result');
   await find('save-name').fill('Plenum A');
-  await find('save-note').fill('Hanger spacing, second floor');
+  await find('save-note').fill('Hanger spacing');
   await stop('naming');
   await tap('save-confirm');
   await stop('notice');
