@@ -308,15 +308,12 @@ test('"Saved" waits for the write, and the item is there after a kill, to share 
   tap('share-fans', 'share-csv');
   await wait();
   expect([writeFile.mock.calls, share.mock.calls]).toEqual([
-    [
-      [
-        '/cache/Fan jobs.csv',
-        expect.stringMatching(/^\uFEFFName,.*\r\nNiño,/),
-        'utf8',
-      ],
-    ],
+    [['/cache/Fan jobs.csv', expect.any(String), 'base64']],
     [[{ url: 'file:///cache/Fan%20jobs.csv' }]],
   ]);
+  expect(Buffer.from(writeFile.mock.calls[0][1], 'base64').toString()).toMatch(
+    /^\uFEFFName,.*\r\nNiño,/,
+  );
   writeFile.mockRejectedValue(new Error('Disk full'));
   tap('share-fans', 'share-csv');
   await wait();
@@ -324,11 +321,15 @@ test('"Saved" waits for the write, and the item is there after a kill, to share 
 });
 
 test('on Android, a shared file keeps its ending, and each key that acts clicks', async () => {
-  const { shareFile } = require('../src/components/platform/shareFile.ts');
-  await shareFile({ name: 'Niño.csv', type: 'text/csv', content: 'ñ' });
+  const { startFile } = require('../src/components/platform/shareFile.ts');
+  const file = startFile('Niño.csv', 'text/csv');
+  for (const part of ['ñ', 'a,b', Uint8Array.of(255, 0, 1), 'cd']) {
+    file.append(part);
+  }
+  await file.share();
   expect(require('react-native-share').open).toHaveBeenCalledWith(
     expect.objectContaining({
-      urls: ['data:text/csv;base64,w7E='],
+      urls: ['data:text/csv;base64,w7FhLGL/AAFjZA=='],
       filenames: ['Niño.csv'],
       useInternalStorage: true,
     }),

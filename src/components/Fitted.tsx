@@ -2,7 +2,7 @@ import { memo, ReactElement } from 'react';
 import { Text } from 'react-native';
 import { emsOf } from '../state/format/textWidth';
 import { textScale } from './platform/textScale';
-import { useTheme } from './theme';
+import { declared, useTheme } from './theme';
 import { Words, WordsProps } from './Words';
 
 /** Below this, text wraps and shrinks no further. */
@@ -47,7 +47,7 @@ export function Figure({
     0,
   );
   const fitted = fit(size, width, ems);
-  const unit = { color: muted, fontSize: fitted * unitShare };
+  const unit = declared({ color: muted, fontSize: fitted * unitShare });
   return (
     <Words {...rest} size={fitted} allowFontScaling={false}>
       {parts.map((part, index) =>

@@ -1,13 +1,15 @@
 import { memo, ReactElement } from 'react';
 import { Text, TextProps } from 'react-native';
 import { scalable } from './platform/textScale';
-import { FONTS, Tone, useTheme } from './theme';
+import { declared, FONTS, Tone, useTheme } from './theme';
 
 export interface WordsProps extends TextProps {
   readonly size?: number;
   readonly tone?: Tone;
   readonly bold?: boolean;
 }
+
+export const lineHeightOf = (size: number): number => Math.ceil(size * 1.25);
 
 /** Text that wraps, and grows with the system's text size. */
 export const Words = memo(
@@ -19,12 +21,13 @@ export const Words = memo(
     ...rest
   }: WordsProps): ReactElement => {
     const fontSize = rest.allowFontScaling === false ? size : scalable(size);
-    const look = {
+    const look = declared({
+      position: 'static',
       color: useTheme()[tone],
       fontFamily: bold ? FONTS.bold : FONTS.regular,
       fontSize,
-      lineHeight: Math.ceil(fontSize * 1.25),
-    };
+      lineHeight: lineHeightOf(fontSize),
+    });
     return <Text {...rest} style={[look, style]} />;
   },
 );

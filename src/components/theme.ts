@@ -1,5 +1,10 @@
 import { createContext, use } from 'react';
-import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextStyle,
+  useWindowDimensions,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 export const LIGHT = {
@@ -49,6 +54,8 @@ export const SEALED = {
   inset: 0,
   ...Platform.select<object>({ web: { contain: 'size layout' } }),
 } as const;
+/** For a view that there are many of. A browser would otherwise stack, paint and hit-test each by itself. */
+export const FLAT = { ...Platform.select<object>({ web: { zIndex: 'auto' } }) };
 export const RADIUS = 10;
 export const GUTTER = 10;
 export const MAX_WIDTH = 480;
@@ -83,4 +90,14 @@ export function themed<Styles extends StyleSheet.NamedStyles<Styles>>(
     built.set(theme, styles);
     return styles;
   };
+}
+
+const declarations = new Map<string, TextStyle>();
+
+/** For a style that is worked out, and has few values. One written in place costs more each time that it is drawn. */
+export function declared(style: TextStyle): TextStyle {
+  const key = JSON.stringify(style);
+  const known = declarations.get(key) ?? StyleSheet.create({ style }).style;
+  declarations.set(key, known);
+  return known;
 }

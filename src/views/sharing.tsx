@@ -3,8 +3,8 @@ import { ReactElement } from 'react';
 import { create } from 'zustand';
 import { TextButton } from '../components/Button';
 import { Dialog } from '../components/dialogs/Dialog';
-import { SharedFile } from '../components/platform/sharedFile';
-import { shareFile } from '../components/platform/shareFile';
+import { Part, SharedFile } from '../components/platform/sharedFile';
+import { startFile } from '../components/platform/shareFile';
 import { shareText } from '../components/platform/shareText';
 import { Words } from '../components/Words';
 import { Progress } from '../state/progress';
@@ -25,7 +25,9 @@ const couldNotShare = (): void => notify('couldNotShare');
 export const sendText = (title: string, text: string): Promise<void> =>
   shareText(fileName(title), text).catch(couldNotShare);
 
-const useProgress = create<{ share: number; ready: SharedFile | null }>(() => ({
+type Ready = SharedFile & { readonly name: string };
+
+const useProgress = create<{ share: number; ready: Ready | null }>(() => ({
   share: 0,
   ready: null,
 }));
@@ -34,7 +36,7 @@ function ProgressDialog(): ReactElement {
   const { common, sharing } = useStrings();
   const { share, ready } = useProgress();
   const send = (file: SharedFile): void => {
-    shareFile(file).catch(couldNotShare);
+    file.share().catch(couldNotShare);
     closeDialog();
   };
   return (
@@ -67,7 +69,7 @@ let isBusy = false;
 export async function sendFile(
   name: string,
   type: string,
-  make: (progress: Progress) => Promise<SharedFile['content']>,
+  make: (progress: Progress) => Promise<Iterable<Part>>,
 ): Promise<void> {
   if (isBusy) {
     return;
@@ -92,13 +94,18 @@ export async function sendFile(
     }
   };
   try {
-    const file = { name: fileName(name), type, content: await make(progress) };
+    const parts = await make(progress);
+    const file = startFile(fileName(name), type);
+    for (const part of parts) {
+      file.append(part);
+      await progress(1);
+    }
     if (isShown) {
       closeDialog();
     }
     isBusy = false;
-    if ((await shareFile(file)) === 'needsTap') {
-      useProgress.setState({ ready: file });
+    if ((await file.share()) === 'needsTap') {
+      useProgress.setState({ ready: { ...file, name: fileName(name) } });
       showDialog(dialog);
     }
   } catch (problem) {

@@ -3,8 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { fieldIn } from '../../state/forms/define/layout';
 import { scaleNow } from '../../state/forms/define/measure';
 import { figureIn, labelOf, wordsOf } from '../../state/forms/present/names';
+import {
+  differOnlyInDigits,
+  differOnlyInHand,
+  Likeness,
+} from '../../state/forms/present/redraw';
 import { cellOf, viewOf } from '../../state/forms/present/view';
 import { cellsOf, MOST_ROWS } from '../../state/forms/sheet';
+import { isWrong } from '../../state/panels/fan/traverse/flags';
 import { areVelocities, traverse } from '../../state/panels/fan/traverse/form';
 import {
   PLAIN_COLUMNS,
@@ -31,6 +37,15 @@ const range = (from: number, to: number, step = 1): number[] =>
     (_, at) => from + at * step,
   );
 
+/** A plain list ends in a blank, and so grows with the first digit of its last reading. */
+const hasSamePlaces: Likeness = (one, other, form, settings) =>
+  (probeGridOf(other.sheet, settings) ? differOnlyInHand : differOnlyInDigits)(
+    one,
+    other,
+    form,
+    settings,
+  );
+
 const HoleTitle = memo(
   (props: {
     readonly text: string;
@@ -55,7 +70,7 @@ export function ProbeGrid({
 }): ReactElement {
   const strings = useStrings();
   const settings = useSettings();
-  const editor = useEditor(traverse);
+  const editor = useEditor(traverse, hasSamePlaces);
   const room = usePageWidth() - 2 * GUTTER;
   const view = viewOf(traverse, editor, settings);
   const { sheet } = editor;
@@ -64,7 +79,7 @@ export function ProbeGrid({
   const cells = cellsOf(sheet, field.id);
   const grid = probeGridOf(sheet, settings);
   const { points = 0, holes = [], depths = [] } = grid ?? {};
-  const flags = useFlags(editor);
+  const flags = useFlags();
   const at = focus?.place.row ?? -1;
   const places = Math.min(
     MOST_ROWS,
@@ -77,16 +92,22 @@ export function ProbeGrid({
   const isNear = useNearLines(places / perLine, at / perLine);
   const unit = scaleNow(field.measure, settings).label;
 
+  const flagAt = (row: number): 'wrong' | 'weak' | null =>
+    isWrong(flags[row])
+      ? 'wrong'
+      : answers && flags[row] === 'weak'
+        ? 'weak'
+        : null;
+
   function cell(row: number): ReactElement {
-    const { text, kept, invalid, ...rest } = cellOf(view, field, row);
-    const flag = flags[row];
     return (
       <TableCell
         key={row}
         id={field.id}
         row={row}
         name={pointName(grid, sheet, row, strings)}
-        text={text.replace(` ${unit}`, '')}
+        {...cellOf(view, field, row)}
+        unit={unit}
         caption={
           row >= points
             ? String(row + 1)
@@ -94,15 +115,7 @@ export function ProbeGrid({
               ? ''
               : figureIn(depths[row % columns] ?? '')
         }
-        kept={kept}
-        focus={rest.focus}
-        flag={
-          invalid || flag === 'odd' || flag === 'invalid'
-            ? 'wrong'
-            : answers
-              ? flag
-              : null
-        }
+        flag={flagAt(row)}
         width={width}
         actions={actions}
       />
@@ -133,7 +146,7 @@ export function ProbeGrid({
         answers,
         isCurrent && editor,
         ...cells.slice(first, end),
-        flags.slice(first, end).some(Boolean) && flags,
+        ...range(first, end).map(flagAt),
       ],
       reveal: isCurrent,
       draw: isNear(first / perLine) ? draw : undefined,

@@ -1,9 +1,8 @@
 import { ReactElement } from 'react';
 import { labelOf } from '../../state/forms/present/names';
 import { FormView } from '../../state/forms/present/view';
-import { cellsOf, isFilled } from '../../state/forms/sheet';
+import { isWrong } from '../../state/panels/fan/traverse/flags';
 import {
-  Flag,
   pointName,
   probeGridOf,
 } from '../../state/panels/fan/traverse/probeGrid';
@@ -16,17 +15,14 @@ interface Props {
   readonly row: number;
 }
 
-const isWrong = (flag: Flag | undefined): boolean =>
-  flag === 'odd' || flag === 'invalid';
-
 /** Above the keypad: the point being read, and any reading that looks wrong. */
 export function ProbeLine({ view, row }: Props): ReactElement {
   const strings = useStrings();
   const { form, editor, settings, failure } = view;
   const { sheet } = editor;
   const grid = probeGridOf(sheet, settings);
-  const flags = useFlags(editor);
-  const count = cellsOf(sheet, 'readings').filter(isFilled).length;
+  const flags = useFlags();
+  const count = flags.filter(Boolean).length;
   const place = pointName(grid, sheet, row, strings);
   const wrong = isWrong(flags[row]) ? row : flags.findIndex(isWrong);
   const warning =

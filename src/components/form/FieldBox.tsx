@@ -8,6 +8,7 @@ import { Figure, Fitted } from '../Fitted';
 import { RADIUS, SEALED, themed, TOUCH } from '../theme';
 import { FormActions } from './actions';
 import { useReveal } from './RevealingScroll';
+import { useLiveCell } from './useLiveCell';
 
 export interface Box extends Cell {
   readonly id: string;
@@ -20,72 +21,66 @@ interface Props extends Box {
   readonly actions: FormActions;
 }
 
-export const FieldBox = memo(
-  ({
-    id,
-    testID,
-    name,
-    text,
-    placeholder,
-    solved,
-    estimated,
-    focus,
-    kept,
-    invalid,
-    actions,
-    width,
-  }: Props): ReactElement => {
-    const styles = useStyles();
-    const strings = useStrings();
-    const room = width - 20;
-    const focused = focus !== 'none';
-    const view = useReveal(focused && `${invalid}`);
-    const value = text ? spoken(text, strings) : strings.form.blank;
-    const state = estimated
-      ? 'estimated'
-      : solved
-        ? 'solved'
-        : kept && text && 'kept';
-    return (
-      <View ref={view} collapsable={false} style={{ width, height: TOUCH }}>
-        <Tappable
-          testID={testID}
-          label={`${name}: ${value}${state ? `, ${strings.form[state]}` : ''}`}
-          printed={text === value ? undefined : text || placeholder}
-          aria-expanded={solved ? undefined : focused}
-          onPress={() =>
-            solved ? actions.openResult(id) : actions.focus({ id })
-          }
-          onLongPress={solved ? () => actions.saveResult(id) : undefined}
-          style={[
-            styles.box,
-            kept && styles.kept,
-            solved && styles.solved,
-            focused && styles.focused,
-            invalid && styles.invalid,
-          ]}
+/** All that a digit draws again. */
+function Value(props: Props): ReactElement {
+  const { id, testID, name, actions, width } = props;
+  const { text, placeholder, solved, estimated, focus, kept, invalid } =
+    useLiveCell(actions.form, props);
+  const styles = useStyles();
+  const strings = useStrings();
+  const room = width - 20;
+  const focused = focus !== 'none';
+  const value = text ? spoken(text, strings) : strings.form.blank;
+  const state = estimated
+    ? 'estimated'
+    : solved
+      ? 'solved'
+      : kept && text && 'kept';
+  return (
+    <Tappable
+      testID={testID}
+      label={`${name}: ${value}${state ? `, ${strings.form[state]}` : ''}`}
+      printed={text === value ? undefined : text || placeholder}
+      aria-expanded={solved ? undefined : focused}
+      onPress={() => (solved ? actions.openResult(id) : actions.focus({ id }))}
+      onLongPress={solved ? () => actions.saveResult(id) : undefined}
+      style={[
+        styles.box,
+        kept && styles.kept,
+        solved && styles.solved,
+        focused && styles.focused,
+        invalid && styles.invalid,
+      ]}
+    >
+      {solved && <View style={styles.equals} />}
+      {text ? (
+        <Figure
+          size={21}
+          width={room}
+          bold={solved}
+          tone={solved ? 'blue' : kept ? 'muted' : 'ink'}
+          style={[styles.value, focus === 'selected' && styles.selected]}
         >
-          {solved && <View style={styles.equals} />}
-          {text ? (
-            <Figure
-              size={21}
-              width={room}
-              bold={solved}
-              tone={solved ? 'blue' : kept ? 'muted' : 'ink'}
-              style={[styles.value, focus === 'selected' && styles.selected]}
-            >
-              {text}
-            </Figure>
-          ) : (
-            <Fitted size={13} width={room} tone="muted">
-              {placeholder}
-            </Fitted>
-          )}
-        </Tappable>
-      </View>
-    );
-  },
-);
+          {text}
+        </Figure>
+      ) : (
+        <Fitted size={13} width={room} tone="muted">
+          {placeholder}
+        </Fitted>
+      )}
+    </Tappable>
+  );
+}
+
+export const FieldBox = memo((props: Props): ReactElement => (
+  <View
+    ref={useReveal(props.focus !== 'none' && `${props.invalid}`)}
+    collapsable={false}
+    style={{ width: props.width, height: TOUCH }}
+  >
+    <Value {...props} />
+  </View>
+));
 
 const useStyles = themed(theme => ({
   box: {

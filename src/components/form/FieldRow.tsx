@@ -3,9 +3,8 @@ import { memo, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FieldWords } from '../../state/forms/define/words';
 import { nameOf, wordsOf } from '../../state/forms/present/names';
-import { cellOf, viewOf } from '../../state/forms/present/view';
+import { cellOf } from '../../state/forms/present/view';
 import { useStrings } from '../../state/stores/data';
-import { useEditor } from '../../state/stores/jobs';
 import { GUTTER, usePageWidth } from '../theme';
 import { Words } from '../Words';
 import { FormActions, PartProps } from './actions';
@@ -50,20 +49,17 @@ const Row = memo(
   equal,
 );
 
-/** A label, and its one field or a row of them. The one in hand follows the keys by itself. */
+/** A label, and its one field or a row of them. */
 export function FieldRow({
   ids,
   moved,
-  view: around,
+  view,
   actions,
 }: PartProps & {
   readonly ids: readonly [string, ...string[]];
   readonly moved?: readonly string[];
 }): ReactElement {
   const strings = useStrings();
-  const isInHand = ids.includes(around.focus?.field.id ?? '');
-  const editor = useEditor(around.form, () => !isInHand);
-  const view = isInHand ? viewOf(around.form, editor, around.settings) : around;
   const { form, variant, answers } = view;
   const [name, hint, remark] = wordsOf(
     form,

@@ -9,13 +9,13 @@ import { scaleNow } from '../../state/forms/define/measure';
 import { isShown } from '../../state/forms/edit/editor';
 import { rowsIn } from '../../state/forms/edit/next';
 import {
-  figureIn,
   labelOf,
   placeName,
   rowName,
   tagOf,
   wordsOf,
 } from '../../state/forms/present/names';
+import { differOnlyInDigits } from '../../state/forms/present/redraw';
 import { cellOf, viewOf } from '../../state/forms/present/view';
 import { cellsOf, MOST_ROWS } from '../../state/forms/sheet';
 import { useSettings, useStrings } from '../../state/stores/data';
@@ -85,11 +85,11 @@ interface Props {
   readonly actions: FormActions;
 }
 
-/** A table of typed columns, with a blank row at its end. It follows the keys by itself, so that the form around it need not. */
+/** A table of typed columns, with a blank row at its end. It follows its cells by itself, so that the form around it need not. */
 export function InputTable({ form, table, actions }: Props): ReactElement {
   const strings = useStrings();
   const settings = useSettings();
-  const editor = useEditor(form);
+  const editor = useEditor(form, differOnlyInDigits);
   const room = usePageWidth() - 2 * GUTTER;
   const view = viewOf(form, editor, settings);
   const { variant, focus, failure } = view;
@@ -110,29 +110,19 @@ export function InputTable({ form, table, actions }: Props): ReactElement {
     scaleNow(field.measure, settings).label;
 
   function cell(field: Field, row: number): ReactElement {
-    const { text, placeholder, kept, invalid, ...rest } = cellOf(
-      view,
-      field,
-      row,
-    );
     const unit = scaleNow(
       measureAt(variant, sheet, field, row),
       settings,
     ).label;
-    const withoutUnit = (value: string): string =>
-      value.endsWith(` ${unit}`) ? figureIn(value) : value;
     return (
       <TableCell
         key={field.id}
         id={field.id}
         row={row}
         name={placeName(form, sheet, { id: field.id, row }, strings)}
-        text={withoutUnit(text)}
-        offer={placeholder === unit ? undefined : withoutUnit(placeholder)}
+        {...cellOf(view, field, row)}
+        unit={unit}
         caption={unit === unitOf(field) ? '' : unit}
-        kept={kept}
-        focus={rest.focus}
-        flag={invalid ? 'wrong' : null}
         width={width}
         actions={actions}
       />

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Fitted, grown } from '../Fitted';
 import { GUTTER, SEALED, usePageWidth } from '../theme';
 import { useAnnouncement } from '../useAnnouncement';
+import { lineHeightOf } from '../Words';
 
 /** Above the keypad, where a table's headings may have scrolled away: the cell being typed. */
 export const PlaceLine = memo(
@@ -20,7 +21,7 @@ export const PlaceLine = memo(
             {warning}
           </Fitted>
         )}
-        <View style={{ height: Math.ceil(grown(17) * 1.25) }}>
+        <View style={{ height: lineHeightOf(grown(17)) }}>
           <View style={styles.row}>
             <Fitted testID="place" bold size={17} width={width * 0.76}>
               {place}

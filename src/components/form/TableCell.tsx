@@ -5,18 +5,19 @@ import { useStrings } from '../../state/stores/data';
 import { spoken } from '../../state/strings/spoken';
 import { Tappable } from '../Button';
 import { Fitted } from '../Fitted';
-import { SEALED, themed } from '../theme';
+import { FLAT, SEALED, themed, TOUCH } from '../theme';
 import { Words } from '../Words';
 import { FormActions } from './actions';
+import { useLiveCell } from './useLiveCell';
 
-interface Props extends Pick<Cell, 'text' | 'kept' | 'focus'> {
+interface Props extends Cell {
   readonly id: string;
   readonly row: number;
   readonly name: string;
-  /** The value that Next would put in a blank. */
-  readonly offer?: string;
+  /** Left off its figure, since a heading or the caption has it. */
+  readonly unit: string;
   /** Says what the column's heading doesn't. */
-  readonly caption?: string;
+  readonly caption: string;
   readonly flag?: 'wrong' | 'weak' | null;
   readonly width: number;
   readonly actions: FormActions;
@@ -24,74 +25,88 @@ interface Props extends Pick<Cell, 'text' | 'kept' | 'focus'> {
 
 const SIGNS = { wrong: '!', weak: '↓' };
 
-export const TableCell = memo(
-  ({
-    id,
-    row,
-    text,
-    kept,
-    focus,
-    name,
-    offer,
-    caption = '',
-    flag,
-    width,
-    actions,
-  }: Props): ReactElement => {
+const Frame = memo(
+  (
+    props: Pick<Props, 'kept' | 'flag'> & { readonly focused: boolean },
+  ): ReactElement => {
     const styles = useStyles();
-    const strings = useStrings();
-    const { form } = strings;
-    const focused = focus !== 'none';
-    const isWrong = flag === 'wrong';
-    const shown = text || offer;
     return (
-      <View style={{ width }}>
-        <Tappable
-          testID={`field-${id}-${row}`}
-          label={`${name}: ${spoken(text, strings) || form.blank}${flag ? `, ${form[isWrong ? 'odd' : 'weak']}` : ''}`}
-          printed={text ? undefined : offer}
-          aria-expanded={focused}
-          onPress={() => actions.focus({ id, row })}
-        >
-          <View
-            style={[
-              styles.box,
-              kept && styles.kept,
-              flag && styles[flag],
-              focused && styles.focused,
-            ]}
-          >
-            {shown ? (
-              <Fitted
-                size={text ? 16 : 13}
-                width={width - 10}
-                tone={isWrong ? 'red' : kept || !text ? 'muted' : 'ink'}
-                style={[
-                  text !== '' && focus === 'selected' && styles.selected,
-                  caption !== '' && styles.lowered,
-                ]}
-              >
-                {shown}
-              </Fitted>
-            ) : null}
-          </View>
-        </Tappable>
-        {(caption !== '' || flag) && (
-          <Words
-            aria-hidden
-            size={9}
-            bold={Boolean(flag)}
-            tone={isWrong ? 'red' : 'muted'}
-            allowFontScaling={false}
-            style={styles.caption}
-          >
-            {flag ? `${SIGNS[flag]} ${caption}` : caption}
-          </Words>
-        )}
-      </View>
+      <View
+        style={[
+          styles.frame,
+          props.kept && styles.kept,
+          props.flag && styles[props.flag],
+          props.focused && styles.focused,
+        ]}
+      />
     );
   },
 );
+
+/** All that a digit draws again. */
+function Value(props: Props): ReactElement {
+  const { id, row, name, unit, caption, flag, width, actions } = props;
+  const styles = useStyles();
+  const strings = useStrings();
+  const { form } = strings;
+  const { kept, focus, ...cell } = useLiveCell(actions.form, props);
+  const withoutUnit = (value: string): string =>
+    value.endsWith(` ${unit}`) ? value.slice(0, -unit.length - 1) : value;
+  const text = withoutUnit(cell.text);
+  /** The value that Next would put in a blank. */
+  const offer = cell.placeholder === unit ? '' : withoutUnit(cell.placeholder);
+  const focused = focus !== 'none';
+  const isWrong = flag === 'wrong';
+  return (
+    <Tappable
+      testID={`field-${id}-${row}`}
+      label={`${name}: ${spoken(text, strings) || form.blank}${flag ? `, ${form[isWrong ? 'odd' : 'weak']}` : ''}`}
+      printed={text ? undefined : offer}
+      aria-expanded={focused}
+      onPress={() => actions.focus({ id, row })}
+      style={[styles.value, focused && styles.sealed]}
+    >
+      <Frame kept={kept} flag={flag} focused={focused} />
+      {(focused || text !== '') && (
+        <Fitted
+          size={text ? 16 : 13}
+          width={width - 10}
+          tone={isWrong ? 'red' : kept || !text ? 'muted' : 'ink'}
+          style={[
+            styles.figure,
+            text !== '' && focus === 'selected' && styles.selected,
+            caption !== '' && styles.lowered,
+          ]}
+        >
+          {text || offer}
+        </Fitted>
+      )}
+    </Tappable>
+  );
+}
+
+export const TableCell = memo((props: Props): ReactElement => {
+  const styles = useStyles();
+  const { caption, width } = props;
+  const flag = props.invalid ? 'wrong' : props.flag;
+  return (
+    <View style={[styles.cell, { width }]}>
+      <Value {...props} flag={flag} />
+      {(caption !== '' || flag) && (
+        <Words
+          aria-hidden
+          size={9}
+          bold={Boolean(flag)}
+          tone={flag === 'wrong' ? 'red' : 'muted'}
+          allowFontScaling={false}
+          style={styles.caption}
+        >
+          {flag ? `${SIGNS[flag]} ${caption}` : caption}
+        </Words>
+      )}
+    </View>
+  );
+});
 
 export const Heading = memo(
   (props: {
@@ -114,11 +129,13 @@ export const Heading = memo(
 
 const useStyles = themed(theme => ({
   heading: { textAlign: 'center' },
-  box: {
-    ...SEALED,
-    margin: 1.5,
-    alignItems: 'center',
-    justifyContent: 'center',
+  cell: { height: TOUCH },
+  value: { ...FLAT, flex: 1, alignItems: 'center', justifyContent: 'center' },
+  sealed: SEALED,
+  frame: {
+    ...FLAT,
+    position: 'absolute',
+    inset: 1.5,
     borderWidth: 1,
     borderRadius: 8,
     borderColor: theme.outline,
@@ -128,6 +145,7 @@ const useStyles = themed(theme => ({
   wrong: { borderColor: theme.red, backgroundColor: theme.redWash },
   weak: { backgroundColor: theme.amberWash },
   focused: { borderWidth: 3, borderColor: theme.blue },
+  figure: { position: 'relative' },
   selected: { backgroundColor: theme.blueWash },
   lowered: { marginTop: 8 },
   caption: { position: 'absolute', top: 5, left: 6, pointerEvents: 'none' },

@@ -1,9 +1,11 @@
 import { Table } from '../../state/forms/define/field';
+import { Form } from '../../state/forms/define/form';
 import { FormView } from '../../state/forms/present/view';
 import { Place } from '../../state/forms/sheet';
 
 /** What the parts of a form report. */
 export interface FormActions {
+  readonly form: Form;
   /** A tap on a typed or blank field. */
   readonly focus: (place: Place) => void;
   readonly openResult: (id: string) => void;

@@ -82,7 +82,13 @@ export function Display({
   const [room, setRoom] = useState(0);
   const width = usePageWidth() - 2 * (MARGIN + PADDING);
   const { phase, detailIs } = lines;
-  const main = { testID: 'display', width, style: styles.right };
+  const main = {
+    testID: 'display',
+    role: 'img',
+    'aria-label': lines.spoken,
+    width,
+    style: styles.right,
+  } as const;
 
   return (
     <>
@@ -94,27 +100,20 @@ export function Display({
         room={room}
         onRoom={setRoom}
       />
-      <View accessible role="img" aria-label={lines.spoken}>
-        {phase === 'error' ? (
-          <Fitted
-            {...main}
-            size={(compact ? 24 : 36) / grown(1)}
-            bold
-            tone="red"
-          >
-            {lines.main}
-          </Fitted>
-        ) : (
-          <Figure
-            {...main}
-            size={(compact ? 28 : 44) / grown(1)}
-            bold={phase === 'finished'}
-            tone={phase === 'finished' ? 'ink' : 'muted'}
-          >
-            {lines.main}
-          </Figure>
-        )}
-      </View>
+      {phase === 'error' ? (
+        <Fitted {...main} size={(compact ? 24 : 36) / grown(1)} bold tone="red">
+          {lines.main}
+        </Fitted>
+      ) : (
+        <Figure
+          {...main}
+          size={(compact ? 28 : 44) / grown(1)}
+          bold={phase === 'finished'}
+          tone={phase === 'finished' ? 'ink' : 'muted'}
+        >
+          {lines.main}
+        </Figure>
+      )}
       <Fitted
         testID="detail"
         size={compact ? 12 : 14}

@@ -4,7 +4,7 @@ import { Text, View } from 'react-native';
 import { Piece } from '../../state/calculator/displayLines';
 import { grown } from '../Fitted';
 import { themed } from '../theme';
-import { Words } from '../Words';
+import { lineHeightOf, Words } from '../Words';
 import { wrap } from './wrap';
 
 const SIZE = 15;
@@ -34,51 +34,49 @@ export const Expression = memo(
     const styles = useStyles();
     const size = grown(SIZE);
     const ems = width / size;
-    const count = Math.max(1, Math.floor(room / Math.ceil(size * 1.25)));
+    const count = Math.max(1, Math.floor(room / lineHeightOf(size)));
     const expression = wrap(pieces, ems, count);
-    const previous =
+    const [previous] =
       earlier && expression.length < count
         ? wrap([{ text: earlier, marked: false }], ems / PREVIOUS_SHARE, 1)
         : [];
-
-    const draw = (
-      rows: readonly Piece[][],
-      tone: 'muted' | 'ink',
-      fontSize = size,
-    ): ReactElement[] =>
-      rows.map((row, at) => (
-        <Words
-          key={at}
-          size={fontSize}
-          allowFontScaling={false}
-          tone={tone}
-          style={styles.right}
-        >
-          {row.map(({ text, marked }, index) =>
-            marked ? (
-              <Text key={index} testID="marked-term" style={styles.marked}>
-                {text}
-              </Text>
-            ) : (
-              text
-            ),
-          )}
-        </Words>
-      ));
 
     return (
       <View
         style={styles.tape}
         onLayout={({ nativeEvent }) => onRoom(nativeEvent.layout.height)}
       >
-        {previous.length > 0 && (
-          <View testID="previous" style={[styles.previous, { width }]}>
-            {draw(previous, 'muted', PREVIOUS_SHARE * size)}
-          </View>
+        {previous && (
+          <Words
+            allowFontScaling={false}
+            testID="previous"
+            size={PREVIOUS_SHARE * size}
+            tone="muted"
+            style={[styles.previous, { width }]}
+          >
+            {previous.map(({ text }) => text).join('')}
+          </Words>
         )}
-        <View testID="expression">
-          {draw(expression, isPending ? 'ink' : 'muted')}
-        </View>
+        <Words
+          allowFontScaling={false}
+          style={styles.right}
+          testID="expression"
+          size={size}
+          tone={isPending ? 'ink' : 'muted'}
+        >
+          {expression.flatMap((row, at) => [
+            at > 0 && '\n',
+            row.map(({ text, marked }, index) =>
+              marked ? (
+                <Text key={index} testID="marked-term" style={styles.marked}>
+                  {text}
+                </Text>
+              ) : (
+                text
+              ),
+            ),
+          ])}
+        </Words>
       </View>
     );
   },
@@ -88,7 +86,8 @@ export const Expression = memo(
 const useStyles = themed(theme => ({
   tape: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
   previous: {
-    alignSelf: 'flex-end',
+    marginLeft: 'auto',
+    textAlign: 'right',
     marginBottom: 1,
     paddingBottom: 2,
     borderBottomWidth: 1,

@@ -10,7 +10,7 @@ import { useStrings } from '../../state/stores/data';
 import { labelFor, PRESSED } from '../Button';
 import { Fitted, grown } from '../Fitted';
 import { Icon } from '../Icon';
-import { RADIUS, useTheme } from '../theme';
+import { FLAT, RADIUS, useTheme } from '../theme';
 import { faceOf, KeyLook, KeyName, spokenName } from './keyLooks';
 
 /** Half the gap between keys. It is part of the key, so no tap falls between two. */
@@ -72,8 +72,10 @@ export const KeyButton = memo(
 
 const styles = StyleSheet.create({
   // Square, because a browser finds nothing under a rounded corner.
-  key: { position: 'absolute', padding: MARGIN },
+  key: { ...FLAT, position: 'absolute', padding: MARGIN },
   face: {
+    ...FLAT,
+    position: 'static',
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',

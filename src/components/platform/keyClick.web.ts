@@ -1,5 +1,7 @@
 const PITCH_HZ = 1800;
 const SECONDS = 0.02;
+/** The sound waits for the key's own frame, so that it never holds up the display. */
+const AFTER_PAINT_MS = 40;
 
 let audio: AudioContext | undefined;
 
@@ -19,7 +21,6 @@ function click(): void {
   tone.stop(end);
 }
 
-/** Waits for the frame after the key's own, so that the sound never holds up the display. */
 export function playKeyClick(): void {
-  requestAnimationFrame(() => requestAnimationFrame(click));
+  setTimeout(click, AFTER_PAINT_MS);
 }

@@ -1,17 +1,15 @@
-import { fromByteArray } from 'base64-js';
 import FileShare from 'react-native-share';
-import { ShareFile } from './sharedFile';
+import { base64File } from './base64File';
+import { StartFile } from './sharedFile';
 
 /** On Android, through the app's own cache, which needs no permission. Before Android 10, only `filenames` keeps a file's ending. */
-export const shareFile: ShareFile = async ({ name, type, content }) => {
-  const bytes =
-    typeof content === 'string' ? new TextEncoder().encode(content) : content;
-  await FileShare.open({
-    urls: [`data:${type};base64,${fromByteArray(bytes)}`],
-    filenames: [name],
-    type,
-    useInternalStorage: true,
-    failOnCancel: false,
-  });
-  return 'done';
-};
+export const startFile: StartFile = (name, type) =>
+  base64File(content =>
+    FileShare.open({
+      urls: [`data:${type};base64,${content}`],
+      filenames: [name],
+      type,
+      useInternalStorage: true,
+      failOnCancel: false,
+    }),
+  );

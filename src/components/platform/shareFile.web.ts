@@ -1,4 +1,4 @@
-import { ShareFile } from './sharedFile';
+import { Part, SharedFile, StartFile } from './sharedFile';
 
 function download(file: File): void {
   const href = URL.createObjectURL(file);
@@ -10,8 +10,7 @@ function download(file: File): void {
 }
 
 /** An iPhone's home-screen app can't download, and most computers have no share sheet. */
-export const shareFile: ShareFile = async ({ name, type, content }) => {
-  const file = new File([content], name, { type });
+async function share(file: File): ReturnType<SharedFile['share']> {
   if (!navigator.canShare?.({ files: [file] })) {
     download(file);
     return 'done';
@@ -28,4 +27,24 @@ export const shareFile: ShareFile = async ({ name, type, content }) => {
     }
   });
   return 'done';
+}
+
+/** A blob costs time by its size as it is made, and by its number as the file is. */
+const BLOB_LENGTH = 500_000;
+
+export const startFile: StartFile = (name, type) => {
+  const blobs: Blob[] = [];
+  let rest: Part[] = [];
+  let length = 0;
+  return {
+    append(part) {
+      rest.push(part);
+      length += part.length;
+      if (length > BLOB_LENGTH) {
+        blobs.push(new Blob(rest));
+        [rest, length] = [[], 0];
+      }
+    },
+    share: () => share(new File([...blobs, ...rest], name, { type })),
+  };
 };

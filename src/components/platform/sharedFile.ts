@@ -1,9 +1,12 @@
+/** A stretch of a file. Text is written as UTF-8. */
+export type Part = string | Uint8Array<ArrayBuffer>;
+
+/** It is put together a part at a time, so that a large one never holds up the screen. */
 export interface SharedFile {
-  /** With its ending. */
-  readonly name: string;
-  readonly type: string;
-  readonly content: string | Uint8Array<ArrayBuffer>;
+  readonly append: (part: Part) => void;
+  /** A browser shares only straight after a tap, and a slow file must ask for another. */
+  readonly share: () => Promise<'done' | 'needsTap'>;
 }
 
-/** A browser shares only straight after a tap, and a slow file must ask for another. */
-export type ShareFile = (file: SharedFile) => Promise<'done' | 'needsTap'>;
+/** `name` has its ending. */
+export type StartFile = (name: string, type: string) => SharedFile;

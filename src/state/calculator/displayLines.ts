@@ -3,13 +3,14 @@ import { fractionRounding } from '../format/fraction';
 import { formatExtent, fractionUnit, resolutionOf } from '../format/quantity';
 import { Fault } from '../math/fault';
 import { kindOf, Quantity } from '../math/quantity';
+import { remembered } from '../remembered';
 import { Settings } from '../settings';
 import { causeOf } from '../strings/describe';
 import { spoken } from '../strings/spoken';
 import type { Strings } from '../strings/types';
-import { Calculation, chainOf } from './calculation';
+import { Calculation } from './calculation';
 import { Draft, shownValue } from './draft';
-import { listTerms, outermost } from './expression';
+import { listTerms, outermost, Sum } from './expression';
 import { openText, termText } from './expressionText';
 import { mainLine, workedText } from './readout';
 import { Calculator } from './reducer';
@@ -54,36 +55,38 @@ export function lengthLine(
     : `${rounding > 0 ? roundedUp : roundedDown} · ${exact}`;
 }
 
-function expressionOf(calculation: Calculation, settings: Settings): Piece[] {
-  const { phase, sum } = calculation;
-  if (phase === 'finished' && workedText(calculation, settings) === null) {
-    return [];
+/** A digit goes into the entry, and leaves the sum as it is. */
+const piecesOf = remembered(
+  (sum: Sum, phase: Draft['phase'], settings: Settings): Piece[] =>
+    [
+      ...listTerms(outermost(sum).terms).map(term => ({
+        text: termText(term, settings),
+        marked: term.fault !== null,
+      })),
+      { text: openText(sum, settings).trim(), marked: phase === 'error' },
+      { text: phase === 'editing' ? '' : '=', marked: false },
+    ].filter(({ text }) => text !== ''),
+);
+
+const lineOf = remembered((done: Calculation, settings: Settings): string => {
+  const value = done.phase === 'finished' && mainLine(done, settings);
+  if (typeof value !== 'string') {
+    return '';
   }
-  return [
-    ...listTerms(outermost(sum).terms).map(term => ({
-      text: termText(term, settings),
-      marked: term.fault !== null,
-    })),
-    { text: openText(sum, settings).trim(), marked: phase === 'error' },
-    { text: phase === 'editing' ? '' : '=', marked: false },
-  ].filter(({ text }) => text !== '');
-}
+  const worked = workedText(done, settings);
+  return worked ? `${worked} = ${value}` : value;
+});
 
 function previousLine(
   { calculation, lastFinished }: Calculator,
   settings: Settings,
 ): string {
-  const previous =
-    chainOf(calculation)
-      .slice(0, -1)
-      .filter(({ move }) => move === '=')
-      .pop() ?? lastFinished;
-  const value = previous?.phase === 'finished' && mainLine(previous, settings);
-  if (!previous || typeof value !== 'string') {
-    return '';
+  let at = calculation.previous;
+  while (at && at.move !== '=') {
+    at = at.previous;
   }
-  const worked = workedText(previous, settings);
-  return worked ? `${worked} = ${value}` : value;
+  const previous = at ?? lastFinished;
+  return previous ? lineOf(previous, settings) : '';
 }
 
 export function displayLines(
@@ -92,10 +95,11 @@ export function displayLines(
   strings: Strings,
 ): DisplayLines {
   const { calculation, awaiting, shifted } = state;
+  const { phase, sum } = calculation;
   const line = mainLine(calculation, settings);
   const failed = line instanceof Fault;
   const main = failed ? strings.headlines[line.headline] : line;
-  const fault = failed ? line : outermost(calculation.sum).terms?.total;
+  const fault = failed ? line : outermost(sum).terms?.total;
   const cause = fault instanceof Fault && causeOf(fault, strings);
   const prompt =
     awaiting &&
@@ -105,9 +109,12 @@ export function displayLines(
         : (`${awaiting}Prompt` as const)
     ];
   return {
-    phase: failed ? 'error' : calculation.phase,
+    phase: failed ? 'error' : phase,
     previous: previousLine(state, settings),
-    expression: expressionOf(calculation, settings),
+    expression:
+      phase === 'finished' && workedText(calculation, settings) === null
+        ? []
+        : piecesOf(sum, phase, settings),
     main,
     detail:
       prompt ||

@@ -3,6 +3,7 @@ import { formatQuantity } from '../format/quantity';
 import { extentLabel } from '../format/scales';
 import { Fault } from '../math/fault';
 import { kindOf } from '../math/quantity';
+import { remembered } from '../remembered';
 import { Settings } from '../settings';
 import {
   listTerms,
@@ -98,10 +99,10 @@ function signed(
   return sign === '-' ? `− ${text}` : isFirst ? text : `+ ${text}`;
 }
 
-export const termText = (
-  { sign, earlier, tokens }: Term,
-  settings: Settings,
-): string => signed(sign, earlier === null, tokens, settings);
+export const termText = remembered(
+  ({ sign, earlier, tokens }: Term, settings: Settings): string =>
+    signed(sign, earlier === null, tokens, settings),
+);
 
 export const termsText = (end: Term, settings: Settings): string =>
   listTerms(end)

@@ -10,6 +10,7 @@ import { attempt, Fault } from '../math/fault';
 import { degreesIn, expectKind, kindOf, Quantity } from '../math/quantity';
 import { powerOfTen, Real, ZERO } from '../math/real';
 import { LengthUnit } from '../math/units';
+import { remembered } from '../remembered';
 import { Settings } from '../settings';
 import { Measure, scaleOf } from './define/measure';
 
@@ -30,17 +31,10 @@ interface Keyed {
 /** It keeps the settings that it was typed under, so that changing them never changes its meaning. */
 export type Input = (Keyed | { readonly recalled: Quantity }) & BareUnit;
 
-// Each key press shows a form's every input again, and a table may hold 200 rows.
-const entries = new WeakMap<Keyed, Entry>();
-const values = new WeakMap<Input, { measure: Measure; value: Real | Fault }>();
-
-export function entryIn(input: Keyed): Entry {
-  const entry =
-    entries.get(input) ??
-    entryOf(splitKeys(input.keys).filter(isEntryKey), input.defaultDenominator);
-  entries.set(input, entry);
-  return entry;
-}
+/** Each key press shows a form's every input again, and a table may hold 200 rows. */
+export const entryIn = remembered((input: Keyed): Entry =>
+  entryOf(splitKeys(input.keys).filter(isEntryKey), input.defaultDenominator),
+);
 
 export const hasValue = (input: Input): boolean =>
   'recalled' in input || !isBlank(entryIn(input));
@@ -81,25 +75,20 @@ function read(
 }
 
 /** In SI units, and degrees for an angle. `input` must have a value. */
-export function valueIn(input: Input, measure: Measure): Real | Fault {
-  const known = values.get(input);
-  if (known?.measure === measure) {
-    return known.value;
-  }
-  const outcome = attempt(source => {
-    const value = read(source, input, measure).checked();
-    return measure.sign ? value.abs().times(measure.sign) : value;
-  }, sourceOf(input));
-  // The advice may name only keys that are on the pad.
-  const value =
-    outcome instanceof Fault && outcome.reason === 'improperFraction'
+export const valueIn = remembered(
+  (input: Input, measure: Measure): Real | Fault => {
+    const outcome = attempt(source => {
+      const value = read(source, input, measure).checked();
+      return measure.sign ? value.abs().times(measure.sign) : value;
+    }, sourceOf(input));
+    // The advice may name only keys that are on the pad.
+    return outcome instanceof Fault && outcome.reason === 'improperFraction'
       ? new Fault(
           measure.kind === 'length' ? 'fractionInLength' : 'fractionInNumber',
         )
       : outcome;
-  values.set(input, { measure, value });
-  return value;
-}
+  },
+);
 
 /** A fraction is at least as fine as a tape's sixteenths. */
 const COARSEST_FRACTION = 16;

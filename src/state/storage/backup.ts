@@ -5,6 +5,7 @@ import { unusedName } from '../naming';
 import { Progress } from '../progress';
 import { Settings } from '../settings';
 import { MAX_SAVED } from './database';
+import { parseWith } from './format';
 import { Firm, firmSchema, SAVED_ROW } from './formats';
 import { SavedRecord } from './rows';
 import { readSettings } from './storedSettings';
@@ -26,13 +27,14 @@ export type BackupRefusal =
   'foreign' | 'damaged' | 'newer' | 'tooLarge' | 'tooMany';
 
 /** An item to a line, each with the version of its own format. */
-export async function backupText(
+export async function backupLines(
   { settings, firm, items }: Backup,
   progress: Progress,
-): Promise<string> {
+): Promise<string[]> {
   const lines = [];
   for (const [id, data] of items) {
-    lines.push(JSON.stringify({ id, version: SAVED_ROW.version, data }));
+    const line = JSON.stringify({ id, version: SAVED_ROW.version, data });
+    lines.push(`${line}${lines.length + 1 < items.size ? ',' : ''}\n`);
     await progress(lines.length / items.size);
   }
   const head = JSON.stringify({
@@ -41,7 +43,7 @@ export async function backupText(
     settings,
     firm,
   });
-  return `${head.slice(0, -1)},"items":[\n${lines.join(',\n')}\n]}\n`;
+  return [`${head.slice(0, -1)},"items":[\n`, ...lines, ']}\n'];
 }
 
 const envelopeSchema = v.object({
@@ -62,17 +64,9 @@ const backupSchema = v.object({
   ),
 });
 
-function parsed(text: string): unknown {
-  try {
-    return JSON.parse(text.trim());
-  } catch {
-    return undefined;
-  }
-}
-
 /** A file is taken whole or not at all. */
 export function readBackup(text: string): Backup | BackupRefusal {
-  const file = parsed(text);
+  const file = parseWith(JSON.parse, text.trim());
   if (!v.is(envelopeSchema, file)) {
     return text.includes(`"${APP}"`) ? 'damaged' : 'foreign';
   }

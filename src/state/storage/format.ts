@@ -33,7 +33,10 @@ export const encode = ({ version }: Format<unknown>, data: unknown): string =>
 /** A string or number that was cut short is dropped, never guessed at. */
 const salvage = (text: string): unknown => parsePartial(text, Allow.COLLECTION);
 
-function parseWith(parser: (text: string) => unknown, text: string): unknown {
+export function parseWith(
+  parser: (text: string) => unknown,
+  text: string,
+): unknown {
   try {
     return parser(text);
   } catch {

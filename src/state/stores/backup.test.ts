@@ -17,7 +17,8 @@ const FIXTURE = readFileSync(
 
 const restore = (user, text, size = text.length) =>
   user.app.restore({ size, text: async () => text });
-const backUp = user => user.app.makeBackup(async () => {});
+const backUp = async user =>
+  (await user.app.makeBackup(async () => {})).join('');
 const asJson = value => JSON.parse(JSON.stringify(value));
 const contentsOf = user =>
   asJson({

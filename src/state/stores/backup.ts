@@ -2,8 +2,8 @@
 import { Progress } from '../progress';
 import { DEFAULT_SETTINGS, SETTING_NAMES } from '../settings';
 import {
+  backupLines,
   BackupRefusal,
-  backupText,
   MAX_BACKUP_BYTES,
   missingFrom,
   readBackup,
@@ -23,8 +23,8 @@ async function allSaved(): Promise<ReadonlyMap<string, SavedRecord>> {
   return values;
 }
 
-export const makeBackup = async (progress: Progress): Promise<string> =>
-  backupText(
+export const makeBackup = async (progress: Progress): Promise<string[]> =>
+  backupLines(
     {
       settings: currentSettings(),
       firm: currentFirm(),

@@ -11,12 +11,13 @@ import {
   signatureOf,
   withEditor,
 } from '../forms/job/job';
+import { Likeness } from '../forms/present/redraw';
 import { isEmpty } from '../forms/sheet';
 import { formById, jobKindOf, panelOf, PANELS } from '../panels';
 import { HistoryRecord, SavedJob } from '../storage/rows';
 import { PanelId } from '../strings/catalogue';
 import type { Notice } from '../strings/types';
-import { currentSettings, database, whenWorkIsRead } from './data';
+import { currentSettings, database, useSettings, whenWorkIsRead } from './data';
 import { keptInHistory } from './jobHistory';
 import { leaveNotice, notify, withdrawUndo } from './notices';
 import { packWork, unpackJob, unpackWork } from './storedJob';
@@ -60,19 +61,25 @@ export const useJob = <Part>(form: Form, part: (job: Job) => Part): Part =>
   useJobs(state => part(jobIn(state, form)));
 
 /** Stays the same editor for as long as the current one `isAlike`. */
-export function useEditor(
-  form: Form,
-  isAlike?: (one: Editor, other: Editor) => boolean,
-): Editor {
+export function useEditor(form: Form, isAlike?: Likeness): Editor {
+  const settings = useSettings();
   const shown = useRef<Editor>(null);
   return useJob(form, job => {
     const editor = editorIn(job, form);
-    if (!shown.current || !isAlike?.(shown.current, editor)) {
+    if (
+      !shown.current ||
+      (editor !== shown.current &&
+        !isAlike?.(shown.current, editor, form, settings))
+    ) {
       shown.current = editor;
     }
     return shown.current;
   });
 }
+
+/** Calls back at each change to any job, and gives the way to stop. */
+export const watchJobs: (listener: () => void) => () => void =
+  useJobs.subscribe;
 
 export const useTab = (of: string): string | undefined =>
   useJobs(({ tabs }) => tabs[of]);

@@ -26,6 +26,7 @@ import { PadKey } from '../../state/forms/edit/pad';
 import { AnswerTexts } from '../../state/forms/present/answers';
 import { inSpeech, Message } from '../../state/forms/present/messages';
 import { placeName } from '../../state/forms/present/names';
+import { differOnlyInHand } from '../../state/forms/present/redraw';
 import { answersAsText, listingsOf } from '../../state/forms/present/tables';
 import { cellOf, FormView, viewOf } from '../../state/forms/present/view';
 import { workingOf } from '../../state/forms/present/working';
@@ -130,12 +131,7 @@ function LiveBody(props: PaneProps): ReactElement {
       )}
       <View style={styles.more}>
         {more.map(action => (
-          <TextButton
-            key={action.testID}
-            {...action}
-            filled={false}
-            style={styles.button}
-          />
+          <TextButton key={action.testID} {...action} style={styles.button} />
         ))}
       </View>
     </>
@@ -145,7 +141,7 @@ function LiveBody(props: PaneProps): ReactElement {
 /** The cell being typed, whose table's headings may have scrolled away. */
 function LivePlace({ form, drawPlace }: PaneProps): ReactNode {
   const strings = useStrings();
-  const view = viewOf(form, useEditor(form), useSettings());
+  const view = viewOf(form, useEditor(form, differOnlyInHand), useSettings());
   const { focus, editor } = view;
   const row = focus?.place.row;
   return (

@@ -68,6 +68,7 @@ export function formActions(form: Form, strings: Strings): FormActions {
   const current = (): FormView =>
     viewOf(form, editorOf(form), currentSettings());
   return {
+    form,
     focus: place => edit(form, editor => focusOn(editor, place)),
     choose: (id, option) => chooseOption(form, id, option),
     toggleFold: id => edit(form, editor => toggleFold(form, editor, id)),

@@ -4,15 +4,12 @@ import {
   Message,
   messagesOf,
 } from '../../state/forms/present/messages';
-import {
-  differOnlyInTyping,
-  FormView,
-  viewOf,
-} from '../../state/forms/present/view';
+import { differOnlyInTyping } from '../../state/forms/present/redraw';
+import { FormView, viewOf } from '../../state/forms/present/view';
 import { useSettings, useStrings } from '../../state/stores/data';
 import { useEditor } from '../../state/stores/jobs';
 
-/** The form as it stands. A digit draws nothing again: the field or table in hand follows the keys by itself. */
+/** The form as it stands. A digit draws nothing again: the place in hand follows the keys by itself. */
 export function useFormView(form: Form): {
   view: FormView;
   messages: Message[];

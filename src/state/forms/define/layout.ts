@@ -1,4 +1,5 @@
 /** A form as it stands under its choices. */
+import { remembered } from '../../remembered';
 import { Choice, Choices } from './choice';
 import { Field, Table, takesTyping } from './field';
 import { Block, Form } from './form';
@@ -8,10 +9,12 @@ export const flatten = (blocks: readonly Block[]): Block[] =>
     block.type === 'fold' ? flatten(block.blocks) : block,
   );
 
-export const choicesIn = (blocks: readonly Block[]): Choice[] =>
-  flatten(blocks).flatMap(block =>
-    block.type === 'choice' ? block.choice : [],
-  );
+export const choicesIn = remembered(
+  (blocks: readonly Block[]): readonly Choice[] =>
+    flatten(blocks).flatMap(block =>
+      block.type === 'choice' ? block.choice : [],
+    ),
+);
 
 /** The choices that have a say and are not at their default. */
 export const changedIn = (

@@ -3,7 +3,7 @@ import { parseKeys } from '../../calculator/keys';
 import { pressAll } from '../../calculator/reducer';
 import { splitKeys } from '../../entry/entryKeys';
 import { formById } from '../../panels';
-import { flagsOf } from '../../panels/fan/traverse/probeGrid';
+import { flagsOf } from '../../panels/fan/traverse/flags';
 import { DEFAULT_SETTINGS as IP } from '../../settings';
 import { CATALOGUE } from '../../strings/catalogue';
 import { inputText } from '../input';
@@ -163,9 +163,9 @@ test('a far-off reading is marked as it is typed', () => {
     .tap('readings', 0)
     .pad('.15 next .16 next .14 next 1.2 next 1500');
   expect(flagsOf(traverse.view().editor.sheet)).toEqual([
-    null,
-    null,
-    null,
+    'good',
+    'good',
+    'good',
     'odd',
     'invalid',
   ]);

@@ -1,5 +1,6 @@
 /** A form on screen, as plain state: its sheet, the focus, the folds and the last Solve. */
 import { Undoable, withoutUndo } from '../../entry/undo';
+import { remembered } from '../../remembered';
 import { Settings } from '../../settings';
 import { Field } from '../define/field';
 import { Form } from '../define/form';
@@ -61,15 +62,20 @@ export const isShown = ({ sheet, openFolds }: Editor, field: Field): boolean =>
   openFolds.includes(field.id) ||
   cellsOf(sheet, field.id).length > 0;
 
+const foldedAway = remembered(
+  (openFolds: readonly string[], form: Form): string[] =>
+    idsIn(foldsIn(form.layout).filter(({ id }) => !openFolds.includes(id))),
+);
+
+const isInSight = (form: Form, editor: Editor, field: Field): boolean =>
+  !foldedAway(editor.openFolds, form).includes(field.id) &&
+  isShown(editor, field);
+
 /** The inputs that are in sight, in order. */
-export function reachable(form: Form, editor: Editor): Field[] {
-  const folded = idsIn(
-    foldsIn(form.layout).filter(({ id }) => !editor.openFolds.includes(id)),
+export const reachable = (form: Form, editor: Editor): Field[] =>
+  variantOf(form, editor.sheet.choices).inputs.filter(field =>
+    isInSight(form, editor, field),
   );
-  return variantOf(form, editor.sheet.choices).inputs.filter(
-    field => !folded.includes(field.id) && isShown(editor, field),
-  );
-}
 
 /** A column is entered at its first blank cell. */
 export function placeOf({ id, table }: Field, sheet: Sheet): Place {
@@ -102,14 +108,15 @@ export function focusOf(
   if (outcome && place === 'away') {
     return place;
   }
-  const fields = reachable(form, editor);
   if (typeof place !== 'string') {
     const field = variant.fields.get(place.id);
-    return field && (field.offLayout || fields.includes(field))
+    return field &&
+      (field.offLayout ||
+        (variant.inputs.includes(field) && isInSight(form, editor, field)))
       ? { field, place }
       : 'end';
   }
-  const [first] = fields;
+  const [first] = reachable(form, editor);
   return first && place === 'start'
     ? { field: first, place: placeOf(first, sheet) }
     : 'end';

@@ -3,7 +3,7 @@ import { Refusal, typeKey } from '../../entry/entry';
 import { EntryKey, joinKeys, splitKeys } from '../../entry/entryKeys';
 import { Fault } from '../../math/fault';
 import { negate, Quantity } from '../../math/quantity';
-import { isImperial, LengthUnit } from '../../math/units';
+import { LengthUnit } from '../../math/units';
 import { Settings } from '../../settings';
 import { measureAt } from '../cells';
 import { Form } from '../define/form';
@@ -18,7 +18,7 @@ import {
   valueIn,
 } from '../input';
 import { Place, Sheet } from '../sheet';
-import { unitsIn } from '../solve/solve';
+import { lastMetricUnit } from '../units';
 
 const MAX_FIELD_KEYS = 60;
 
@@ -38,11 +38,10 @@ export function typingAt(
 ): Typing {
   const variant = variantOf(form, sheet.choices);
   const measure = measureAt(variant, sheet, fieldIn(variant, id), row);
-  const last = measure.scaleIn && unitsIn(variant, sheet, settings).pop();
   return {
     measure,
     settings,
-    unit: last && !isImperial(last) ? last : undefined,
+    unit: measure.scaleIn && lastMetricUnit(variant, sheet, settings),
   };
 }
 

@@ -1,4 +1,5 @@
 /** A job is one form's problem, or several forms that are worked, saved and reopened together. */
+import { remembered } from '../../remembered';
 import { Settings } from '../../settings';
 import { Form } from '../define/form';
 import { BLANK_EDITOR, Editor } from '../edit/editor';
@@ -95,22 +96,16 @@ const sorted = <Value>(
     })
     .sort();
 
-const signatures = new WeakMap<Sheet, string>();
-
-function sheetKey(sheet: Sheet): string {
-  const key =
-    signatures.get(sheet) ??
-    (isEmpty(sheet)
-      ? ''
-      : [
-          sorted(sheet.choices),
-          sorted(sheet.values, value => value.from ?? cellKey(value)),
-          sorted(sheet.columns, cells => cells.map(cellKey).join()),
-          sorted(sheet.texts, JSON.stringify),
-        ].join(';'));
-  signatures.set(sheet, key);
-  return key;
-}
+const sheetKey = remembered((sheet: Sheet): string =>
+  isEmpty(sheet)
+    ? ''
+    : [
+        sorted(sheet.choices),
+        sorted(sheet.values, value => value.from ?? cellKey(value)),
+        sorted(sheet.columns, cells => cells.map(cellKey).join()),
+        sorted(sheet.texts, JSON.stringify),
+      ].join(';'),
+);
 
 /** The same for two jobs that hold the same, solved or not. */
 export const signatureOf = (job: Job): string =>

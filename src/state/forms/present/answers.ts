@@ -7,6 +7,7 @@ import {
 } from '../../format/scales';
 import { Quantity } from '../../math/quantity';
 import { powerOfTen, Real } from '../../math/real';
+import { remembered } from '../../remembered';
 import { measureAt } from '../cells';
 import { Field } from '../define/field';
 import { fieldIn } from '../define/layout';
@@ -127,10 +128,4 @@ function build(solution: Solution): AnswerTexts {
   return { solution, results, listed, lead, columns, textOf };
 }
 
-const built = new WeakMap<Solution, AnswerTexts>();
-
-export function answersOf(solution: Solution): AnswerTexts {
-  const answers = built.get(solution) ?? build(solution);
-  built.set(solution, answers);
-  return answers;
-}
+export const answersOf = remembered(build);

@@ -11,7 +11,8 @@ import { scaleNow } from '../define/measure';
 import { NoteWords } from '../define/words';
 import { cellsOf, isFilled, Sheet } from '../sheet';
 import { Failure } from '../solve/failure';
-import { contextOf, Solution } from '../solve/solve';
+import { Solution } from '../solve/solve';
+import { contextOf } from '../units';
 import { AnswerTexts } from './answers';
 import {
   inOneLine,

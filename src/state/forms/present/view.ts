@@ -1,12 +1,12 @@
 /** All that the screen needs in order to draw a form. */
-import { hasSameItems } from '../../sameItems';
+import { remembered } from '../../remembered';
 import { Settings } from '../../settings';
 import { Field } from '../define/field';
 import { Block, Form } from '../define/form';
 import { changedIn, idsIn, Variant, variantOf } from '../define/layout';
 import { Editor, Focus, focusOf, shownOutcome } from '../edit/editor';
 import { bareUnitOf, typingAt } from '../edit/typing';
-import { bareScale, hasValue, inputText } from '../input';
+import { bareScale, inputText } from '../input';
 import { inputAt, Place, valueAt } from '../sheet';
 import { Failure } from '../solve/failure';
 import { answersOf, AnswerTexts } from './answers';
@@ -35,38 +35,30 @@ export interface FormView {
   readonly answers: AnswerTexts | null;
 }
 
-function build(form: Form, editor: Editor, settings: Settings): FormView {
-  const outcome = shownOutcome(form, editor, settings);
-  const focus = focusOf(form, editor, settings);
-  const failed = outcome instanceof Failure;
-  return {
-    form,
-    editor,
-    settings,
-    variant: variantOf(form, editor.sheet.choices),
-    focus: typeof focus === 'string' ? null : focus,
-    answered: focus === 'away',
-    failure: failed ? outcome : null,
-    answers: outcome && !failed ? answersOf(outcome) : null,
-  };
-}
-
-const views = new WeakMap<Editor, FormView>();
+const build = remembered(
+  (editor: Editor, form: Form, settings: Settings): FormView => {
+    const outcome = shownOutcome(form, editor, settings);
+    const focus = focusOf(form, editor, settings);
+    const failed = outcome instanceof Failure;
+    return {
+      form,
+      editor,
+      settings,
+      variant: variantOf(form, editor.sheet.choices),
+      focus: typeof focus === 'string' ? null : focus,
+      answered: focus === 'away',
+      failure: failed ? outcome : null,
+      answers: outcome && !failed ? answersOf(outcome) : null,
+    };
+  },
+);
 
 /** Several parts of a screen ask for it on each key. */
-export function viewOf(
+export const viewOf = (
   form: Form,
   editor: Editor,
   settings: Settings,
-): FormView {
-  const known = views.get(editor);
-  const view =
-    known?.form === form && known.settings === settings
-      ? known
-      : build(form, editor, settings);
-  views.set(editor, view);
-  return view;
-}
+): FormView => build(editor, form, settings);
 
 export function cellOf(
   { form, editor, settings, focus, failure, answers }: FormView,
@@ -101,25 +93,6 @@ export function cellOf(
     focus: isTyping ? 'typing' : focused ? 'selected' : 'none',
     invalid: isHere(failure?.place),
   };
-}
-
-/** Whether the two differ only in a table's cells, or in the digits of the field in hand. Nothing else on screen can tell. */
-export function differOnlyInTyping(one: Editor, other: Editor): boolean {
-  const parts = ({ sheet, focus, openFolds, solve }: Editor): unknown[] => [
-    typeof focus === 'string' ? focus : focus.id,
-    sheet.choices,
-    Object.keys(sheet.columns).length,
-    openFolds,
-    solve?.left === sheet && solve,
-    ...Object.entries(sheet.values).map(([id, value]) =>
-      typeof focus !== 'string' && id === focus.id && 'keys' in value.input
-        ? `${value.input.keys.replace(/[\d. ]/g, '')} ${hasValue(value.input)} ${value.input.si} ${value.input.unit}`
-        : value,
-    ),
-  ];
-  return (
-    typeof one.focus !== 'string' && hasSameItems(parts(one), parts(other))
-  );
 }
 
 /** The options chosen in a fold, where not the default, and the values typed there. */

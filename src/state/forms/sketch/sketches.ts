@@ -1,4 +1,5 @@
 /** The sketch of a solved form, and the one that shows which dimension a field is. */
+import { remembered } from '../../remembered';
 import { DEFAULT_SETTINGS } from '../../settings';
 import { spoken } from '../../strings/spoken';
 import type { Strings } from '../../strings/types';
@@ -81,24 +82,17 @@ export function solvedSketch(
     : null;
 }
 
-const drawn = new WeakMap<Variant, Shape[][]>();
-
 /** Each Next asks for them again. */
-function examplesOf(form: Form, choices: Choices): Shape[][] {
-  const variant = variantOf(form, choices);
-  const examples =
-    drawn.get(variant) ??
-    [form.example.inputs, ...(form.otherExamples ?? [])].map(inputs => {
-      const solution = solutionOf(
-        form,
-        fill(form, inputs, DEFAULT_SETTINGS, { ...EMPTY_SHEET, choices }),
-        DEFAULT_SETTINGS,
-      );
-      return solution ? shapesOf(solution) : [];
-    });
-  drawn.set(variant, examples);
-  return examples;
-}
+const examplesOf = remembered(({ choices }: Variant, form: Form): Shape[][] =>
+  [form.example.inputs, ...(form.otherExamples ?? [])].map(inputs => {
+    const solution = solutionOf(
+      form,
+      fill(form, inputs, DEFAULT_SETTINGS, { ...EMPTY_SHEET, choices }),
+      DEFAULT_SETTINGS,
+    );
+    return solution ? shapesOf(solution) : [];
+  }),
+);
 
 /** Drawn from the form's examples, since what is being typed is not yet a shape. */
 export function fieldSketch(
@@ -111,7 +105,7 @@ export function fieldSketch(
 ): Sketch | null {
   const standsFor = (shape: Shape): boolean =>
     shape.type === 'stroke' ? shape.ids.includes(id) : shape.id === id;
-  const examples = examplesOf(form, choices);
+  const examples = examplesOf(variantOf(form, choices), form);
   const shapes =
     examples.find(example => example.some(standsFor)) ?? examples[0] ?? [];
   const [name] = wordsOf(form, id, strings);

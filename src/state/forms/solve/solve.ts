@@ -1,6 +1,5 @@
 import { Fault } from '../../math/fault';
 import { Real } from '../../math/real';
-import { leadingUnit, LengthUnit } from '../../math/units';
 import { hasSameItems } from '../../sameItems';
 import { Settings } from '../../settings';
 import { measureAt } from '../cells';
@@ -9,7 +8,7 @@ import { Form, goalsOf, KnownValues, Note } from '../define/form';
 import { columnsOf, fieldIn, Variant } from '../define/layout';
 import { Context } from '../define/measure';
 import { Columns } from '../define/rule';
-import { finenessOf, Input, unitSetBy, valueIn } from '../input';
+import { finenessOf, Input, valueIn } from '../input';
 import {
   allKept,
   cellsOf,
@@ -22,6 +21,7 @@ import {
   Sheet,
   without,
 } from '../sheet';
+import { contextOf } from '../units';
 import { derive, RuleResults } from './derive';
 import { Failure, orFailure, outOfRange } from './failure';
 import { Frame, frameOf, goalsReached, missingFor } from './reach';
@@ -80,33 +80,6 @@ function readColumns(variant: Variant, sheet: Sheet): Columns {
   });
   return columns;
 }
-
-/** The unit that each typed length gives the form's answers, in the order typed. */
-export const unitsIn = (
-  variant: Variant,
-  sheet: Sheet,
-  settings: Settings,
-): LengthUnit[] =>
-  filledFields(variant, sheet).flatMap(
-    id =>
-      unitSetBy(
-        inputAt(sheet, { id }) as Input,
-        fieldIn(variant, id).measure,
-        settings,
-      ) ?? [],
-  );
-
-export const contextOf = (
-  variant: Variant,
-  sheet: Sheet,
-  settings: Settings,
-): Context => ({
-  settings,
-  unit: unitsIn(variant, sheet, settings).reduce<LengthUnit | null>(
-    leadingUnit,
-    null,
-  ),
-});
 
 /** Names the typed values that gave nothing. */
 function unusedNote(

@@ -126,11 +126,11 @@ export function startCsv(
   rowsOf: CsvRows,
   strings: Strings,
   decimalMark: string,
-): { add: (report: Report) => void; finish: () => string } {
+): { add: (report: Report) => void; finish: () => string[] } {
   const lines: string[] = [];
   const write = (cells: readonly string[]): unknown =>
     lines.push(
-      Papa.unparse([cells], { delimiter: decimalMark === ',' ? ';' : ',' }),
+      `${Papa.unparse([cells], { delimiter: decimalMark === ',' ? ';' : ',' })}\r\n`,
     );
   return {
     add(report) {
@@ -142,6 +142,6 @@ export function startCsv(
       }
     },
     // The byte order mark tells a spreadsheet that the accents are UTF-8.
-    finish: () => `\uFEFF${lines.join('\r\n')}\r\n`,
+    finish: () => ['\uFEFF', ...lines],
   };
 }

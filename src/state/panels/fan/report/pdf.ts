@@ -242,7 +242,7 @@ export async function pdfOf(
     strings,
   }: { withSummary: boolean; settings: Settings; strings: Strings },
   progress: Progress,
-): Promise<Uint8Array<ArrayBuffer>> {
+): Promise<Iterable<Uint8Array<ArrayBuffer>>> {
   const words = REPORT_WORDS[strings.language];
   await progress(0);
   const pages = new Pages(settings.airUnits === 'si' ? 'a4' : 'letter');
@@ -281,5 +281,5 @@ export async function pdfOf(
     await progress(1);
   }
   doc.setLanguage(strings.language).setProperties({ title: words.title });
-  return new Uint8Array(doc.output('arraybuffer'));
+  return pages.bytes();
 }

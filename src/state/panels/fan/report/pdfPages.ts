@@ -10,6 +10,8 @@ export const GAP = 11;
 const FONT = 'Inter';
 export const GREY = 90;
 
+const PART_BYTES = 100_000;
+
 const PRINTABLE = new Set([...fonts.characters, '\n']);
 
 /** A character that the font lacks becomes a question mark, and a mark that only joins or hides is left out. */
@@ -132,5 +134,17 @@ export class Pages {
       0.8 * this.width,
     ) as string[];
     doc.text(line, x, y, { align });
+  }
+
+  /** The file, a part at a time. jsPDF gives it as text, with a character for each byte. */
+  *bytes(): Generator<Uint8Array<ArrayBuffer>> {
+    const text = this.doc.output();
+    for (let start = 0; start < text.length; start += PART_BYTES) {
+      const part = new Uint8Array(Math.min(PART_BYTES, text.length - start));
+      for (let at = 0; at < part.length; at++) {
+        part[at] = text.charCodeAt(start + at);
+      }
+      yield part;
+    }
   }
 }

@@ -122,7 +122,7 @@ test('each fan keeps the firm that it was measured under', async () => {
 function csvOf(reports, rows, decimalMark) {
   const csv = startCsv(rows, en, decimalMark);
   reports.forEach(csv.add);
-  const text = csv.finish();
+  const text = csv.finish().join('');
   const { data, errors, meta } = Papa.parse(text, {
     header: true,
     skipEmptyLines: true,

@@ -1,0 +1,80 @@
+/** Which changes to an editor a part of the screen need not be drawn again for. */
+import { remembered } from '../../remembered';
+import { hasSameItems } from '../../sameItems';
+import { Settings } from '../../settings';
+import { Form } from '../define/form';
+import { choicesIn, variantOf } from '../define/layout';
+import { Editor, isSolved } from '../edit/editor';
+import { Cells, isFilled, isOverridden, valueAt } from '../sheet';
+import { lastMetricUnit } from '../units';
+
+export type Likeness = (
+  one: Editor,
+  other: Editor,
+  form: Form,
+  settings: Settings,
+) => boolean;
+
+/** All that a form shows, outside its tables and the field in hand. */
+const surroundings = remembered(
+  (editor: Editor, form: Form, settings: Settings): unknown[] => {
+    const { sheet, focus } = editor;
+    const inHand = typeof focus === 'string' ? focus : focus.id;
+    return [
+      inHand,
+      editor.openFolds,
+      isSolved(editor) && editor.solve,
+      sheet.choices,
+      sheet.defaultsFor,
+      Object.keys(sheet.columns).length,
+      lastMetricUnit(variantOf(form, sheet.choices), sheet, settings),
+      ...choicesIn(form.layout).map(choice => isOverridden(choice, sheet)),
+      ...Object.entries(sheet.values).flatMap(entry =>
+        entry[0] === inHand ? [] : entry,
+      ),
+    ];
+  },
+);
+
+export const differOnlyInTyping: Likeness = (one, other, form, settings) =>
+  typeof one.focus !== 'string' &&
+  hasSameItems(
+    surroundings(one, form, settings),
+    surroundings(other, form, settings),
+  );
+
+function differOnlyAt(one: Cells = [], other: Cells = [], row = -1): boolean {
+  const longer = one.length > other.length ? one : other;
+  return (
+    one === other ||
+    longer.every(
+      (_, at) => at === row || (one[at] ?? null) === (other[at] ?? null),
+    )
+  );
+}
+
+/** The same place is in hand, and no other cell has changed. */
+export const differOnlyInHand: Likeness = (one, other, form, settings) => {
+  const [{ focus, sheet }, { focus: next, sheet: after }] = [one, other];
+  return (
+    typeof focus !== 'string' &&
+    typeof next !== 'string' &&
+    focus.row === next.row &&
+    sheet.texts === after.texts &&
+    differOnlyInTyping(one, other, form, settings) &&
+    Object.keys({ ...sheet.columns, ...after.columns }).every(id =>
+      differOnlyAt(
+        sheet.columns[id],
+        after.columns[id],
+        id === focus.id ? focus.row : undefined,
+      ),
+    )
+  );
+};
+
+/** A cell that is filled or emptied can add a row, or change the unit of its neighbour. */
+export const differOnlyInDigits: Likeness = (one, other, form, settings) =>
+  typeof one.focus !== 'string' &&
+  isFilled(valueAt(one.sheet, one.focus)) ===
+    isFilled(valueAt(other.sheet, one.focus)) &&
+  differOnlyInHand(one, other, form, settings);
