@@ -51,6 +51,10 @@ check(
     await page.keyboard.type('x6');
     await page.keyboard.press('Enter');
     await shows({ display: '42' });
+    await page.keyboard.type('12');
+    await page.keyboard.press('Backspace');
+    await page.keyboard.type(' 3/16=');
+    await shows({ display: '1-3/16 IN' });
   },
   { hasTouch: false, isMobile: false },
 );

@@ -1,6 +1,6 @@
 import { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Tappable } from './Button';
+import { Tappable, TextButton } from './Button';
 import { Fitted } from './Fitted';
 import { GUTTER, RADIUS, usePageWidth, useTheme } from './theme';
 
@@ -46,7 +46,22 @@ export function ButtonRow({
   );
 }
 
+/** Its other actions, at the end of what scrolls. */
+export const MoreButtons = ({
+  actions,
+}: {
+  readonly actions: readonly Action[];
+}): ReactElement => (
+  <View style={styles.more}>
+    {actions.map(action => (
+      <TextButton key={action.testID} {...action} style={styles.grows} />
+    ))}
+  </View>
+);
+
 const styles = StyleSheet.create({
+  more: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP, paddingTop: 4 },
+  grows: { flexGrow: 1 },
   row: {
     flexDirection: 'row',
     gap: GAP,

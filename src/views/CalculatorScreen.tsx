@@ -1,4 +1,4 @@
-import { ReactElement, useCallback } from 'react';
+import { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../components/Button';
 import { Display, DisplayCard } from '../components/keypad/Display';
@@ -22,7 +22,6 @@ import { ScreenProps, stack } from './routes';
 import { useKeyboard } from './useKeyboard';
 
 const LongPress = deferred('LongPress');
-const PanelsDialog = deferred('PanelsDialog');
 
 /** On a shorter page, the panels' buttons move into the header to leave the display its room. */
 const ROOMY_HEIGHT = 560;
@@ -46,7 +45,7 @@ function onKey(key: KeyName): Revert {
   return revert;
 }
 
-/** After Help, a tap on anything explains it. */
+/** After Help, a tap on a panel's button or the tape explains it. */
 function explains(params: { topic?: string; panel?: PanelId }): boolean {
   const isAsking = useCalculator.getState().awaiting === 'help';
   if (isAsking) {
@@ -58,6 +57,11 @@ function explains(params: { topic?: string; panel?: PanelId }): boolean {
 
 const openPanel = (panel: PanelId): unknown =>
   explains({ panel }) || stack.navigate('Panel', { panel });
+
+const showAll = (): void =>
+  withDeferred(({ PanelsDialog }) =>
+    showDialog(<PanelsDialog onOpen={openPanel} onClose={closeDialog} />),
+  );
 
 /** A long-press ends as a tap too, by when its dialog is in front. */
 const openTape = (): unknown =>
@@ -104,10 +108,6 @@ export function CalculatorScreen({
   const { angleMode, fractionDenominator } = useSettings();
   const hasMemory = useCalculator(state => state.memory !== null);
   const compact = usePageHeight() < ROOMY_HEIGHT;
-  const showAll = useCallback(
-    () => showDialog(<PanelsDialog onOpen={openPanel} onClose={closeDialog} />),
-    [],
-  );
   useKeyboard(onKey);
   const status = `${angleMode.toUpperCase()} · 1/${fractionDenominator}${hasMemory ? ' · MEM' : ''}`;
   const panels = (

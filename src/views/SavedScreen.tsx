@@ -8,7 +8,7 @@ import { LongList } from '../components/lists/LongList';
 import { SavedRow } from '../components/lists/SavedRow';
 import { TextField } from '../components/TextField';
 import { GUTTER } from '../components/theme';
-import { found } from '../state/naming';
+import { found } from '../state/search';
 import { SavedRecord } from '../state/storage/rows';
 import { database, useStrings } from '../state/stores/data';
 import { useMayLoseData } from '../state/stores/keepingData';

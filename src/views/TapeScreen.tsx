@@ -1,7 +1,7 @@
 import { ReactElement, useCallback, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../components/Button';
-import { Card, CARD_PADDING } from '../components/Card';
+import { Card, useCardWidth } from '../components/Card';
 import { Figure } from '../components/Fitted';
 import { RevealingScroll } from '../components/form/RevealingScroll';
 import { Revert } from '../components/keypad/fingers';
@@ -10,7 +10,7 @@ import { Keypad } from '../components/keypad/Keypad';
 import { TAPE } from '../components/keypad/layouts';
 import { EmptyState } from '../components/lists/EmptyState';
 import { SubtotalLine, TapeLine } from '../components/lists/TapeLine';
-import { GUTTER, usePageWidth } from '../components/theme';
+import { GUTTER } from '../components/theme';
 import { Words } from '../components/Words';
 import { Outcome } from '../state/calculator/expression';
 import { Key } from '../state/calculator/keys';
@@ -37,7 +37,7 @@ const onKey = (key: KeyName): Revert =>
 export function TapeScreen(): ReactElement {
   const strings = useStrings();
   const settings = useSettings();
-  const width = usePageWidth() - 2 * (GUTTER + CARD_PADDING);
+  const width = useCardWidth();
   const state = useCalculator();
   const { calculation, retyping, shifted } = state;
   useEffect(() => finishRetyping, []);

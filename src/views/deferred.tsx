@@ -17,7 +17,7 @@ export function withDeferred(then?: (parts: Later) => void): void {
   }
   import('./later').then(
     parts => {
-      useLater.setState({ parts });
+      useLater.setState({ parts, failed: false });
       then?.(parts);
     },
     () => useLater.setState({ failed: true }),

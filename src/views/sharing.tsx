@@ -12,8 +12,9 @@ import { useStrings } from '../state/stores/data';
 import { notify } from '../state/stores/notices';
 import { closeDialog, isDialogOpen, showDialog } from './DialogScreen';
 
-/** Work goes on for this long between frames. */
+/** Work goes on for this long, and then rests so that a tap or a frame can have its turn. */
 const SLICE_MS = 25;
+const REST_MS = 4;
 /** Work that is done sooner than this shows no progress. */
 const QUIET_MS = 400;
 
@@ -61,6 +62,9 @@ function ProgressDialog(): ReactElement {
   );
 }
 
+const rest = (): Promise<void> =>
+  new Promise(resume => setTimeout(resume, REST_MS));
+
 const CANCELED = Symbol('canceled');
 
 let isBusy = false;
@@ -83,17 +87,19 @@ export async function sendFile(
       return;
     }
     useProgress.setState({ share, ready: null });
+    await rest();
     if (!isShown && Date.now() - start > QUIET_MS) {
       showDialog(dialog);
       isShown = isDialogOpen(dialog);
+      await rest();
     }
-    await new Promise(resume => setTimeout(resume));
     sliced = Date.now();
     if (isShown && !isDialogOpen(dialog)) {
       throw CANCELED;
     }
   };
   try {
+    await rest();
     const parts = await make(progress);
     const file = startFile(fileName(name), type);
     for (const part of parts) {

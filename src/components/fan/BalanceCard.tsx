@@ -9,9 +9,8 @@ import { keyRowOf, rowsToSet, Step } from '../../state/panels/fan/outlets/walk';
 import { useStrings } from '../../state/stores/data';
 import { spoken } from '../../state/strings/spoken';
 import type { Strings } from '../../state/strings/types';
-import { Card, CARD_PADDING } from '../Card';
+import { Card, useCardWidth } from '../Card';
 import { Figure, Fitted } from '../Fitted';
-import { GUTTER, usePageWidth } from '../theme';
 import { useAnnouncement } from '../useAnnouncement';
 import { Words } from '../Words';
 
@@ -41,7 +40,7 @@ export function BalanceCard({
 }: Props): ReactElement {
   const strings = useStrings();
   const words = JOB_WORDS[strings.language];
-  const width = usePageWidth() - 2 * (GUTTER + CARD_PADDING);
+  const width = useCardWidth();
   const { solution, textOf } = answers;
   const setting = step.does === 'set' ? step : null;
   const target =

@@ -9,23 +9,20 @@ import {
   wordsOf,
 } from '../../state/forms/present/names';
 import { JOB_WORDS } from '../../state/panels/fan/job/words';
-import {
-  isWithin,
-  OUTLETS,
-  outlets,
-} from '../../state/panels/fan/outlets/form';
+import { OUTLETS, outlets } from '../../state/panels/fan/outlets/form';
 import { keyRowOf, outletTag } from '../../state/panels/fan/outlets/walk';
+import { isWithin } from '../../state/panels/fan/tolerance';
 import { useStrings } from '../../state/stores/data';
 import { spoken } from '../../state/strings/spoken';
 import { Tappable } from '../Button';
-import { Card, CARD_PADDING } from '../Card';
+import { Card, useCardWidth } from '../Card';
 import { Figure, Fitted } from '../Fitted';
 import { FormActions } from '../form/actions';
-import { RowName } from '../form/InputTable';
 import { MessageCard } from '../form/MessageCard';
+import { RowName } from '../form/RowName';
 import { TableLines } from '../form/TableLines';
 import { useNearLines } from '../form/useNearLines';
-import { GUTTER, themed, TOUCH, usePageWidth, useTheme } from '../theme';
+import { themed, TOUCH, useTheme } from '../theme';
 import { Words } from '../Words';
 
 /** A bar is full at this share of design. */
@@ -92,12 +89,7 @@ export function OutletResults({
   const { sheet, values, columns, notes } = solution;
   const shares = columns.get('percents') ?? [];
   const isNear = useNearLines(shares.length, 0);
-  const barWidth =
-    usePageWidth() -
-    2 * (GUTTER + CARD_PADDING) -
-    NAME_WIDTH -
-    2 * FLOW_WIDTH -
-    PERCENT_WIDTH;
+  const barWidth = useCardWidth() - NAME_WIDTH - 2 * FLOW_WIDTH - PERCENT_WIDTH;
   const key = keyRowOf(solution);
   const tolerance = values.get('tolerance');
   const withTags = (message: Message): Message => {

@@ -1,15 +1,16 @@
 import { memo, ReactElement } from 'react';
 import { View } from 'react-native';
 import { Finding, sentencesOf } from '../../state/panels/fan/report/findings';
-import { Report, sectionsOf } from '../../state/panels/fan/report/report';
+import { sectionsOf } from '../../state/panels/fan/report/layout';
+import { Report } from '../../state/panels/fan/report/report';
 import { Row, Section } from '../../state/panels/fan/report/sections';
 import { REPORT_WORDS } from '../../state/panels/fan/report/words';
 import { useStrings } from '../../state/stores/data';
-import { Card, CARD_PADDING } from '../Card';
+import { Card, useCardWidth } from '../Card';
 import { Fitted, grown } from '../Fitted';
 import { MessageCard } from '../form/MessageCard';
 import { useReach } from '../form/useNearLines';
-import { GUTTER, themed, usePageWidth } from '../theme';
+import { themed } from '../theme';
 import { Words } from '../Words';
 
 /** Only a long list of outlets or readings has more, and draws them after the first frame. */
@@ -72,7 +73,7 @@ function SectionCard({
   const nameRoom = grown(
     NAME_ROOM[rows.some(({ unit }) => unit) ? 'named' : 'numbered'],
   );
-  const room = usePageWidth() - 2 * (GUTTER + CARD_PADDING) - nameRoom;
+  const room = useCardWidth() - nameRoom;
   const width = Math.min(
     heads.length === 1 ? 1.6 * WIDEST_CELL : WIDEST_CELL,
     Math.floor(room / heads.length),

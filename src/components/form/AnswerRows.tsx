@@ -5,9 +5,9 @@ import { nameOf, withValues, wordsOf } from '../../state/forms/present/names';
 import { useStrings } from '../../state/stores/data';
 import { spoken } from '../../state/strings/spoken';
 import { Tappable } from '../Button';
-import { Card, CARD_PADDING } from '../Card';
+import { Card, useCardWidth } from '../Card';
 import { Figure } from '../Fitted';
-import { GUTTER, themed, usePageWidth } from '../theme';
+import { themed } from '../theme';
 import { PartProps } from './actions';
 import { FieldLabel } from './FieldLabel';
 
@@ -25,7 +25,7 @@ export function AnswerRows({
 }: Props): ReactElement | null {
   const styles = useStyles();
   const strings = useStrings();
-  const width = usePageWidth() - 2 * (GUTTER + CARD_PADDING);
+  const width = useCardWidth();
   const results = ids.flatMap(id => answers?.results.get(id) ?? []);
 
   function row(

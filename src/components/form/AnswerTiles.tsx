@@ -4,9 +4,8 @@ import { nameOf } from '../../state/forms/present/names';
 import { useStrings } from '../../state/stores/data';
 import { spoken } from '../../state/strings/spoken';
 import { Tappable } from '../Button';
-import { Card, CARD_PADDING } from '../Card';
+import { Card, useCardWidth } from '../Card';
 import { Figure, Fitted } from '../Fitted';
-import { GUTTER, usePageWidth } from '../theme';
 import { PartProps } from './actions';
 
 /** The answers two to a line, which leaves a pattern's table in view under them. */
@@ -15,7 +14,7 @@ export function AnswerTiles({
   actions,
 }: PartProps): ReactElement {
   const strings = useStrings();
-  const width = Math.floor((usePageWidth() - 2 * (GUTTER + CARD_PADDING)) / 2);
+  const width = Math.floor(useCardWidth() / 2);
   const results = answers?.listed.flatMap(id => answers.results.get(id) ?? []);
   return (
     <Card style={styles.tiles}>

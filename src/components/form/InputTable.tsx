@@ -1,6 +1,5 @@
 import { memo, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { cutTo } from '../../state/format/textWidth';
 import { measureAt } from '../../state/forms/cells';
 import { Field, Table } from '../../state/forms/define/field';
 import { Form } from '../../state/forms/define/form';
@@ -20,50 +19,13 @@ import { cellOf, viewOf } from '../../state/forms/present/view';
 import { cellsOf, MOST_ROWS } from '../../state/forms/sheet';
 import { useSettings, useStrings } from '../../state/stores/data';
 import { useEditor } from '../../state/stores/jobs';
-import { Tappable, TextButton } from '../Button';
-import { Fitted } from '../Fitted';
+import { TextButton } from '../Button';
 import { GUTTER, usePageWidth } from '../theme';
 import { FormActions } from './actions';
+import { RowName } from './RowName';
 import { Heading, TableCell } from './TableCell';
 import { TableLines } from './TableLines';
 import { useNearLines } from './useNearLines';
-
-const NAME_SIZE = 15;
-const SMALLEST_NAME = 11;
-
-/** A row's name or number, which opens what can be done to the row. */
-export const RowName = memo(
-  (props: {
-    readonly testID: string;
-    readonly label: string;
-    readonly text: string;
-    readonly width: number;
-    readonly table: Table;
-    readonly row: number;
-    readonly actions: FormActions;
-    readonly caption?: string;
-  }): ReactElement => {
-    const text = cutTo(props.text, (props.width - 4) / SMALLEST_NAME);
-    return (
-      <Tappable
-        testID={props.testID}
-        label={props.label}
-        printed={[text, props.caption].filter(Boolean).join(' ')}
-        onPress={() => props.actions.openRow(props.table, props.row)}
-        style={[styles.name, { width: props.width }]}
-      >
-        <Fitted bold size={NAME_SIZE} width={props.width - 4} tone="blue">
-          {text}
-        </Fitted>
-        {props.caption && (
-          <Fitted bold size={10} width={props.width} tone="muted">
-            {props.caption}
-          </Fitted>
-        )}
-      </Tappable>
-    );
-  },
-);
 
 const AddColumn = memo(
   (props: {
@@ -191,5 +153,4 @@ export function InputTable({ form, table, actions }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   heads: { flexDirection: 'row', paddingBottom: 2 },
-  name: { justifyContent: 'center', paddingLeft: 2 },
 });

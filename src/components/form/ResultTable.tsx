@@ -10,9 +10,9 @@ import {
 import { useStrings } from '../../state/stores/data';
 import { spoken } from '../../state/strings/spoken';
 import { Tappable } from '../Button';
-import { Card, CARD_PADDING } from '../Card';
+import { Card, CARD_PADDING, useCardWidth } from '../Card';
 import { Fitted } from '../Fitted';
-import { GUTTER, themed, usePageWidth } from '../theme';
+import { themed } from '../theme';
 import { Words } from '../Words';
 import { FieldLabel } from './FieldLabel';
 
@@ -170,7 +170,7 @@ export function ResultTable({
   onLight,
 }: Props): ReactElement {
   const styles = useStyles();
-  const room = usePageWidth() - 2 * (GUTTER + CARD_PADDING);
+  const room = useCardWidth();
   const { id, title, hint, heads, rows } = table;
   const nameWidth = Math.min(
     WIDEST_NAME,

@@ -8,11 +8,10 @@ import { solvedSketch } from '../../state/forms/sketch/sketches';
 import { solutionOf } from '../../state/forms/solve/solve';
 import { DEFAULT_SETTINGS } from '../../state/settings';
 import { useStrings } from '../../state/stores/data';
-import { CARD_PADDING } from '../Card';
+import { useCardWidth } from '../Card';
 import { Sketch } from '../form/Sketch';
 import { Working } from '../form/Working';
 import { ValueLines } from '../lists/ValueLines';
-import { GUTTER, usePageWidth } from '../theme';
 
 export function FormExample({
   form,
@@ -20,7 +19,7 @@ export function FormExample({
   readonly form: Form;
 }): ReactElement | null {
   const strings = useStrings();
-  const width = usePageWidth() - 2 * (GUTTER + CARD_PADDING);
+  const width = useCardWidth();
   const { inputs, results } = form.example;
   const solution = solutionOf(
     form,

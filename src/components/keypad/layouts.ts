@@ -42,7 +42,7 @@ export const CALCULATOR = layout(
   ['neg', '0', '.', '=', '='],
 );
 
-/** The calculator's keys where they always are, less its top row. */
+/** The calculator's keys less its top row, with Recall for Conv, and Backspace and Done for equals. */
 export const TAPE = layout(
   ['fn', 'sq', 'sqrt', '(', ')'],
   ['recall', 'ft', 'in', '/', 'div'],
@@ -61,7 +61,9 @@ const DIGIT_ROWS: (readonly KeyName[])[] = [
 
 const PLAIN = layout(...DIGIT_ROWS);
 export const BALANCING = layout(
-  ...DIGIT_ROWS.map(row => row.map(name => (name === 'solve' ? 'done' : name))),
+  ...DIGIT_ROWS.map(row =>
+    row.map(name => (name === 'solve' || name === 'next' ? 'done' : name)),
+  ),
 );
 const WITH_UNITS = layout(LENGTH_UNITS, ...DIGIT_ROWS);
 const WITH_DEGREES = layout(Array(COLUMNS).fill('dms'), ...DIGIT_ROWS);

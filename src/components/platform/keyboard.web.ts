@@ -36,18 +36,22 @@ function keyOf(event: KeyboardEvent): KeyboardKey | undefined {
   );
 }
 
+const MOST_REMEMBERED = 50;
+
 const isDigit = (key?: string): boolean => /^\d$/.test(key ?? '');
 
 export function listenToKeyboard(
   onKey: (key: KeyboardKey) => void,
   tabKey?: Key,
 ): () => void {
-  let previous: KeyboardKey | undefined;
+  /** Since the last tap, less those that Backspace took back. */
+  let typed: KeyboardKey[] = [];
   let spaceAfterDigit = false;
   /** Someone who tabs to a button means Enter to press it. */
   let tabbing = false;
 
   function onKeyDown(event: KeyboardEvent): void {
+    const previous = typed[typed.length - 1];
     const inDialog = document.querySelector('[aria-modal]') !== null;
     const shortcut = event.metaKey || event.ctrlKey !== event.altKey;
     const tab = event.key === 'Tab';
@@ -67,7 +71,10 @@ export function listenToKeyboard(
     }
     spaceAfterDigit = !key && isDigit(previous);
     if (key) {
-      previous = key;
+      typed =
+        key === 'back'
+          ? typed.slice(0, -1)
+          : [...typed.slice(-MOST_REMEMBERED), key];
       onKey(key);
     }
   }
@@ -75,7 +82,7 @@ export function listenToKeyboard(
   function onPointerDown(): void {
     tabbing = false;
     spaceAfterDigit = false;
-    previous = undefined;
+    typed = [];
   }
 
   const listening = new AbortController();

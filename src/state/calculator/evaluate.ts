@@ -48,9 +48,7 @@ export function product(tokens: Tokens): Quantity {
       : [],
   );
   // With ArcK anywhere in the term, an angle counts in degrees, whatever it meets first.
-  const perDegree =
-    first.perDegree ||
-    rest.some(({ name, by }) => name === '*' && by.perDegree);
+  const perDegree = first.perDegree || rest.some(({ by }) => by.perDegree);
   const read = perDegree ? inDegrees : (q: Quantity): Quantity => q;
   return rest.reduce((value, { name, by }) => {
     if (name === '?') {

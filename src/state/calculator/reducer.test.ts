@@ -130,6 +130,8 @@ test.each([
   ['30 dms sin', '0.5'],
   ['10 in * 1 atan * arck =', '7-7/8 IN'],
   ['arck * 1 atan * 10 in =', '7-7/8 IN'],
+  // An arc of 10 over 30° has a radius of 19.099.
+  ['10 in div arck div . 5 asin =', '19-1/8 IN'],
   ['1 atan + 45 dms =', '90°0\'0"'],
 ])('in radians, %s reads %s', (keys, wanted) => {
   expect(display(keys, { angleMode: 'rad' })).toBe(wanted);

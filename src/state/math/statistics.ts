@@ -3,6 +3,7 @@ import { Real, ZERO } from './real';
 export const sum = (values: readonly Real[]): Real =>
   values.reduce((total, value) => total.plus(value), ZERO);
 
+/** Never below zero. */
 export const highest = (values: readonly Real[]): Real =>
   values.reduce((most, next) => most.max(next), ZERO);
 

@@ -37,6 +37,7 @@ const copy = { id: v.string(), signature: v.string() };
 export const otherWorkSchemas = [
   calculatorSchema,
   v.object({ kind: v.literal('tabs'), tabs: v.record(v.string(), v.string()) }),
+  // Only format 2 wrote this.
   v.object({ kind: v.literal('told') }),
 ] as const;
 

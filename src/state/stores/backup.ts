@@ -11,7 +11,7 @@ import {
 import { MAX_SAVED } from '../storage/database';
 import { SavedRecord } from '../storage/rows';
 import { currentSettings, database } from './data';
-import { currentFirm } from './reports';
+import { currentFirm } from './firm';
 
 /** Rejects unless all of Saved could be read, since half a backup would pass for a whole one. */
 async function allSaved(): Promise<ReadonlyMap<string, SavedRecord>> {

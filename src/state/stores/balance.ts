@@ -4,18 +4,22 @@ import { submit } from '../forms/edit/submit';
 import { inputKey } from '../forms/input';
 import { cellsOf, isFilled } from '../forms/sheet';
 import { solutionOf } from '../forms/solve/solve';
-import { keepFirstPass } from '../panels/fan/job/rounds';
 import { outlets } from '../panels/fan/outlets/form';
+import { keepFirstPass } from '../panels/fan/outlets/passes';
 import { stepsOf } from '../panels/fan/outlets/walk';
 import { currentSettings } from './data';
 import { fanJob } from './fan';
-import { edit, editorOf, setJob, setTab, tabOf } from './jobs';
+import { edit, editorOf, setJob, setTab, tabOf, useTab } from './jobs';
 import { notify } from './notices';
 
 /** Where Balance keeps its step. */
 export const BALANCE = 'balance';
 /** The table that the step is for. */
 const BALANCED = 'balanced';
+
+const stepIn = (tab = '0'): number => Number(tab);
+
+export const useBalanceStep = (): number => stepIn(useTab(BALANCE));
 
 /** Balance is on for as long as the keypad is on the key's reading. */
 export function goToBalanceStep(step: number): void {
@@ -36,7 +40,7 @@ export function startBalancing(): void {
     editorOf(outlets).sheet,
     currentSettings(),
   );
-  const at = Number(tabOf(BALANCE) ?? 0);
+  const at = stepIn(tabOf(BALANCE));
   const goesOn =
     tabOf(BALANCED) === table &&
     solution &&
@@ -50,7 +54,7 @@ export function startBalancing(): void {
 export function advanceBalance(): void {
   const { sheet, selected } = editorOf(outlets);
   const solution = solutionOf(outlets, sheet, currentSettings());
-  const at = Number(tabOf(BALANCE) ?? 0);
+  const at = stepIn(tabOf(BALANCE));
   const does = solution && stepsOf(solution)[at]?.does;
   // Every target rests on what the key reads once it has been opened.
   const needsKey = does === 'openKey' && !isFilled(sheet.values.keyAgain);

@@ -70,8 +70,12 @@ whenWorkIsRead(work => {
 database.whenWorkIsDisplaced(work => {
   const left =
     work.kind === 'calculation' && unpackCalculator(work).calculation;
-  if (left && left.phase !== 'finished' && holdsSeveralValues(left)) {
-    record(replay([{ move: '=', settings: left.settings }], left));
+  const isWorthKeeping =
+    left && left.phase !== 'finished' && holdsSeveralValues(left);
+  if (
+    isWorthKeeping &&
+    record(replay([{ move: '=', settings: left.settings }], left))
+  ) {
     notify('keptInHistory');
   }
 });
@@ -160,11 +164,13 @@ export function pressKey(key: Key, keypad?: Keypad): () => void {
       database.deleteHistory([row]);
     }
   });
-  if (
-    key === 'clear' &&
-    next.calculation === BLANK &&
-    holdsSeveralValues(state.calculation)
-  ) {
+  // An error is in no History, and a new value takes its place.
+  const clears =
+    key === 'clear'
+      ? next.calculation === BLANK
+      : state.calculation.phase === 'error' &&
+        next.lastFinished === state.calculation;
+  if (clears && holdsSeveralValues(state.calculation)) {
     replaceWithUndo('cleared', next);
   } else {
     // Help is left by a tap.

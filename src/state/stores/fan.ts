@@ -12,18 +12,18 @@ import {
 import { solveAsAnother, solveWithout, Solving } from '../forms/job/solveJob';
 import { isFilled, typedOnly } from '../forms/sheet';
 import { fanLaws } from '../panels/fan/fanLaws/form';
+import { DriveSetting } from '../panels/fan/job/driveSetting';
 import { Source, sourceOf } from '../panels/fan/job/link';
 import {
   clearReadings,
-  DriveSetting,
   isMeasured,
   measureAgain,
   readAgain,
   withFactorsWanted,
-  withFirstPass,
 } from '../panels/fan/job/rounds';
 import { formInDoubt, formInError, take } from '../panels/fan/job/steps';
 import { outlets } from '../panels/fan/outlets/form';
+import { hasSameOutlets, withFirstPass } from '../panels/fan/outlets/passes';
 import { traverse } from '../panels/fan/traverse/form';
 import { Settings } from '../settings';
 import { currentSettings } from './data';
@@ -77,7 +77,7 @@ export function solveAsSameFan(
   const editor = editorIn(job, form);
   const { sheet, lastProblem } = editor;
   const next =
-    form === outlets && lastProblem
+    form === outlets && lastProblem && hasSameOutlets(sheet, lastProblem)
       ? withEditor(job, form, {
           ...editor,
           sheet: withFirstPass(sheet, lastProblem, settings),

@@ -16,6 +16,7 @@ import { PanelId } from '../strings/catalogue';
 import type { Notice } from '../strings/types';
 import { displayValue } from './calculator';
 import { currentSettings } from './data';
+import { stampFirm } from './firm';
 import { keptInHistory, withSolveRecorded } from './jobHistory';
 import {
   changeJob,
@@ -28,7 +29,6 @@ import {
   showTab,
 } from './jobs';
 import { notify, revertible, withdrawUndo } from './notices';
-import { stampFirm } from './reports';
 
 export const editWithUndo = (
   form: Form,

@@ -167,11 +167,20 @@ export async function save(
     }));
   };
   await saving.landed;
-  notify(old ? 'updated' : 'saved', old && (() => undo(old)));
+  // A job that has been left since is in no History, so the Undo that brings it back stays.
+  const isLeft = form && jobOf(form).saved?.id !== saving.id;
+  if (!(old && isLeft)) {
+    notify(old ? 'updated' : 'saved', old && (() => undo(old)));
+  }
 }
 
-/** A job that is open goes by the new name too. */
-export function rename(id: string, naming: Naming): void {
+/** A name that another item has gets a number. A job that is open goes by the new name too. */
+export function rename(id: string, { name, note }: Naming): void {
+  const isTaken = [...database.saved.store.getState().values].some(
+    ([other, item]) => other !== id && isSameName(item.name, name),
+  );
+  const isNew = !isSameName(savedItem(id)?.name ?? '', name);
+  const naming = { name: isTaken && isNew ? freeName(name) : name, note };
   const was = savedItem(id)?.updatedAt;
   const updatedAt = database.editSaved(id, naming);
   changeJobsOf(id, job => ({

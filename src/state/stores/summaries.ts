@@ -48,9 +48,13 @@ function inputPhrases(
   const sizes = typed.filter(
     ({ text }) => form.pattern && /\d (IN|FT|[CM]?M)$/.test(text),
   );
+  const isOneUnit =
+    new Set(sizes.map(({ text }) => text.replace(/[^A-Z]/g, ''))).size === 1;
   return [
     sizes
-      .map(({ text }, at) => (at < sizes.length - 1 ? figureIn(text) : text))
+      .map(({ text }, at) =>
+        isOneUnit && at < sizes.length - 1 ? figureIn(text) : text,
+      )
       .join(' × '),
     ...phrasesOf(
       form,

@@ -73,3 +73,24 @@ test('after any edits and Undos, the lines add up to the total', async () => {
   );
   expect(checked).toBeGreaterThan(1000);
 });
+
+test('a line that was in hand at a restart offers no Undo that would blank the list', async () => {
+  const user = await startApp();
+  parseKeys('4 ft + 2 ft + 1 ft').forEach(key => user.app.pressKey(key));
+  user.app.chooseLine(1);
+  parseKeys('6 ft').forEach(key => user.app.pressKey(key, 'tape'));
+  const { app } = await user.restart();
+  app.confirmLine();
+  expect(app.useNotice.getState().notice).toEqual({ id: 'lineRetyped' });
+});
+
+test('a list that ends in an error is offered back when a new value takes its place', async () => {
+  const user = await startApp();
+  const calculation = () => user.app.useCalculator.getState().calculation;
+  parseKeys('4 ft + 2 ft + 3 =').forEach(key => user.app.pressKey(key));
+  const failed = calculation();
+  user.app.pressKey('7');
+  expect([failed.phase, user.notice()]).toEqual(['error', 'cleared']);
+  user.undo();
+  expect(calculation()).toBe(failed);
+});

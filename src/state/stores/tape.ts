@@ -1,5 +1,5 @@
 /** What a tap does on the tape. Its keys go through the calculator, where each shows at once. */
-import { BLANK } from '../calculator/calculation';
+import { Calculation } from '../calculator/calculation';
 import { Calculator } from '../calculator/reducer';
 import { startRetyping, tapeWhile } from '../calculator/retyping';
 import { Tape, tapeOf, withoutLine } from '../calculator/tape';
@@ -29,14 +29,15 @@ export function finishRetyping(): void {
   }
 }
 
-let beforeRetyping = BLANK;
+/** It does not outlive a restart, which a line in hand does. */
+let beforeRetyping: Calculation | undefined;
 
 /** Done, with the line as it was on offer. */
 export function confirmLine(): void {
   const [{ retyping }, before] = [useCalculator.getState(), beforeRetyping];
   finishRetyping();
   if (retyping?.isChanged) {
-    notify('lineRetyped', () => show(showing(before)));
+    notify('lineRetyped', before && (() => show(showing(before))));
   }
 }
 

@@ -11,13 +11,10 @@ export const causeOf = (fault: Fault, { reasons, kinds }: Strings): string =>
 const clocks = new Map<string, Intl.DateTimeFormat>();
 
 /** With the year, unless it is this one. */
-export function timeOf(
-  timestamp: string,
-  { language }: Strings,
-  now = new Date(),
-): string {
+export function timeOf(timestamp: string, { language }: Strings): string {
   const time = new Date(timestamp);
-  const year = time.getFullYear() === now.getFullYear() ? undefined : 'numeric';
+  const year =
+    time.getFullYear() === new Date().getFullYear() ? undefined : 'numeric';
   const clock =
     clocks.get(language + year) ??
     new Intl.DateTimeFormat(language, {

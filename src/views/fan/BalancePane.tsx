@@ -29,16 +29,17 @@ import {
 } from '../../state/panels/fan/outlets/walk';
 import {
   advanceBalance,
-  BALANCE,
   goToBalanceStep,
   stopBalancing,
+  useBalanceStep,
 } from '../../state/stores/balance';
 import { useSettings, useStrings } from '../../state/stores/data';
 import { pressPadKey } from '../../state/stores/forms';
-import { useEditor, useTab } from '../../state/stores/jobs';
+import { useEditor } from '../../state/stores/jobs';
 import { Notices } from '../Page';
 import { formActions } from '../panel/formActions';
 import { FormDock } from '../panel/FormDock';
+import { useReselectOnLeaving } from '../panel/useReselectOnLeaving';
 import { jobActions } from './buttons';
 
 /** On a shorter page, the target leaves out its reason. */
@@ -57,8 +58,9 @@ export function BalancePane(): ReactNode {
   const words = JOB_WORDS[strings.language];
   const editor = useEditor(outlets);
   const compact = usePageHeight() < ROOMY_HEIGHT;
-  const at = Number(useTab(BALANCE) ?? 0);
+  const at = useBalanceStep();
   const actions = useMemo(() => formActions(outlets, strings), [strings]);
+  useReselectOnLeaving(outlets);
   const { sheet } = editor;
   const outcome = outcomeOf(outlets, sheet, settings);
   const failed = outcome instanceof Failure;

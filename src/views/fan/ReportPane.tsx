@@ -1,7 +1,7 @@
 import { ReactElement, useMemo } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { TextButton } from '../../components/Button';
-import { Action, ButtonRow } from '../../components/ButtonRow';
+import { Action, ButtonRow, MoreButtons } from '../../components/ButtonRow';
 import { TextsDialog } from '../../components/dialogs/TextsDialog';
 import { ReportCards } from '../../components/fan/ReportCards';
 import { Fold } from '../../components/form/Fold';
@@ -12,8 +12,7 @@ import { fanLaws } from '../../state/panels/fan/fanLaws/form';
 import { hasMeasurements } from '../../state/panels/fan/job/rounds';
 import { formInDoubt } from '../../state/panels/fan/job/steps';
 import { JOB_WORDS } from '../../state/panels/fan/job/words';
-import { outlets } from '../../state/panels/fan/outlets/form';
-import { fanRows, outletRows } from '../../state/panels/fan/report/csv';
+import { fanRows } from '../../state/panels/fan/report/csv';
 import {
   DETAILS,
   Details,
@@ -26,19 +25,15 @@ import {
   useSettings,
   useStrings,
 } from '../../state/stores/data';
+import { setDetails, useFirm } from '../../state/stores/firm';
 import { showTab, useJob } from '../../state/stores/jobs';
-import {
-  lastProject,
-  openFan,
-  setDetails,
-  useFirm,
-} from '../../state/stores/reports';
+import { lastProject, openFan } from '../../state/stores/reports';
 import { dayText } from '../../state/strings/describe';
 import { closeDialog, showDialog } from '../DialogScreen';
 import { Notices } from '../Page';
 import { sendText } from '../sharing';
 import { jobActions } from './buttons';
-import { shareCsv, sharePdf } from './shareReports';
+import { shareCsv, shareOutlets, sharePdf } from './shareReports';
 
 const MOST_NAME = 80;
 
@@ -102,8 +97,7 @@ export function ReportPane(): ReactElement {
     report.outlets.rows.length > 1 && {
       testID: 'share-outlets',
       label: words.outletsSpreadsheet,
-      onPress: () =>
-        shareCsv(`${title}, ${outlets.words[language].name}`, fans, outletRows),
+      onPress: () => shareOutlets(title, fans),
     },
     hasMeasurements(job) && measureAgain,
     newFan,
@@ -128,18 +122,7 @@ export function ReportPane(): ReactElement {
         ) : (
           <ReportCards report={report} />
         )}
-        <View style={styles.more}>
-          {more.map(
-            action =>
-              action && (
-                <TextButton
-                  key={action.testID}
-                  {...action}
-                  style={styles.button}
-                />
-              ),
-          )}
-        </View>
+        <MoreButtons actions={more.flatMap(action => action || [])} />
       </ScrollView>
       <Notices />
       {!isEmpty && (
@@ -176,6 +159,4 @@ const styles = StyleSheet.create({
     paddingBottom: 6,
     marginTop: -1,
   },
-  more: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  button: { flexGrow: 1 },
 });

@@ -2,7 +2,7 @@ import { OptionsDialog } from '../../components/dialogs/OptionsDialog';
 import { fanLaws } from '../../state/panels/fan/fanLaws/form';
 import { JOB_WORDS } from '../../state/panels/fan/job/words';
 import { outlets } from '../../state/panels/fan/outlets/form';
-import { fanRows, outletRows } from '../../state/panels/fan/report/csv';
+import { fanRows } from '../../state/panels/fan/report/csv';
 import { REPORT_WORDS } from '../../state/panels/fan/report/words';
 import { currentStrings } from '../../state/stores/data';
 import { fanJob } from '../../state/stores/fan';
@@ -10,7 +10,7 @@ import { isFan, savedFan } from '../../state/stores/reports';
 import { savedItem } from '../../state/stores/saving';
 import { closeDialog, showDialog } from '../DialogScreen';
 import { afterUpdating } from '../saving/askToUpdate';
-import { shareCsv, sharePdf } from './shareReports';
+import { shareCsv, shareOutlets, sharePdf } from './shareReports';
 
 /** Fans go into the file in the order of their names, with AHU-2 before AHU-10. */
 function askHow(ids: readonly string[]): void {
@@ -54,12 +54,7 @@ function askHow(ids: readonly string[]): void {
         hasOutlets && {
           testID: 'share-outlets',
           label: words.outletsSpreadsheet,
-          onPress: () =>
-            shareCsv(
-              `${title}, ${outlets.words[language].name}`,
-              fans,
-              outletRows,
-            ),
+          onPress: () => shareOutlets(title, fans),
         },
       ]}
     />,

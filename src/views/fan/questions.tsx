@@ -6,11 +6,9 @@ import { Words } from '../../components/Words';
 import { Form } from '../../state/forms/define/form';
 import { Line, linesOf, wordsOf } from '../../state/forms/present/names';
 import { fanLaws } from '../../state/panels/fan/fanLaws/form';
+import { driveSettingOf } from '../../state/panels/fan/job/driveSetting';
 import { Source } from '../../state/panels/fan/job/link';
-import {
-  driveSettingOf,
-  hasPlannedChange,
-} from '../../state/panels/fan/job/rounds';
+import { hasPlannedChange } from '../../state/panels/fan/job/rounds';
 import { typedElsewhere, untiedValues } from '../../state/panels/fan/job/steps';
 import { JOB_WORDS } from '../../state/panels/fan/job/words';
 import { outlets } from '../../state/panels/fan/outlets/form';

@@ -1,6 +1,11 @@
 /** Fans as a PDF or a spreadsheet. */
 import { getNumberFormatSettings } from 'react-native-localize';
-import { CsvRows, startCsv } from '../../state/panels/fan/report/csv';
+import { outlets } from '../../state/panels/fan/outlets/form';
+import {
+  CsvRows,
+  outletRows,
+  startCsv,
+} from '../../state/panels/fan/report/csv';
 import { Fan, Report, reportOf } from '../../state/panels/fan/report/report';
 import { currentSettings, currentStrings } from '../../state/stores/data';
 import { sendFile } from '../sharing';
@@ -47,3 +52,10 @@ export const shareCsv = (
     }
     return csv.finish();
   });
+
+export const shareOutlets = (title: string, fans: Fans): Promise<void> =>
+  shareCsv(
+    `${title}, ${outlets.words[currentStrings().language].name}`,
+    fans,
+    outletRows,
+  );

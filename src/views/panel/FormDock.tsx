@@ -14,6 +14,7 @@ import { useKeyboard } from '../useKeyboard';
 const FROM_KEYBOARD: Partial<Record<Key, KeyName>> = {
   '=': 'solve',
   '+': 'next',
+  '*': 'next',
   '-': 'neg',
   div: '/',
   back: 'back',

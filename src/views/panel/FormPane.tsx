@@ -1,13 +1,5 @@
-import {
-  ReactElement,
-  ReactNode,
-  useCallback,
-  useEffect,
-  useMemo,
-} from 'react';
-import { StyleSheet, View } from 'react-native';
-import { TextButton } from '../../components/Button';
-import { Action, ButtonRow } from '../../components/ButtonRow';
+import { ReactElement, ReactNode, useCallback, useMemo } from 'react';
+import { Action, ButtonRow, MoreButtons } from '../../components/ButtonRow';
 import { Dialog } from '../../components/dialogs/Dialog';
 import { FormActions } from '../../components/form/actions';
 import { BodyParts, FormBody } from '../../components/form/FormBody';
@@ -21,7 +13,6 @@ import { KeyName } from '../../components/keypad/keyLooks';
 import { formLayout } from '../../components/keypad/layouts';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { Form } from '../../state/forms/define/form';
-import { reselect } from '../../state/forms/edit/editor';
 import { PadKey } from '../../state/forms/edit/pad';
 import { AnswerTexts } from '../../state/forms/present/answers';
 import { inSpeech, Message } from '../../state/forms/present/messages';
@@ -32,7 +23,7 @@ import { cellOf, FormView, viewOf } from '../../state/forms/present/view';
 import { workingOf } from '../../state/forms/present/working';
 import { useSettings, useStrings } from '../../state/stores/data';
 import { pressPadKey, startNewJob } from '../../state/stores/forms';
-import { edit, useEditor } from '../../state/stores/jobs';
+import { useEditor } from '../../state/stores/jobs';
 import { PanelId } from '../../state/strings/catalogue';
 import { closeDialog, showDialog } from '../DialogScreen';
 import { Notices } from '../Page';
@@ -43,6 +34,7 @@ import { formActions } from './formActions';
 import { FormDock } from './FormDock';
 import { LiveSketch } from './LiveSketch';
 import { useFormView } from './useFormView';
+import { useReselectOnLeaving } from './useReselectOnLeaving';
 
 /** A solved form's buttons: those under the thumb, and those at the end of what scrolls. */
 export interface Buttons {
@@ -129,11 +121,7 @@ function LiveBody(props: PaneProps): ReactElement {
           afterAnswers={afterAnswers}
         />
       )}
-      <View style={styles.more}>
-        {more.map(action => (
-          <TextButton key={action.testID} {...action} style={styles.button} />
-        ))}
-      </View>
+      <MoreButtons actions={more} />
     </>
   );
 }
@@ -186,14 +174,7 @@ function LiveFoot(props: PaneProps): ReactElement {
 /** One tab of a panel: the form above its keypad, or its answers above what to do next. A key redraws only the live parts. */
 export function FormPane(props: PaneProps): ReactElement {
   const { form, banner, isLong } = props;
-  // Coming back to a form, a digit starts a new number and never joins an old one.
-  useEffect(
-    () => () =>
-      edit(form, left =>
-        left.selected && left.undo.length === 0 ? left : reselect(left),
-      ),
-    [form],
-  );
+  useReselectOnLeaving(form);
   return (
     <>
       {!isLong && <LiveSketch form={form} />}
@@ -206,8 +187,3 @@ export function FormPane(props: PaneProps): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  more: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingTop: 4 },
-  button: { flexGrow: 1 },
-});

@@ -59,7 +59,7 @@ export function textPast(
   return formatOn({ ...on, decimals }, value);
 }
 
-function build(solution: Solution): AnswerTexts {
+export function readAnswers(solution: Solution): AnswerTexts {
   const { form, variant, context, values, steps, notes, sheet } = solution;
 
   function derivedText(field: Field, value: Real, row?: number): string {
@@ -128,4 +128,4 @@ function build(solution: Solution): AnswerTexts {
   return { solution, results, listed, lead, columns, textOf };
 }
 
-export const answersOf = remembered(build);
+export const answersOf = remembered(readAnswers);

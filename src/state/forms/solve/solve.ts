@@ -223,8 +223,8 @@ export function solutionWithoutTables(
 ): Solution | null {
   const of = [form, sheet.values, sheet.choices, settings];
   if (!latest || !hasSameItems(latest.of, of)) {
-    const solution = solutionOf(form, { ...sheet, columns: {} }, settings);
-    latest = { of, solution };
+    const outcome = solve(form, { ...sheet, columns: {} }, settings);
+    latest = { of, solution: outcome instanceof Failure ? null : outcome };
   }
   return latest.solution;
 }

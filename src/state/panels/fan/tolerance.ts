@@ -1,5 +1,5 @@
 import { always, input, NOT_NEGATIVE } from '../../forms/define/field';
-import { real } from '../../math/real';
+import { Real, real } from '../../math/real';
 import { SHARE } from '../airMeasures';
 
 export const USUAL_TOLERANCE = real(0.1);
@@ -10,3 +10,10 @@ export const TOLERANCE = input(SHARE, {
   optional: true,
   fallback: always(USUAL_TOLERANCE),
 });
+
+export const isWithin = (share: Real, tolerance: Real): boolean =>
+  !share.minus(1).abs().exceeds(tolerance);
+
+/** The end of the tolerance that a share of design is nearer to. */
+export const limitFor = (share: Real, tolerance: Real): Real =>
+  tolerance.times(share.exceeds(1) ? 1 : -1).plus(1);

@@ -36,11 +36,11 @@ export function cosineAt(station: number, count: number): Real {
   return cosine;
 }
 
-/** Stations 0 to `last`, with the quarter points first, since those are the numbers to keep where a drawing is crowded. */
-export function byImportance(last: number, count: number): number[] {
+/** Every station from 0, with the quarter points first, since those are the numbers to keep where a drawing is crowded. */
+export function byImportance(count: number): number[] {
   const rank = (station: number): number =>
     [count / 2, count / 4, 2].filter(every => station % every !== 0).length;
-  return Array.from({ length: last + 1 }, (_, station) => station).sort(
+  return Array.from({ length: count + 1 }, (_, station) => station).sort(
     (a, b) => rank(a) - rank(b),
   );
 }

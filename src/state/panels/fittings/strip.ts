@@ -44,7 +44,7 @@ export function stripShapes({
     across(at / SAMPLES),
   );
   const [low, high] = across(0);
-  const stations = byImportance(divisions, divisions).flatMap(station => {
+  const stations = byImportance(divisions).flatMap(station => {
     const row = Math.min(station, divisions - station);
     const [from, to] = across(station / divisions);
     const rows = [rowKey(table, row)];

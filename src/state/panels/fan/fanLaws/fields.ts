@@ -196,3 +196,16 @@ export const CONSTANTS = {
 } satisfies Record<string, FieldSpec>;
 
 export type Id = keyof typeof FIELDS | keyof typeof CONSTANTS;
+
+/** The New values that say how the fan is to change. */
+export const PLANNED: readonly Id[] = [
+  'cfm2',
+  'rpm2',
+  'sp2',
+  'bhp2',
+  'amps2',
+  'sheave2',
+  'fanSheave2',
+  'hz2',
+];
+export const NEW_AIR: readonly Id[] = ['altitude2', 'temp2'];

@@ -13,8 +13,9 @@ import {
   CONSTANTS,
   drive,
   FIELDS,
-  Id,
+  NEW_AIR,
   onBelt,
+  PLANNED,
   section,
 } from './fields';
 import { lawRules } from './laws';
@@ -113,10 +114,7 @@ export const fanLaws = defineForm({
   ],
   // With no New value, the fan is only checked as it is.
   unlisted: ({ typed, values }) =>
-    values.ratio &&
-    !Object.keys(FIELDS).some(id => id.endsWith('2') && typed(id as Id))
-      ? AFTER_A_CHANGE
-      : [],
+    values.ratio && ![...PLANNED, ...NEW_AIR].some(typed) ? AFTER_A_CHANGE : [],
   beside: ['sheave2', 'fanSheave2', 'hz2', 'turns', 'belt2', 'percentOfDesign'],
   example: {
     inputs: {

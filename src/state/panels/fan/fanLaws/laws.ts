@@ -2,10 +2,9 @@
 import { Situation } from '../../../forms/define/form';
 import { gives, lastResort, Rule } from '../../../forms/define/rule';
 import { barometerRule } from '../air';
-import { changesFan, Id, onVfd } from './fields';
+import { changesFan, Id, NEW_AIR, onVfd } from './fields';
 
-const hasNewAir = ({ typed }: Situation<Id>): boolean =>
-  typed('altitude2') || typed('temp2');
+const hasNewAir = ({ typed }: Situation<Id>): boolean => NEW_AIR.some(typed);
 
 /** What static and power are multiplied by, besides the speed. */
 const byAir = (situation: Situation<Id>): ' × {densityRatio}' | '' =>
@@ -37,7 +36,8 @@ export function lawRules(situation: Situation<Id>): Rule<Id>[] {
       : (['cfm', 'rpm', 'sheave'] as const);
   const rows = [...withSpeed, 'sp', 'bhp', 'amps', 'fanSheave'] as const;
   const checksAsItIs =
-    (hasNewAir(situation) || typed('motorHp') || typed('ratedAmps')) &&
+    (hasNewAir(situation) ||
+      (['motorHp', 'ratedAmps', 'ratedRpm'] as const).some(typed)) &&
     !rows.some(row => typed(`${row}2`));
   return [
     ...airRules(situation),

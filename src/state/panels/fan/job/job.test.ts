@@ -295,3 +295,62 @@ test("a Now static that the unit's replaces comes back with Undo, and a duct's s
     user.measureAgain().open('traverse').typed().ductStatic,
   ).toBeUndefined();
 });
+
+test.each([
+  ['added at the end', () => {}, ['60', '220', '290', '']],
+  ['inserted', move => move(1, 'insert'), ['', '', '', '']],
+  ['removed', move => move(0, 'remove'), ['', '', '']],
+])(
+  'no first pass goes to a neighbour when an outlet is %s',
+  async (_, change, firsts) => {
+    const user = await outletsRead();
+    const { OUTLETS } = require('../outlets/form');
+    change((row, how) => user.app.moveRow(user.view().form, OUTLETS, row, how));
+    const designs = user.app.cellsOf(user.view().editor.sheet, 'designs');
+    user
+      .tap('designs', designs.includes(null) ? 1 : designs.length)
+      .pad('150')
+      .type({ readings: firsts.map(() => '160') })
+      .solve(user.app.solveAsSameFan);
+    expect(
+      user
+        .report()
+        .outlets.rows.slice(0, -1)
+        .map(({ figures }) => figures[2]),
+    ).toEqual(firsts);
+  },
+);
+
+test.each([
+  ['260', false],
+  ['26', true],
+  ['2800', true],
+])(
+  'a key that read 250 beside 900, and now reads %s, is doubted: %s',
+  async (keyAgain, isDoubted) => {
+    const user = (await startApp())
+      .open('outlets')
+      .type({ designs: ['1000', '1000'], readings: ['250', '900'] })
+      .solve();
+    user.app.startBalancing();
+    user.pad(keyAgain).app.stopBalancing();
+    expect(user.notes().includes('oddKey')).toBe(isDoubted);
+  },
+);
+
+test('outlets with no damper worth moving are in proportion, whatever the tolerance', async () => {
+  const user = (await startApp())
+    .open('outlets')
+    .type({ tolerance: '3', designs: ['100', '100'], readings: ['100', '104'] })
+    .solve();
+  expect(user.notes()).toEqual(['inProportion']);
+});
+
+test('no old belt is spoken of where there was none', async () => {
+  const user = (await startApp())
+    .type({ sheave2: '5', fanSheave1: '9', centers: '22' })
+    .solve();
+  // 66.2 in long, less 1.3 for its section.
+  expect(user.results().belt2).toBe('A65');
+  expect(user.notes()).not.toContain('oldBeltTooShort');
+});

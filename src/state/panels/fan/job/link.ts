@@ -1,12 +1,15 @@
 /** One fan is one job. Each fact is typed once for it, and the Now airflow and static follow their source. */
 import { Form } from '../../../forms/define/form';
-import { isSolved } from '../../../forms/edit/editor';
+import { BLANK_EDITOR, isSolved } from '../../../forms/edit/editor';
 import { Input, inputKey } from '../../../forms/input';
 import {
+  BLANK_JOB,
   editorIn,
   Job,
   JobKind,
   sheetIn,
+  Sheets,
+  sheetsOf,
   withEditor,
 } from '../../../forms/job/job';
 import { mayBeAnotherProblem } from '../../../forms/job/solveJob';
@@ -235,6 +238,24 @@ function link(job: Job, was: Job, settings: Settings, typingIn?: Form): Job {
   return hasNewReading
     ? put(compared, [outlets, 'keyAgain'], undefined, typingIn)
     : compared;
+}
+
+/** A round's sheets, brought into line with what has changed since they `were`. */
+export function relinked(
+  sheets: Sheets,
+  were: Sheets,
+  settings: Settings,
+): Sheets {
+  const jobOf = (own: Sheets): Job => ({
+    ...BLANK_JOB,
+    editors: Object.fromEntries(
+      Object.entries(own).map(([id, sheet]) => [
+        id,
+        { ...BLANK_EDITOR, sheet },
+      ]),
+    ),
+  });
+  return sheetsOf(link(jobOf(sheets), jobOf(were), settings));
 }
 
 export const FAN_JOB: JobKind = {

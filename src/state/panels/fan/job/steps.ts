@@ -8,9 +8,9 @@ import { isFilled, typedOnly, withValue } from '../../../forms/sheet';
 import { Failure } from '../../../forms/solve/failure';
 import { outcomeOf, solutionOf } from '../../../forms/solve/solve';
 import { Settings } from '../../../settings';
+import { PLANNED } from '../fanLaws/fields';
 import { fanLaws } from '../fanLaws/form';
 import { DESIGN, designOf, FAN_JOB, NO_INPUT, Source, sourceOf } from './link';
-import { PLANNED } from './rounds';
 
 /** What the user typed in Fan laws, while nothing yet ties it to the airflow of this job. */
 export function untiedValues(job: Job, settings: Settings): Figure[] {

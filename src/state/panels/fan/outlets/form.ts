@@ -28,14 +28,14 @@ import {
   WHOLE_AIRFLOW,
   WHOLE_VELOCITY,
 } from '../../airMeasures';
-import { TOLERANCE } from '../tolerance';
+import { isWithin, TOLERANCE } from '../tolerance';
 import { flowOf, Plan, planOf } from './balance';
 import { words } from './words';
 
 /** Further than this from the traverse, the outlets' total is worth a word. */
 const MOST_LEAKAGE = 0.1;
 
-/** A key that is read again this many times from the next lowest outlet is likely a slip. */
+/** A key that is read again at this many times under its own reading, or over the next lowest outlet's, is likely a slip. */
 const FURTHEST_KEY = 3;
 
 // One side of the system is read at a time, so a reading's sign says nothing.
@@ -73,9 +73,6 @@ const planned = <Id extends string, Need extends string = never>(
     return plan && { value: work(plan, columnOf, lookup) };
   },
 });
-
-export const isWithin = (share: Real, tolerance: Real): boolean =>
-  !share.minus(1).abs().exceeds(tolerance);
 
 export const outlets = defineForm({
   id: 'outlets',
@@ -155,7 +152,15 @@ export const outlets = defineForm({
     ),
   ],
   notes: ({
-    values: { total, traversed, keyAgain, keyTarget, tolerance = ZERO },
+    values: {
+      total,
+      traversed,
+      key,
+      order,
+      keyAgain,
+      keyTarget,
+      tolerance = ZERO,
+    },
     columns,
   }) => {
     const shares = filledIn(columns.percents);
@@ -165,15 +170,16 @@ export const outlets = defineForm({
     );
     const isInProportion =
       lowest.exceeds(0) &&
-      !highest(shares).exceeds(lowest.times(tolerance.plus(1)));
+      (order?.sign() === 0 ||
+        !highest(shares).exceeds(lowest.times(tolerance.plus(1))));
+    const keyRead = key && columns.readings?.[key.toNumber() - 1];
     const isDead = shares.some(share => share.sign() === 0);
     return [
       isDead && { id: 'deadOutlet', tone: 'red' },
       keyAgain &&
         keyTarget &&
-        keyAgain
-          .max(keyTarget)
-          .exceeds(keyAgain.min(keyTarget).times(FURTHEST_KEY)) && {
+        (keyAgain.exceeds(keyTarget.times(FURTHEST_KEY)) ||
+          keyRead?.exceeds(keyAgain.times(FURTHEST_KEY))) && {
           id: 'oddKey',
           tone: 'amber',
         },

@@ -2,17 +2,16 @@
 import { Form } from '../../../forms/define/form';
 import { variantOf } from '../../../forms/define/layout';
 import { Measure, scaleNow } from '../../../forms/define/measure';
-import { answersOf } from '../../../forms/present/answers';
 import { labelOf, nameOf, wordsOf } from '../../../forms/present/names';
 import { ONE, Real } from '../../../math/real';
 import { WHOLE_AIRFLOW } from '../../airMeasures';
 import { hasOwnAir } from '../air';
-import { Id as FanLawsId, onVfd } from '../fanLaws/fields';
+import { Id as FanLawsId } from '../fanLaws/fields';
 import { fanLaws } from '../fanLaws/form';
 import { traverse, TraverseId } from '../traverse/form';
 import { unit, UnitId } from '../unit/form';
 import { ofDesign, shareBy } from './findings';
-import { Reading, Round } from './round';
+import { Reading, Round, shareOfDesign } from './round';
 import { figureOf, Page, roundHeads, Row, Section } from './sections';
 import { REPORT_WORDS } from './words';
 
@@ -77,13 +76,10 @@ export function figureSections(
     ),
     inWords(
       words.ofDesign,
-      round =>
-        design?.sign() && round.airflow
-          ? ofDesign(round, round.airflow.over(design), settings).replace(
-              '%',
-              '',
-            )
-          : '',
+      round => {
+        const share = shareOfDesign(round, design);
+        return share ? ofDesign(round, share, settings).replace('%', '') : '';
+      },
       '%',
     ),
     ...(['rpm1', 'sp1', 'bhp1', 'amps1'] as const).map(id => typedInLaws(id)),
@@ -128,9 +124,7 @@ export function figureSections(
 
   const drive = [
     inWords(labelOf(fanLaws, 'drive', strings), ({ laws }) =>
-      laws.sheet.choices.drive ||
-      laws.typed('sheave1') ||
-      onVfd(laws.sheet.choices)
+      laws.sheet.choices.drive || laws.typed('sheave1')
         ? chosen(laws, 'drive')
         : '',
     ),
@@ -139,10 +133,7 @@ export function figureSections(
     ),
     inWords(
       words.belt,
-      ({ laws }) =>
-        (laws.solution &&
-          answersOf(laws.solution).results.get('belt1')?.text) ??
-        '',
+      ({ laws }) => laws.answers()?.results.get('belt1')?.text ?? '',
     ),
     workedInLaws('beltLength1'),
   ];

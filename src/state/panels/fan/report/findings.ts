@@ -1,7 +1,7 @@
 /** What is wrong with a round, in sentences that stand on their own. */
 import { formatOn } from '../../../format/scales';
 import { filledIn } from '../../../forms/define/rule';
-import { answersOf, textPast } from '../../../forms/present/answers';
+import { textPast } from '../../../forms/present/answers';
 import {
   failureMessage,
   noteMessage,
@@ -13,10 +13,9 @@ import { Settings } from '../../../settings';
 import type { Strings } from '../../../strings/types';
 import { SHARE } from '../../airMeasures';
 import { isMeasured } from '../job/rounds';
-import { isWithin } from '../outlets/form';
 import { outletTag } from '../outlets/walk';
-import { USUAL_TOLERANCE } from '../tolerance';
-import { Reading, Round } from './round';
+import { isWithin, limitFor, USUAL_TOLERANCE } from '../tolerance';
+import { Reading, Round, shareOfDesign } from './round';
 import { REPORT_WORDS } from './words';
 
 export interface Finding {
@@ -58,17 +57,10 @@ export const ofDesign = (
   round: Round,
   share: Real,
   settings: Settings,
-): string =>
-  shareBy(
-    toleranceIn(round)
-      .times(share.exceeds(1) ? 1 : -1)
-      .plus(1),
-    share,
-    settings,
-  );
+): string => shareBy(limitFor(share, toleranceIn(round)), share, settings);
 
 function ownFindings(
-  { form, sheet, outcome }: Reading,
+  { form, sheet, outcome, answers }: Reading,
   settings: Settings,
   strings: Strings,
 ): Finding[] {
@@ -85,16 +77,20 @@ function ownFindings(
           },
         ];
   }
-  const { textOf } = answersOf(outcome);
   return ownWarnings(outcome)
     .filter(({ id }) => !SAID_OTHERWISE.includes(id))
     .map(note => {
-      const { headline, advice } = noteMessage(form, note, textOf, strings);
+      const { headline, advice } = noteMessage(
+        form,
+        note,
+        id => answers()?.textOf(id),
+        strings,
+      );
       return { tone: note.tone, text: `${headline}. ${advice}`.trim() };
     });
 }
 
-export interface Verdict {
+interface Verdict {
   /** What is right, or simply so. */
   readonly facts: readonly string[];
   readonly findings: readonly Finding[];
@@ -108,7 +104,7 @@ export function verdictOn(
   strings: Strings,
 ): Verdict {
   const words = REPORT_WORDS[strings.language];
-  const { laws, traverse, outlets, unit, airflow } = round;
+  const { laws, traverse, outlets, unit } = round;
   const tolerance = toleranceIn(round);
   const facts: string[] = [];
   const findings: Finding[] = [];
@@ -134,7 +130,7 @@ export function verdictOn(
     find('amber', words.motorNotReadAgain);
   }
 
-  const share = design?.sign() ? airflow?.over(design) : undefined;
+  const share = shareOfDesign(round, design);
   if (share && isWithin(share, tolerance)) {
     facts.unshift(words.airflowAt(ofDesign(round, share, settings)));
   } else if (share) {

@@ -4,14 +4,16 @@ import { Progress } from '../../../progress';
 import { Settings } from '../../../settings';
 import type { Strings } from '../../../strings/types';
 import { Finding, sentencesOf } from './findings';
+import { sectionsOf } from './layout';
 import { cell, GAP, GREY, MARGIN, Pages } from './pdfPages';
-import { Report, sectionsOf } from './report';
+import { Report } from './report';
 import { Section } from './sections';
 import { REPORT_WORDS } from './words';
 
 const FIGURE_WIDTH = 88;
 /** In rows. */
 const SHORT_TABLE = 8;
+const ROWS_AT_ONCE = 20;
 
 const MOST_COLUMNS = 10;
 type Words = (typeof REPORT_WORDS)['en'];
@@ -81,8 +83,16 @@ async function drawSection(
         cell(figure ?? '', { ...RIGHT, ...(isTotal && BOLD) }),
       ),
     ]);
-    pages.ruled(head, body, { columnStyles });
-    await pause();
+    for (let first = 0; first < body.length; first += ROWS_AT_ONCE) {
+      const end = first + ROWS_AT_ONCE;
+      pages.ruled(
+        head,
+        body.slice(first, end),
+        { columnStyles, showHead: first === 0 ? 'everyPage' : 'never' },
+        end < body.length ? 0 : GAP,
+      );
+      await pause();
+    }
   }
 }
 
@@ -100,6 +110,7 @@ async function drawFan(
     [words.note, note] as const,
   ].filter(([, text]) => text);
   drawHead(pages, details.company, date, words);
+  await pause();
   pages.table({
     body: [
       [cell(name || words.untitled, { ...BOLD, fontSize: 14 }, 2)],

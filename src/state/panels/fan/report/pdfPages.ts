@@ -92,27 +92,35 @@ export class Pages {
   }
 
   /** One rule under each row is less to draw than a border on each cell. */
-  ruled(head: CellDef[], body: RowInput[], options: UserOptions): void {
-    this.table({
-      head: [head],
-      body,
-      headStyles: { fillColor: 232 },
-      ...options,
-      didDrawCell: drawn => {
-        const {
-          section,
-          column,
-          cell: { y, height },
-        } = drawn;
-        if (column.index === head.length - 1) {
-          this.doc
-            .setDrawColor(section === 'head' ? 0 : 190)
-            .setLineWidth(section === 'head' ? 0.75 : 0.4)
-            .line(MARGIN, y + height, MARGIN + this.width, y + height);
-        }
-        options.didDrawCell?.(drawn);
+  ruled(
+    head: CellDef[],
+    body: RowInput[],
+    options: UserOptions,
+    gap = GAP,
+  ): void {
+    this.table(
+      {
+        head: [head],
+        body,
+        headStyles: { fillColor: 232 },
+        ...options,
+        didDrawCell: drawn => {
+          const {
+            section,
+            column,
+            cell: { y, height },
+          } = drawn;
+          if (column.index === head.length - 1) {
+            this.doc
+              .setDrawColor(section === 'head' ? 0 : 190)
+              .setLineWidth(section === 'head' ? 0.75 : 0.4)
+              .line(MARGIN, y + height, MARGIN + this.width, y + height);
+          }
+          options.didDrawCell?.(drawn);
+        },
       },
-    });
+      gap,
+    );
   }
 
   /** Small words on a page that is already laid out, cut to one line. */

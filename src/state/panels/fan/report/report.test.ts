@@ -2,7 +2,8 @@ import Papa from 'papaparse';
 import { balanceWholeSystem, startApp } from '../../../../../tests/user';
 import { CATALOGUE } from '../../../strings/catalogue';
 import { fanRows, outletRows, startCsv } from './csv';
-import { dayOf, sectionsOf } from './report';
+import { dayOf } from './report';
+import { sectionsOf } from './layout';
 import { reportText } from './text';
 
 jest.useFakeTimers({ now: new Date('2027-01-06T12:00') });
@@ -193,6 +194,17 @@ test('an altitude that is typed in the second round holds for the first too', as
     '4500',
     '4391',
     '4830',
+  ]);
+  expect(JSON.stringify(user.report().foundBefore)).not.toMatch('same fan');
+});
+
+test('a wheel that is over its rated speed is a finding, with no motor typed', async () => {
+  const user = (await startApp()).type({ rpm1: '1500', ratedRpm: '1200' });
+  expect(user.report().findings).toEqual([
+    {
+      tone: 'red',
+      text: expect.stringMatching('1500 RPM is more than 1200 RPM'),
+    },
   ]);
 });
 

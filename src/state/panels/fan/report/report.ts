@@ -5,7 +5,7 @@ import type { Strings } from '../../../strings/types';
 import { figureSections } from './figures';
 import { Finding, ofDesign, verdictOn } from './findings';
 import { gridSection, outletsSection } from './readings';
-import { asFound, Round, roundOf } from './round';
+import { asFound, Round, roundOf, shareOfDesign } from './round';
 import { Section } from './sections';
 import { REPORT_WORDS } from './words';
 
@@ -66,7 +66,7 @@ export function reportOf(
   const words = REPORT_WORDS[strings.language];
   const last = roundOf(fan.sheets, settings);
   const first = fan.before
-    ? roundOf(asFound(fan.before, fan.sheets), settings)
+    ? roundOf(asFound(fan.before, fan.sheets, settings), settings)
     : last;
   const rounds: readonly Round[] = fan.before ? [first, last] : [last];
   const design = [last, first]
@@ -87,7 +87,7 @@ export function reportOf(
           } as const,
         ],
       };
-  const share = design?.sign() ? last.airflow?.over(design) : undefined;
+  const share = shareOfDesign(last, design);
   const page = { rounds, design, settings, strings };
   return {
     name: fan.name,
@@ -112,50 +112,4 @@ export function reportOf(
       return rounds.map((round, index) => gridSection(page, round, index));
     },
   };
-}
-
-/** Without its blank rows and columns. A grid keeps a column for each depth. */
-function trimmed(section: Section): Section {
-  const rows = section.rows.filter(({ figures }) => figures.some(Boolean));
-  const isUsed = (_: unknown, column: number): boolean =>
-    section.isGrid === true || rows.some(({ figures }) => figures[column]);
-  return {
-    ...section,
-    heads: section.heads.filter(isUsed),
-    rows: rows.map(row => ({ ...row, figures: row.figures.filter(isUsed) })),
-  };
-}
-
-/** A grid that is too wide goes on underneath. */
-const split = (section: Section, most: number): Section[] =>
-  Array.from({ length: Math.ceil(section.heads.length / most) }, (_, part) => {
-    const own = <Cell>(cells: readonly Cell[]): Cell[] =>
-      cells.slice(part * most, (part + 1) * most);
-    return {
-      ...section,
-      heads: own(section.heads),
-      rows: section.rows.map(row => ({ ...row, figures: own(row.figures) })),
-    };
-  });
-
-/** The tables that have anything in them, in order, with no grid wider than `mostColumns`. */
-export function sectionsOf(
-  { figures, outlets, grids }: Report,
-  mostColumns = Infinity,
-): Section[] {
-  const { fan, nameplate, drive, unit, traverse } = figures;
-  return [fan, nameplate, drive, unit, outlets, traverse, ...grids]
-    .map(trimmed)
-    .filter(({ rows }) => rows.length > 0)
-    .flatMap(section =>
-      section.isGrid && section.heads.length > mostColumns
-        ? split(
-            section,
-            Math.ceil(
-              section.heads.length /
-                Math.ceil(section.heads.length / mostColumns),
-            ),
-          )
-        : section,
-    );
 }

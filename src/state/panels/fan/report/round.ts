@@ -1,8 +1,10 @@
 /** One round of a fan's measurements, with no planned change in it. */
+import equal from 'fast-deep-equal';
 import { Form } from '../../../forms/define/form';
 import { fieldIn, variantOf } from '../../../forms/define/layout';
 import { valueIn } from '../../../forms/input';
 import { Sheets } from '../../../forms/job/job';
+import { AnswerTexts, readAnswers } from '../../../forms/present/answers';
 import {
   cellsOf,
   EMPTY_SHEET,
@@ -13,11 +15,11 @@ import {
   without,
 } from '../../../forms/sheet';
 import { Failure } from '../../../forms/solve/failure';
-import { outcomeOf, Solution } from '../../../forms/solve/solve';
+import { Solution, solve } from '../../../forms/solve/solve';
 import { Real } from '../../../math/real';
 import { Settings } from '../../../settings';
 import { fanLaws } from '../fanLaws/form';
-import { SOURCES } from '../job/link';
+import { relinked, SOURCES } from '../job/link';
 import { asMeasured, isMeasured } from '../job/rounds';
 import { outlets } from '../outlets/form';
 import { traverse } from '../traverse/form';
@@ -28,6 +30,7 @@ export interface Reading {
   readonly sheet: Sheet;
   readonly outcome: Solution | Failure;
   readonly solution: Solution | null;
+  readonly answers: () => AnswerTexts | null;
   /** A value that was typed, even in a form that has an error. */
   readonly typed: (id: string) => Real | undefined;
   /** That, or else one that follows from what was typed. */
@@ -45,8 +48,9 @@ export interface Round {
   readonly isMeasured: boolean;
 }
 
+/** Nothing is remembered, since what a thousand fans would leave behind stalls the garbage collector. */
 function readingOf(form: Form, sheet: Sheet, settings: Settings): Reading {
-  const outcome = outcomeOf(form, sheet, settings);
+  const outcome = solve(form, sheet, settings);
   const solution = outcome instanceof Failure ? null : outcome;
   const variant = variantOf(form, sheet.choices);
   const filled = filledFields(variant, sheet);
@@ -58,33 +62,38 @@ function readingOf(form: Form, sheet: Sheet, settings: Settings): Reading {
   const known = (id: string): Real | undefined =>
     typed(id) ??
     (solution?.steps.has(id) ? solution.values.get(id) : undefined);
-  return { form, sheet, outcome, solution, typed, known };
+  const answers = (): AnswerTexts | null => solution && readAnswers(solution);
+  return { form, sheet, outcome, solution, answers, typed, known };
 }
 
 /**
  * The first round, with what the job has learnt since: the site's air, and the first pass
  * of outlets whose readings had been blanked for the next.
  */
-export function asFound(before: Sheets, last: Sheets): Sheets {
-  const {
-    [traverse.id]: duct = EMPTY_SHEET,
-    [outlets.id]: pass = EMPTY_SHEET,
-  } = before;
+export function asFound(
+  before: Sheets,
+  last: Sheets,
+  settings: Settings,
+): Sheets {
+  const duct = before[traverse.id] ?? EMPTY_SHEET;
   const { altitude, temp } = last[traverse.id]?.values ?? {};
+  const values = {
+    ...(temp && { temp }),
+    ...duct.values,
+    ...(altitude && { altitude }),
+  };
+  const found =
+    duct.values.density || duct.values.barometer || equal(values, duct.values)
+      ? before
+      : relinked(
+          { ...before, [traverse.id]: { ...duct, values } },
+          before,
+          settings,
+        );
+  const pass = found[outlets.id] ?? EMPTY_SHEET;
   const firsts = cellsOf(pass, 'firstFlows');
   return {
-    ...before,
-    [traverse.id]:
-      duct.values.density || duct.values.barometer
-        ? duct
-        : {
-            ...duct,
-            values: {
-              ...(temp && { temp }),
-              ...duct.values,
-              ...(altitude && { altitude }),
-            },
-          },
+    ...found,
     [outlets.id]: isMeasured(pass, outlets)
       ? pass
       : firsts.length > 0
@@ -129,3 +138,8 @@ export function roundOf(sheets: Sheets, settings: Settings): Round {
     ),
   };
 }
+
+export const shareOfDesign = (
+  { airflow }: Round,
+  design: Real | undefined,
+): Real | undefined => (design?.sign() ? airflow?.over(design) : undefined);

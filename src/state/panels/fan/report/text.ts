@@ -2,7 +2,8 @@
 import { withLabel } from '../../../format/scales';
 import type { Strings } from '../../../strings/types';
 import { Finding } from './findings';
-import { DETAILS, Report, sectionsOf } from './report';
+import { sectionsOf } from './layout';
+import { DETAILS, Report } from './report';
 import { Row, Section } from './sections';
 import { REPORT_WORDS } from './words';
 

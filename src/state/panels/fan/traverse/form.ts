@@ -48,7 +48,7 @@ import {
   pitotRules,
   standardFlowRule,
 } from '../air';
-import { TOLERANCE } from '../tolerance';
+import { isWithin, limitFor, TOLERANCE } from '../tolerance';
 import { Method, placesOf, pointsAcross, pointsAlong } from './points';
 import {
   asPressures,
@@ -223,7 +223,6 @@ export const traverse = defineForm({
     typed,
   }) => {
     const readings = filledIn(columns.readings);
-    const off = percentOfDesign?.minus(1);
     return [
       readings.some(value => value.sign() < 0) && {
         id: 'reverseFlow',
@@ -236,11 +235,12 @@ export const traverse = defineForm({
         id: 'unevenTraverse',
         tone: 'red',
       },
-      off?.abs().exceeds(tolerance) && {
-        id: 'offDesign',
-        tone: 'red',
-        passes: ['percentOfDesign', tolerance.times(off.sign()).plus(1)],
-      },
+      percentOfDesign &&
+        !isWithin(percentOfDesign, tolerance) && {
+          id: 'offDesign',
+          tone: 'red',
+          passes: ['percentOfDesign', limitFor(percentOfDesign, tolerance)],
+        },
       readings.length > 0 &&
         points &&
         points.compare(readings.length) !== 0 && {

@@ -24,7 +24,7 @@ export function reducerPattern(
     ones[station] as Point,
     twos[across] as Point,
   ];
-  const stations = byImportance(divisions, divisions).flatMap(station => {
+  const stations = byImportance(divisions).flatMap(station => {
     const row = Math.min(station, divisions - station);
     const rows = ['lines', 'points1', 'points2'].map(table =>
       rowKey(table, row),

@@ -52,7 +52,7 @@ export function squareToRoundPattern(
       ],
     });
   });
-  const numbers = byImportance(divisions, divisions).map(station => {
+  const numbers = byImportance(divisions).map(station => {
     const [dx, dy] = heading(
       at(round, Math.max(0, station - 1)),
       at(round, Math.min(divisions, station + 1)),

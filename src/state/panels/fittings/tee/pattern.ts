@@ -13,7 +13,7 @@ import { stripShapes } from '../strip';
 
 const SAMPLES = 48;
 
-/** The branch's strip, and over it the hole in the flat main, with the crotch at the left. */
+/** The branch's strip, and beside it the hole in the flat main, with the crotch at the left. */
 export function teePattern(
   diameter: number,
   main: number,
