@@ -107,7 +107,6 @@ export function ProbeGrid({
         row={row}
         name={pointName(grid, sheet, row, strings)}
         {...cellOf(view, field, row)}
-        unit={unit}
         caption={
           row >= points
             ? String(row + 1)

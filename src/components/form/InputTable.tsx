@@ -1,6 +1,5 @@
 import { memo, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { measureAt } from '../../state/forms/cells';
 import { Field, Table } from '../../state/forms/define/field';
 import { Form } from '../../state/forms/define/form';
 import { columnsOf } from '../../state/forms/define/layout';
@@ -72,19 +71,15 @@ export function InputTable({ form, table, actions }: Props): ReactElement {
     scaleNow(field.measure, settings).label;
 
   function cell(field: Field, row: number): ReactElement {
-    const unit = scaleNow(
-      measureAt(variant, sheet, field, row),
-      settings,
-    ).label;
+    const shown = cellOf(view, field, row);
     return (
       <TableCell
         key={field.id}
         id={field.id}
         row={row}
         name={placeName(form, sheet, { id: field.id, row }, strings)}
-        {...cellOf(view, field, row)}
-        unit={unit}
-        caption={unit === unitOf(field) ? '' : unit}
+        {...shown}
+        caption={shown.unit === unitOf(field) ? '' : shown.unit}
         width={width}
         actions={actions}
       />

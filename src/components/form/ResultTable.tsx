@@ -2,7 +2,6 @@ import { Fragment, memo, ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import { emsOf } from '../../state/format/textWidth';
 import { rowKey } from '../../state/forms/define/shapes';
-import { figureIn } from '../../state/forms/present/names';
 import {
   ResultRow,
   ResultTable as TableText,
@@ -49,20 +48,12 @@ function OneColumn({ id, rows }: TableText): ReactElement {
   );
 }
 
-/** Where some lengths have feet, each says its own units. */
-const hasFeet = ({ rows }: TableText): boolean =>
-  rows.some(({ cells }) => cells.some(({ text }) => /^-?[\d.]+ FT/.test(text)));
-
-const withPrimes = (text: string): string =>
-  text.replace(/ FT ?/, '′').replace(' IN', '″');
-
 interface RowProps {
   readonly row: ResultRow;
   readonly id: string;
   readonly heads: readonly string[];
   readonly nameWidth: number;
   readonly widths: readonly number[];
-  readonly inFeet: boolean;
   readonly isLit: boolean;
   readonly onLight?: (row: string) => void;
 }
@@ -74,16 +65,12 @@ const Row = memo(
     heads,
     nameWidth,
     widths,
-    inFeet,
     isLit,
     onLight,
   }: RowProps): ReactElement => {
     const styles = useStyles();
     const strings = useStrings();
     const { name, cells } = row;
-    const figures = cells.map(({ text }) =>
-      (inFeet ? withPrimes : figureIn)(text),
-    );
     const label = spoken(
       [name, ...cells.map(({ text }, at) => text && `${heads[at]} ${text}`)]
         .filter(Boolean)
@@ -114,7 +101,7 @@ const Row = memo(
             tone="blue"
             style={[styles.cell, { width: widths[at] }]}
           >
-            {figures[at] ?? ''}
+            {cell.figure}
           </Fitted>
         ))}
       </>
@@ -123,7 +110,7 @@ const Row = memo(
       <Tappable
         testID={`row-${id.replace(' ', '-')}`}
         label={label}
-        printed={[name, ...figures].join(' ')}
+        printed={[name, ...cells.map(({ figure }) => figure)].join(' ')}
         aria-expanded={isLit}
         onPress={() => onLight(id)}
         style={[styles.row, isLit && styles.lit]}
@@ -147,8 +134,6 @@ interface Props {
   readonly onLight?: (row: string) => void;
 }
 
-const unitIn = (text = ''): string => text.slice(figureIn(text).length).trim();
-
 /** Each column's share of the room goes by its longest text. */
 function shared(room: number, { heads, rows }: TableText): number[] {
   const needs = heads.map(
@@ -156,7 +141,7 @@ function shared(room: number, { heads, rows }: TableText): number[] {
       1 +
       Math.max(
         0.7 * emsOf(head),
-        ...rows.map(({ cells }) => emsOf(figureIn(cells[at]?.text ?? ''))),
+        ...rows.map(({ cells }) => emsOf(cells[at]?.figure ?? '')),
       ),
   );
   const all = needs.reduce((sum, need) => sum + need);
@@ -171,7 +156,7 @@ export function ResultTable({
 }: Props): ReactElement {
   const styles = useStyles();
   const room = useCardWidth();
-  const { id, title, hint, heads, rows } = table;
+  const { id, title, hint, heads, units, rows } = table;
   const nameWidth = Math.min(
     WIDEST_NAME,
     Math.ceil(NAME_SIZE * Math.max(...rows.map(({ name }) => emsOf(name)))),
@@ -179,10 +164,6 @@ export function ResultTable({
   const widths = useMemo(
     () => shared(room - nameWidth, table),
     [room, nameWidth, table],
-  );
-  const inFeet = hasFeet(table);
-  const units = heads.map((_, at) =>
-    inFeet ? '' : unitIn(rows[0]?.cells[at]?.text),
   );
   const sharedUnit = new Set(units).size === 1 && units[0];
   if (heads.length === 1 && !onLight) {
@@ -233,7 +214,6 @@ export function ResultTable({
             heads={heads}
             nameWidth={nameWidth}
             widths={widths}
-            inFeet={inFeet}
             isLit={lit === rowKey(id, index)}
             onLight={onLight}
           />

@@ -14,8 +14,6 @@ interface Props extends Cell {
   readonly id: string;
   readonly row: number;
   readonly name: string;
-  /** Left off its figure, since a heading or the caption has it. */
-  readonly unit: string;
   /** Says what the column's heading doesn't. */
   readonly caption: string;
   readonly flag?: 'wrong' | 'weak' | null;

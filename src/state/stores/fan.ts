@@ -129,8 +129,8 @@ export function startMeasuringAgain(
   );
 }
 
+/** The pass is in History from its Solve. */
 export function startReadingAgain(): void {
-  setJob(outlets, keptInHistory(fanJob()));
   changeJob(outlets, 'readingAgain', readAgain(fanJob(), currentSettings()));
 }
 

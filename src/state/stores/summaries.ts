@@ -8,6 +8,7 @@ import {
   figureIn,
   linesOf,
   nameOf,
+  sharedUnitOf,
   typedFigures,
 } from '../forms/present/names';
 import { solutionOf } from '../forms/solve/solve';
@@ -48,8 +49,7 @@ function inputPhrases(
   const sizes = typed.filter(
     ({ text }) => form.pattern && /\d (IN|FT|[CM]?M)$/.test(text),
   );
-  const isOneUnit =
-    new Set(sizes.map(({ text }) => text.replace(/[^A-Z]/g, ''))).size === 1;
+  const isOneUnit = sharedUnitOf(sizes.map(({ text }) => text)) !== null;
   return [
     sizes
       .map(({ text }, at) =>

@@ -138,7 +138,7 @@ function LivePlace({ form, drawPlace }: PaneProps): ReactNode {
     (drawPlace?.(view, row) ?? (
       <PlaceLine
         place={placeName(form, editor.sheet, focus.place, strings)}
-        tally={cellOf(view, focus.field, row).placeholder}
+        tally={cellOf(view, focus.field, row).unit}
         warning=""
       />
     ))

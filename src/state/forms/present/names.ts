@@ -151,3 +151,16 @@ export const figureIn = (text: string): string =>
   text
     .replace(/ FT ?(?=\d)/, '′')
     .replace(/ (?!FT$)[A-Z]([A-Z/ ]|\/100)*$/, '');
+
+/** The unit that all of these are in, and so may be said once for them. Null where they differ, or some have feet. */
+export function sharedUnitOf(texts: readonly string[]): string | null {
+  const [unit = '', ...others] = new Set(
+    texts.filter(Boolean).map(text => text.slice(figureIn(text).length).trim()),
+  );
+  return others.length > 0 || texts.some(text => /^-?[\d.]+ FT/.test(text))
+    ? null
+    : unit;
+}
+
+export const withPrimes = (text: string): string =>
+  text.replace(/ FT ?/, '′').replace(/ IN$/, '″');

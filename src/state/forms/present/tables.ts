@@ -4,12 +4,27 @@ import type { Strings } from '../../strings/types';
 import { across, Listing } from '../define/form';
 import { fieldIn } from '../define/layout';
 import { answersOf, AnswerTexts } from './answers';
-import { labelOf, linesOf, nameOf, typedFigures, wordsOf } from './names';
+import {
+  figureIn,
+  labelOf,
+  linesOf,
+  nameOf,
+  sharedUnitOf,
+  typedFigures,
+  withPrimes,
+  wordsOf,
+} from './names';
 
 export interface ResultRow {
   readonly name: string;
   /** A cell of a column has that column's `id` and its `row` there. */
-  readonly cells: readonly { id: string; row?: number; text: string }[];
+  readonly cells: readonly {
+    id: string;
+    row?: number;
+    text: string;
+    /** Without any unit that its column has. */
+    figure: string;
+  }[];
 }
 
 export interface ResultTable {
@@ -17,6 +32,8 @@ export interface ResultTable {
   readonly title: string;
   readonly hint: string | undefined;
   readonly heads: readonly string[];
+  /** Each column's. They are blank where the cells say their own. */
+  readonly units: readonly string[];
   readonly rows: readonly ResultRow[];
 }
 
@@ -68,8 +85,15 @@ export function resultTablesOf(
     );
     const [title, hint] =
       names.length === 1 && names[0] ? names[0] : [label(id)];
+    const textIn = (cell?: Listing['rows'][number]['cells'][number]): string =>
+      (cell && textOf(cell.id, cell.row)) ?? '';
+    const units = names.map((_, column) =>
+      sharedUnitOf(rows.map(({ cells }) => textIn(cells[column]))),
+    );
+    const isMixed = units.includes(null);
     return {
       id,
+      units: units.map(unit => (isMixed ? '' : (unit ?? ''))),
       title,
       hint,
       heads: heads?.map(label) ?? names.map(([name]) => name),
@@ -77,7 +101,8 @@ export function resultTablesOf(
         name: label(name),
         cells: cells.map(cell => ({
           ...cell,
-          text: textOf(cell.id, cell.row) ?? '',
+          text: textIn(cell),
+          figure: (isMixed ? withPrimes : figureIn)(textIn(cell)),
         })),
       })),
     };

@@ -13,8 +13,10 @@ import { answersOf, AnswerTexts } from './answers';
 
 export interface Cell {
   readonly text: string;
-  /** The value that a blank stands for or offers, or else the unit of a bare number. */
+  /** The value that a blank stands for or offers, or else its unit. */
   readonly placeholder: string;
+  /** That of a bare number. */
+  readonly unit: string;
   /** It is left from the last Solve. */
   readonly kept: boolean;
   readonly solved: boolean;
@@ -78,6 +80,7 @@ export function cellOf(
   const assumed = fallback?.(sheet.defaultsFor ?? settings.airUnits);
   const offered =
     focused && inEveryRow && row && inputAt(sheet, { id, row: row - 1 });
+  const { label } = bareScale(measure, bareUnitOf(typing));
   return {
     text:
       result?.text ??
@@ -86,7 +89,8 @@ export function cellOf(
       ? measure.text(assumed, { settings, unit })
       : offered
         ? inputText(offered, measure, settings)
-        : bareScale(measure, bareUnitOf(typing)).label,
+        : label,
+    unit: label,
     kept: value?.kept ?? false,
     solved: result !== undefined,
     estimated: result?.estimated ?? false,

@@ -9,7 +9,14 @@ import { Variant, variantOf } from '../define/layout';
 import { Shape } from '../define/shapes';
 import { fill } from '../edit/script';
 import { AnswerTexts } from '../present/answers';
-import { figureIn, labelOf, nameOf, wordsOf } from '../present/names';
+import {
+  figureIn,
+  labelOf,
+  nameOf,
+  sharedUnitOf,
+  withPrimes,
+  wordsOf,
+} from '../present/names';
 import { EMPTY_SHEET } from '../sheet';
 import { Solution, solutionOf } from '../solve/solve';
 import { draw } from './draw';
@@ -44,6 +51,13 @@ export function solvedSketch(
     row ?? (answers.solution.wanted ? undefined : answers.lead?.id);
   const shows = (id: string, isMinor: boolean): boolean =>
     !isMinor && answers.textOf(id) !== undefined;
+  const marked = shapes.flatMap(shape =>
+    shape.type === 'callout' && shape.id
+      ? (answers.textOf(shape.id) ?? [])
+      : [],
+  );
+  const isOneUnit =
+    sharedUnitOf([answers.lead?.text ?? '', ...marked]) !== null;
   const drawing =
     shapes.length > 0 &&
     draw(shapes, {
@@ -56,7 +70,10 @@ export function solvedSketch(
         const value = id && answers.textOf(id);
         return id && !value
           ? undefined
-          : [text && labelOf(form, text, strings), value && figureIn(value)]
+          : [
+              text && labelOf(form, text, strings),
+              value && (isOneUnit ? figureIn : withPrimes)(value),
+            ]
               .filter(Boolean)
               .join(' ');
       },

@@ -91,8 +91,7 @@ export const beltNotes = ({
     tone: 'amber',
     passes: ['turns', MOST_TURNS],
   },
-  values.beltLength1 &&
-    values.beltLength2 &&
+  values.beltLength2 &&
     !values.centersOldBelt && { id: 'oldBeltTooShort', tone: 'amber' },
   values.DATUM &&
     values.beltLength1 &&

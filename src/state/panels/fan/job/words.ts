@@ -62,7 +62,7 @@ const en = {
   throttle: (outlet: string) => `Throttle ${outlet} to`,
   openUp: (outlet: string) => `Open ${outlet} to`,
   because: (read: string, share: string) =>
-    `It read ${read}. This is ${share} of its design, like the key.`,
+    `It read ${read}. The key is at ${share} of design.`,
   key: (key: string) => `Key, ${key}`,
   keyWas: (read: string) => `read it again; it was ${read}`,
   then: (outlets: string) => `Then: ${outlets}`,
@@ -137,7 +137,7 @@ const es: typeof en = {
   throttle: outlet => `Cierre ${outlet} hasta`,
   openUp: outlet => `Abra ${outlet} hasta`,
   because: (read, share) =>
-    `Marcaba ${read}. Esto es el ${share} de su diseño, como la clave.`,
+    `Marcaba ${read}. La clave está al ${share} del diseño.`,
   key: key => `Clave, ${key}`,
   keyWas: read => `léala otra vez; era ${read}`,
   then: outlets => `Luego: ${outlets}`,
