@@ -26,8 +26,8 @@ export const sharePdf = (
     const { pdfOf } = await import('../../state/panels/fan/report/pdf');
     const reports: Report[] = [];
     for (const fan of fans) {
-      reports.push(reportOf(fan(), settings, strings));
       await progress((WORKING_OUT * reports.length) / fans.length);
+      reports.push(reportOf(fan(), settings, strings));
     }
     return pdfOf(reports, { withSummary, settings, strings }, share =>
       progress(WORKING_OUT + share * (1 - WORKING_OUT)),

@@ -77,7 +77,7 @@ const es: typeof en = {
   emptyHint:
     'Haga un recorrido, lea las salidas, o escriba lo medido en Actual, en Leyes.',
   details: 'Proyecto y equipo',
-  equipmentHint: 'Marca, modelo, serie y ubicación',
+  equipmentHint: 'Marca, modelo, serie y lugar',
   firmHint: 'Estos se conservan para los ventiladores que sigan.',
   pdf: 'PDF',
   text: 'Texto',

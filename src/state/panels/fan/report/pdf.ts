@@ -12,7 +12,7 @@ import { REPORT_WORDS } from './words';
 
 const FIGURE_WIDTH = 88;
 /** In rows. */
-const SHORT_TABLE = 8;
+const SHORT_TABLE = 16;
 const ROWS_AT_ONCE = 20;
 
 const MOST_COLUMNS = 10;
@@ -158,7 +158,8 @@ interface Spot {
   readonly y: number;
 }
 
-const SUMMARY_ROWS_AT_ONCE = 50;
+/** In lines, of a fan with many findings. */
+const TALL_ROW = 5;
 
 /** Gives the place of each fan's page number, which is not yet known. */
 async function drawSummary(
@@ -201,8 +202,10 @@ async function drawSummary(
     },
   });
   const widths = [120, 66, 62, pages.width - 290, 42];
-  for (let first = 0; first < reports.length; first += SUMMARY_ROWS_AT_ONCE) {
-    if (first > 0) {
+  for (const [index, report] of reports.entries()) {
+    const { name, details, date, ofDesign, findings } = report;
+    const isFull = pages.rowsLeft < TALL_ROW;
+    if (isFull) {
       pages.turn();
     }
     pages.ruled(
@@ -213,9 +216,8 @@ async function drawSummary(
         cell(words.asLeft),
         cell(words.pageHead, RIGHT),
       ],
-      reports
-        .slice(first, first + SUMMARY_ROWS_AT_ONCE)
-        .map(({ name, details, date, ofDesign, findings }) => [
+      [
+        [
           cell(
             [name, !isOneProject && details.project].filter(Boolean).join('\n'),
           ),
@@ -228,8 +230,10 @@ async function drawSummary(
             findings[0]?.tone === 'red' ? BOLD : {},
           ),
           cell(''),
-        ]),
+        ],
+      ],
       {
+        showHead: index === 0 || isFull ? 'everyPage' : 'never',
         columnStyles: Object.fromEntries(
           widths.map((cellWidth, column) => [column, { cellWidth }]),
         ),
@@ -239,6 +243,7 @@ async function drawSummary(
           }
         },
       },
+      0,
     );
     await pause();
   }

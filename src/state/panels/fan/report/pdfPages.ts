@@ -8,6 +8,7 @@ export const MARGIN = 48;
 const ROW_HEIGHT = 14.4;
 export const GAP = 11;
 const FONT = 'Inter';
+const STYLES = ['normal', 'bold'] as const;
 export const GREY = 90;
 
 const PART_BYTES = 100_000;
@@ -43,8 +44,13 @@ export class Pages {
   y = MARGIN;
 
   constructor(format: 'letter' | 'a4') {
-    this.doc = new jsPDF({ unit: 'pt', format, putOnlyUsedFonts: true });
-    for (const style of ['normal', 'bold'] as const) {
+    this.doc = new jsPDF({
+      unit: 'pt',
+      format,
+      putOnlyUsedFonts: true,
+      floatPrecision: 3,
+    });
+    for (const style of STYLES) {
       this.doc.addFileToVFS(`${style}.ttf`, fonts[style]);
       this.doc.addFont(`${style}.ttf`, FONT, style);
     }
@@ -62,6 +68,13 @@ export class Pages {
   }
 
   turn(): void {
+    // jsPDF lists a letter each time that it is printed, and goes through the whole list as it makes the file.
+    for (const style of STYLES) {
+      const font: { glyIdsUsed: number[] } = this.doc
+        .setFont(FONT, style)
+        .getFont().metadata;
+      font.glyIdsUsed = [...new Set(font.glyIdsUsed)];
+    }
     this.doc.addPage();
     this.y = MARGIN;
   }
