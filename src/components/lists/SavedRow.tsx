@@ -1,4 +1,4 @@
-import { memo, ReactElement, useMemo } from 'react';
+import { memo, ReactElement } from 'react';
 import { View } from 'react-native';
 import { SavedRecord } from '../../state/storage/rows';
 import { useSettings, useStrings } from '../../state/stores/data';
@@ -22,10 +22,7 @@ export const SavedRow = memo(
     const strings = useStrings();
     const settings = useSettings();
     const { name } = record;
-    const summary = useMemo(
-      () => savedSummary(record, settings, strings),
-      [record, settings, strings],
-    );
+    const summary = savedSummary(record, settings, strings);
     const { lines, printed } = useSummaryLines(summary, unsaved);
     return (
       <ListRow

@@ -15,6 +15,7 @@ import { solutionOf } from '../forms/solve/solve';
 import { formById, panelOf } from '../panels';
 import { JOB_WORDS } from '../panels/fan/job/words';
 import { reportOf } from '../panels/fan/report/report';
+import { remembered } from '../remembered';
 import { Settings } from '../settings';
 import { HistoryRecord, SavedJob, SavedRecord } from '../storage/rows';
 import { unpackSheet } from '../storage/storedSheet';
@@ -185,7 +186,7 @@ function jobSummary(
   };
 }
 
-export function savedSummary(
+function itemSummary(
   item: SavedRecord,
   settings: Settings,
   strings: Strings,
@@ -212,3 +213,6 @@ export function savedSummary(
     ],
   };
 }
+
+/** A fan's takes its whole report, and a row is drawn anew on each visit, search or scroll. */
+export const savedSummary = remembered(itemSummary);

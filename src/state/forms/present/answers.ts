@@ -32,7 +32,7 @@ export interface AnswerTexts {
   /** The ids of those that are worth listing. */
   readonly listed: readonly string[];
   readonly lead: Result | undefined;
-  /** The columns of results, with an empty text for a blank cell. */
+  /** The columns of results, with an empty text for a blank cell. They are written out when first asked for. */
   readonly columns: ReadonlyMap<string, readonly string[]>;
   /** Any value or cell, typed or derived, as it reads. A column reads as the number of its filled cells. */
   readonly textOf: (id: string, row?: number) => string | undefined;
@@ -72,18 +72,15 @@ export function readAnswers(solution: Solution): AnswerTexts {
   }
 
   const results = new Map<string, Result>();
-  const columns = new Map<string, string[]>();
+  const tabled: Field[] = [];
+  let columns: AnswerTexts['columns'] | undefined;
   variant.fields.forEach((field, id) => {
     const [value, step] = [values.get(id), steps.get(id)];
     if (!value || !step || field.role === 'step') {
       return;
     }
     if (field.table) {
-      const cells = solution.columns.get(id) ?? [];
-      columns.set(
-        id,
-        cells.map((cell, row) => (cell ? derivedText(field, cell, row) : '')),
-      );
+      tabled.push(field);
       return;
     }
     results.set(id, {
@@ -125,7 +122,24 @@ export function readAnswers(solution: Solution): AnswerTexts {
   const lead = results.get(
     form.lead.find(id => listed.includes(id)) ?? listed[0] ?? '',
   );
-  return { solution, results, listed, lead, columns, textOf };
+  return {
+    solution,
+    results,
+    listed,
+    lead,
+    textOf,
+    get columns() {
+      columns ??= new Map(
+        tabled.map(field => [
+          field.id,
+          (solution.columns.get(field.id) ?? []).map((cell, row) =>
+            cell ? derivedText(field, cell, row) : '',
+          ),
+        ]),
+      );
+      return columns;
+    },
+  };
 }
 
 export const answersOf = remembered(readAnswers);

@@ -4,7 +4,7 @@ import { cellsOf, inputAt, Sheet, withColumn } from '../../../forms/sheet';
 import { solutionOf } from '../../../forms/solve/solve';
 import { Settings } from '../../../settings';
 import { WHOLE_AIRFLOW } from '../../airMeasures';
-import { outlets } from '../outlets/form';
+import { outlets } from './form';
 
 /** Whether each outlet of `pass` is still in its row. Inserting or removing one leaves a row without its kept design. */
 export const hasSameOutlets = (sheet: Sheet, pass: Sheet): boolean =>
