@@ -47,8 +47,10 @@ export const shareCsv = (
       getNumberFormatSettings().decimalSeparator,
     );
     for (const [index, fan] of fans.entries()) {
-      csv.add(reportOf(fan(), settings, strings));
       await progress(index / fans.length);
+      const report = reportOf(fan(), settings, strings);
+      await progress(index / fans.length);
+      csv.add(report);
     }
     return csv.finish();
   });
