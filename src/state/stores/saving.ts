@@ -111,12 +111,17 @@ export async function hasChangedElsewhere({
 export const readSavedNames = (): Promise<void> =>
   database.saved.sync('unread');
 
+/** Among the items that have been read. */
+function idNamed(name: string): string | undefined {
+  const items = [...database.saved.store.getState().values];
+  return items.find(([, item]) => isSameName(item.name, name))?.[0];
+}
+
 export async function itemNamed(name: string): Promise<string | undefined> {
   if (!database.saved.store.getState().isOpen) {
     await readSavedNames();
   }
-  const items = [...database.saved.store.getState().values];
-  return items.find(([, item]) => isSameName(item.name, name))?.[0];
+  return idNamed(name);
 }
 
 export const freeName = (name: string): string =>
@@ -176,9 +181,7 @@ export async function save(
 
 /** A name that another item has gets a number. A job that is open goes by the new name too. */
 export function rename(id: string, { name, note }: Naming): void {
-  const isTaken = [...database.saved.store.getState().values].some(
-    ([other, item]) => other !== id && isSameName(item.name, name),
-  );
+  const isTaken = idNamed(name) !== undefined;
   const isNew = !isSameName(savedItem(id)?.name ?? '', name);
   const naming = { name: isTaken && isNew ? freeName(name) : name, note };
   const was = savedItem(id)?.updatedAt;

@@ -85,10 +85,15 @@ export function resultTablesOf(
     );
     const [title, hint] =
       names.length === 1 && names[0] ? names[0] : [label(id)];
-    const textIn = (cell?: Listing['rows'][number]['cells'][number]): string =>
-      (cell && textOf(cell.id, cell.row)) ?? '';
+    const written = rows.map(({ name, cells }) => ({
+      name: label(name),
+      cells: cells.map(cell => ({
+        ...cell,
+        text: textOf(cell.id, cell.row) ?? '',
+      })),
+    }));
     const units = names.map((_, column) =>
-      sharedUnitOf(rows.map(({ cells }) => textIn(cells[column]))),
+      sharedUnitOf(written.map(({ cells }) => cells[column]?.text ?? '')),
     );
     const isMixed = units.includes(null);
     return {
@@ -97,12 +102,11 @@ export function resultTablesOf(
       title,
       hint,
       heads: heads?.map(label) ?? names.map(([name]) => name),
-      rows: rows.map(({ name, cells }) => ({
-        name: label(name),
+      rows: written.map(({ name, cells }) => ({
+        name,
         cells: cells.map(cell => ({
           ...cell,
-          text: textIn(cell),
-          figure: (isMixed ? withPrimes : figureIn)(textIn(cell)),
+          figure: (isMixed ? withPrimes : figureIn)(cell.text),
         })),
       })),
     };

@@ -2,6 +2,7 @@
 import { Form } from '../../../forms/define/form';
 import { variantOf } from '../../../forms/define/layout';
 import { Measure, scaleNow } from '../../../forms/define/measure';
+import { readAnswers } from '../../../forms/present/answers';
 import { labelOf, nameOf, wordsOf } from '../../../forms/present/names';
 import { ONE, Real } from '../../../math/real';
 import { WHOLE_AIRFLOW } from '../../airMeasures';
@@ -133,7 +134,10 @@ export function figureSections(
     ),
     inWords(
       words.belt,
-      ({ laws }) => laws.answers()?.results.get('belt1')?.text ?? '',
+      ({ laws }) =>
+        (laws.solution &&
+          readAnswers(laws.solution).results.get('belt1')?.text) ??
+        '',
     ),
     workedInLaws('beltLength1'),
   ];

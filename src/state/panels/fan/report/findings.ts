@@ -1,7 +1,7 @@
 /** What is wrong with a round, in sentences that stand on their own. */
 import { formatOn } from '../../../format/scales';
 import { filledIn } from '../../../forms/define/rule';
-import { textPast } from '../../../forms/present/answers';
+import { readAnswers, textPast } from '../../../forms/present/answers';
 import {
   failureMessage,
   noteMessage,
@@ -60,7 +60,7 @@ export const ofDesign = (
 ): string => shareBy(limitFor(share, toleranceIn(round)), share, settings);
 
 function ownFindings(
-  { form, sheet, outcome, answers }: Reading,
+  { form, sheet, outcome }: Reading,
   settings: Settings,
   strings: Strings,
 ): Finding[] {
@@ -77,17 +77,17 @@ function ownFindings(
           },
         ];
   }
-  return ownWarnings(outcome)
-    .filter(({ id }) => !SAID_OTHERWISE.includes(id))
-    .map(note => {
-      const { headline, advice } = noteMessage(
-        form,
-        note,
-        id => answers()?.textOf(id),
-        strings,
-      );
-      return { tone: note.tone, text: `${headline}. ${advice}`.trim() };
-    });
+  const notes = ownWarnings(outcome).filter(
+    ({ id }) => !SAID_OTHERWISE.includes(id),
+  );
+  if (notes.length === 0) {
+    return [];
+  }
+  const { textOf } = readAnswers(outcome);
+  return notes.map(note => {
+    const { headline, advice } = noteMessage(form, note, textOf, strings);
+    return { tone: note.tone, text: `${headline}. ${advice}`.trim() };
+  });
 }
 
 interface Verdict {

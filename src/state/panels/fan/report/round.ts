@@ -4,7 +4,6 @@ import { Form } from '../../../forms/define/form';
 import { fieldIn, variantOf } from '../../../forms/define/layout';
 import { valueIn } from '../../../forms/input';
 import { Sheets } from '../../../forms/job/job';
-import { AnswerTexts, readAnswers } from '../../../forms/present/answers';
 import {
   cellsOf,
   EMPTY_SHEET,
@@ -30,7 +29,6 @@ export interface Reading {
   readonly sheet: Sheet;
   readonly outcome: Solution | Failure;
   readonly solution: Solution | null;
-  readonly answers: () => AnswerTexts | null;
   /** A value that was typed, even in a form that has an error. */
   readonly typed: (id: string) => Real | undefined;
   /** That, or else one that follows from what was typed. */
@@ -62,8 +60,7 @@ function readingOf(form: Form, sheet: Sheet, settings: Settings): Reading {
   const known = (id: string): Real | undefined =>
     typed(id) ??
     (solution?.steps.has(id) ? solution.values.get(id) : undefined);
-  const answers = (): AnswerTexts | null => solution && readAnswers(solution);
-  return { form, sheet, outcome, solution, answers, typed, known };
+  return { form, sheet, outcome, solution, typed, known };
 }
 
 /**
