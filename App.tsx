@@ -1,5 +1,4 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ReactElement, useEffect } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { setPageLanguage } from './src/components/platform/screenReader';
@@ -8,11 +7,12 @@ import { keepDataInSync, useStrings } from './src/state/stores/data';
 import { BROWSER_BACK } from './src/views/browserBack';
 import { CalculatorScreen } from './src/views/CalculatorScreen';
 import { crashGuard } from './src/views/CrashScreen';
+import { createStack } from './src/views/createStack';
 import { deferred, withDeferred } from './src/views/deferred';
 import { DialogScreen } from './src/views/DialogScreen';
 import { Routes, stack } from './src/views/routes';
 
-const Stack = createNativeStackNavigator<Routes>();
+const Stack = createStack<Routes>();
 const TapeScreen = deferred('TapeScreen');
 const PanelScreen = deferred('PanelScreen');
 const HistoryScreen = deferred('HistoryScreen');
