@@ -76,7 +76,7 @@
         top: 0;
         width: 1px;
         height: 1px;
-        overflow: hidden;
+        contain: strict;
         clip-path: inset(50%);
       }
     </style>

@@ -11,6 +11,8 @@ export interface TappableProps extends Omit<PressableProps, 'style'> {
   /** What is printed on it, if the label says it another way. Voice control goes by this. */
   readonly printed?: string;
   readonly style?: StyleProp<ViewStyle>;
+  /** For one that may have nothing of its own to fade. */
+  readonly pressedStyle?: ViewStyle;
   readonly children: ReactNode;
 }
 
@@ -43,6 +45,7 @@ export function Tappable({
   label,
   printed,
   style,
+  pressedStyle,
   onPress,
   ...rest
 }: TappableProps): ReactElement {
@@ -54,7 +57,11 @@ export function Tappable({
       android_disableSound
       {...rest}
       {...useSingleTap(onPress)}
-      style={({ pressed }) => [styles.base, style, pressed && PRESSED]}
+      style={({ pressed }) => [
+        styles.base,
+        style,
+        pressed && [PRESSED, pressedStyle],
+      ]}
     />
   );
 }

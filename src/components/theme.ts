@@ -55,7 +55,9 @@ export const SEALED = {
   ...Platform.select<object>({ web: { contain: 'size layout' } }),
 } as const;
 /** For a view that there are many of. A browser would otherwise stack, paint and hit-test each by itself. */
-export const FLAT = { ...Platform.select<object>({ web: { zIndex: 'auto' } }) };
+export const FLAT = {
+  ...Platform.select<object>({ web: { position: 'static', zIndex: 'auto' } }),
+};
 export const RADIUS = 10;
 export const GUTTER = 10;
 export const MAX_WIDTH = 480;

@@ -10,7 +10,7 @@ import {
 } from '../../state/forms/present/redraw';
 import { cellOf, viewOf } from '../../state/forms/present/view';
 import { cellsOf, MOST_ROWS } from '../../state/forms/sheet';
-import { isWrong } from '../../state/panels/fan/traverse/flags';
+import { Flag, isWrong } from '../../state/panels/fan/traverse/flags';
 import { areVelocities, traverse } from '../../state/panels/fan/traverse/form';
 import {
   PLAIN_COLUMNS,
@@ -46,6 +46,12 @@ const hasSamePlaces: Likeness = (one, other, form, settings) =>
     settings,
   );
 
+/** A good reading looks like one not yet judged, and so draws nothing again. */
+const flaggedRows = (flags: readonly Flag[]): Record<number, Flag> =>
+  Object.fromEntries(
+    [...flags.entries()].filter(([, flag]) => flag && flag !== 'good'),
+  );
+
 const HoleTitle = memo(
   (props: {
     readonly text: string;
@@ -79,7 +85,7 @@ export function ProbeGrid({
   const cells = cellsOf(sheet, field.id);
   const grid = probeGridOf(sheet, settings);
   const { points = 0, holes = [], depths = [] } = grid ?? {};
-  const flags = useFlags();
+  const flags = useFlags(flaggedRows);
   const at = focus?.place.row ?? -1;
   const places = Math.min(
     MOST_ROWS,

@@ -1,7 +1,7 @@
 import { ReactElement } from 'react';
 import { labelOf } from '../../state/forms/present/names';
 import { FormView } from '../../state/forms/present/view';
-import { isWrong } from '../../state/panels/fan/traverse/flags';
+import { Flag, isWrong } from '../../state/panels/fan/traverse/flags';
 import {
   pointName,
   probeGridOf,
@@ -15,13 +15,15 @@ interface Props {
   readonly row: number;
 }
 
+const allFlags = (flags: readonly Flag[]): readonly Flag[] => flags;
+
 /** Above the keypad: the point being read, and any reading that looks wrong. */
 export function ProbeLine({ view, row }: Props): ReactElement {
   const strings = useStrings();
   const { form, editor, settings, failure } = view;
   const { sheet } = editor;
   const grid = probeGridOf(sheet, settings);
-  const flags = useFlags();
+  const flags = useFlags(allFlags);
   const count = flags.filter(Boolean).length;
   const place = pointName(grid, sheet, row, strings);
   const wrong = isWrong(flags[row]) ? row : flags.findIndex(isWrong);

@@ -5,7 +5,7 @@ import { useStrings } from '../../state/stores/data';
 import { spoken } from '../../state/strings/spoken';
 import { Tappable } from '../Button';
 import { Fitted } from '../Fitted';
-import { FLAT, SEALED, themed, TOUCH } from '../theme';
+import { FLAT, RADIUS, SEALED, themed, TOUCH } from '../theme';
 import { Words } from '../Words';
 import { FormActions } from './actions';
 import { useLiveCell } from './useLiveCell';
@@ -23,24 +23,6 @@ interface Props extends Cell {
 
 const SIGNS = { wrong: '!', weak: '↓' };
 
-const Frame = memo(
-  (
-    props: Pick<Props, 'kept' | 'flag'> & { readonly focused: boolean },
-  ): ReactElement => {
-    const styles = useStyles();
-    return (
-      <View
-        style={[
-          styles.frame,
-          props.kept && styles.kept,
-          props.flag && styles[props.flag],
-          props.focused && styles.focused,
-        ]}
-      />
-    );
-  },
-);
-
 /** All that a digit draws again. */
 function Value(props: Props): ReactElement {
   const { id, row, name, unit, caption, flag, width, actions } = props;
@@ -53,6 +35,7 @@ function Value(props: Props): ReactElement {
   const text = withoutUnit(cell.text);
   /** The value that Next would put in a blank. */
   const offer = cell.placeholder === unit ? '' : withoutUnit(cell.placeholder);
+  const isOffering = text === '' && offer !== '';
   const focused = focus !== 'none';
   const isWrong = flag === 'wrong';
   return (
@@ -62,16 +45,15 @@ function Value(props: Props): ReactElement {
       printed={text ? undefined : offer}
       aria-expanded={focused}
       onPress={() => actions.focus({ id, row })}
-      style={[styles.value, focused && styles.sealed]}
+      style={styles.value}
+      pressedStyle={styles.pressed}
     >
-      <Frame kept={kept} flag={flag} focused={focused} />
       {(focused || text !== '') && (
         <Fitted
-          size={text ? 16 : 13}
+          size={isOffering ? 13 : 16}
           width={width - 10}
-          tone={isWrong ? 'red' : kept || !text ? 'muted' : 'ink'}
+          tone={isWrong ? 'red' : kept || isOffering ? 'muted' : 'ink'}
           style={[
-            styles.figure,
             text !== '' && focus === 'selected' && styles.selected,
             caption !== '' && styles.lowered,
           ]}
@@ -86,22 +68,32 @@ function Value(props: Props): ReactElement {
 export const TableCell = memo((props: Props): ReactElement => {
   const styles = useStyles();
   const { caption, width } = props;
+  const focused = props.focus !== 'none';
   const flag = props.invalid ? 'wrong' : props.flag;
   return (
     <View style={[styles.cell, { width }]}>
+      <View
+        style={[
+          styles.frame,
+          props.kept && !focused && styles.kept,
+          flag && styles[flag],
+          focused && styles.focused,
+        ]}
+      >
+        {(caption !== '' || flag) && (
+          <Words
+            aria-hidden
+            size={9}
+            bold={Boolean(flag)}
+            tone={flag === 'wrong' ? 'red' : 'muted'}
+            allowFontScaling={false}
+            style={styles.caption}
+          >
+            {flag ? `${SIGNS[flag]} ${caption}` : caption}
+          </Words>
+        )}
+      </View>
       <Value {...props} flag={flag} />
-      {(caption !== '' || flag) && (
-        <Words
-          aria-hidden
-          size={9}
-          bold={Boolean(flag)}
-          tone={flag === 'wrong' ? 'red' : 'muted'}
-          allowFontScaling={false}
-          style={styles.caption}
-        >
-          {flag ? `${SIGNS[flag]} ${caption}` : caption}
-        </Words>
-      )}
     </View>
   );
 });
@@ -128,12 +120,13 @@ export const Heading = memo(
 const useStyles = themed(theme => ({
   heading: { textAlign: 'center' },
   cell: { height: TOUCH },
-  value: { ...FLAT, flex: 1, alignItems: 'center', justifyContent: 'center' },
-  sealed: SEALED,
+  value: { ...SEALED, alignItems: 'center', justifyContent: 'center' },
+  pressed: { borderRadius: RADIUS, backgroundColor: theme.key },
   frame: {
     ...FLAT,
-    position: 'absolute',
-    inset: 1.5,
+    flex: 1,
+    margin: 1.5,
+    padding: 2,
     borderWidth: 1,
     borderRadius: 8,
     borderColor: theme.outline,
@@ -142,9 +135,8 @@ const useStyles = themed(theme => ({
   kept: { borderColor: theme.line, backgroundColor: theme.ground },
   wrong: { borderColor: theme.red, backgroundColor: theme.redWash },
   weak: { backgroundColor: theme.amberWash },
-  focused: { borderWidth: 3, borderColor: theme.blue },
-  figure: { position: 'relative' },
+  focused: { padding: 0, borderWidth: 3, borderColor: theme.blue },
   selected: { backgroundColor: theme.blueWash },
   lowered: { marginTop: 8 },
-  caption: { position: 'absolute', top: 5, left: 6, pointerEvents: 'none' },
+  caption: { marginTop: 0.5, marginLeft: 1.5 },
 }));

@@ -1,7 +1,7 @@
 import { memo, ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { hasSameItems } from '../../state/sameItems';
-import { TOUCH } from '../theme';
+import { SEALED, TOUCH } from '../theme';
 import { useReveal } from './RevealingScroll';
 
 export interface Line {
@@ -24,7 +24,7 @@ const isSame = (one: Line, other: Line | undefined): boolean =>
 const TableLine = memo(
   ({ reveal, draw }: Line): ReactElement => (
     <View ref={useReveal(reveal)} collapsable={false} style={styles.line}>
-      {draw?.()}
+      {draw && <View style={styles.cells}>{draw()}</View>}
     </View>
   ),
   isSame,
@@ -70,5 +70,6 @@ export const TableLines = ({ lines }: Props): ReactElement[] =>
 
 const styles = StyleSheet.create({
   block: { ...Platform.select<object>({ web: { contentVisibility: 'auto' } }) },
-  line: { flexDirection: 'row', alignItems: 'center', height: TOUCH },
+  line: { height: TOUCH },
+  cells: { ...SEALED, flexDirection: 'row', alignItems: 'center' },
 });

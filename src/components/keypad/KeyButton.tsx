@@ -75,7 +75,6 @@ const styles = StyleSheet.create({
   key: { ...FLAT, position: 'absolute', padding: MARGIN },
   face: {
     ...FLAT,
-    position: 'static',
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
