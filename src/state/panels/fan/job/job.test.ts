@@ -61,6 +61,18 @@ test('the Now airflow follows its source, and is blank while that has an error',
   );
 });
 
+test('the outlets are not checked against a traverse that was left half done', async () => {
+  const user = (await startApp())
+    .open('traverse')
+    .type({ width: '24', height: '12', readings: ['.25', '.25'] })
+    .open('outlets')
+    .type({ designs: ['500'], readings: ['500'] })
+    .solve();
+  expect(user.notes()).not.toContain('traverseDiffers');
+  user.open('traverse').solve().open('outlets').solve();
+  expect(user.notes()).toContain('traverseDiffers');
+});
+
 test("the traverse's air is the job's, so that a cold start is seen", async () => {
   const user = (await measured({ temp: '400', designCfm: '5200' })).take(
     'traverse',

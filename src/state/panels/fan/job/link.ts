@@ -157,6 +157,32 @@ function answerOf(
   return result && { recalled: result.quantity, si: false };
 }
 
+/** These leave the airflow itself in doubt. */
+const DOUBTS = [
+  'incompleteTraverse',
+  'oddReading',
+  'reverseFlow',
+  'deadOutlet',
+];
+
+export const isDoubtful = (job: Job, form: Form, settings: Settings): boolean =>
+  solutionOf(form, sheetIn(job, form), settings)?.notes.some(({ id }) =>
+    DOUBTS.includes(id),
+  ) ?? false;
+
+/** What the outlets' total is checked against. A traverse that was left with a doubt, before Solve could show it, is no check. */
+function traversed(
+  job: Job,
+  settings: Settings,
+  typingIn?: Form,
+): Input | undefined {
+  const input = answerOf(job, [traverse, 'cfm'], settings, typingIn);
+  return input &&
+    (isSolved(editorIn(job, traverse)) || !isDoubtful(job, traverse, settings))
+    ? input
+    : undefined;
+}
+
 /** The design airflow that was typed, or else that of the outlets. */
 export function designOf(
   job: Job,
@@ -222,8 +248,7 @@ function link(job: Job, was: Job, settings: Settings, typingIn?: Form): Job {
     settings,
   );
   const input =
-    !isEmpty(sheetIn(job, outlets)) &&
-    answerOf(followed, [traverse, 'cfm'], settings, typingIn);
+    !isEmpty(sheetIn(job, outlets)) && traversed(followed, settings, typingIn);
   const compared = put(
     followed,
     [outlets, 'traversed'],

@@ -6,11 +6,19 @@ import { mayBeAnotherProblem } from '../../../forms/job/solveJob';
 import { Figure, typedFigures } from '../../../forms/present/names';
 import { isFilled, typedOnly, withValue } from '../../../forms/sheet';
 import { Failure } from '../../../forms/solve/failure';
-import { outcomeOf, solutionOf } from '../../../forms/solve/solve';
+import { outcomeOf } from '../../../forms/solve/solve';
 import { Settings } from '../../../settings';
 import { PLANNED } from '../fanLaws/fields';
 import { fanLaws } from '../fanLaws/form';
-import { DESIGN, designOf, FAN_JOB, NO_INPUT, Source, sourceOf } from './link';
+import {
+  DESIGN,
+  designOf,
+  FAN_JOB,
+  isDoubtful,
+  NO_INPUT,
+  Source,
+  sourceOf,
+} from './link';
 
 /** What the user typed in Fan laws, while nothing yet ties it to the airflow of this job. */
 export function untiedValues(job: Job, settings: Settings): Figure[] {
@@ -48,14 +56,6 @@ export function take(job: Job, { form, to }: Source, settings: Settings): Job {
   );
 }
 
-/** These leave the airflow itself in doubt. */
-const DOUBTS = [
-  'incompleteTraverse',
-  'oddReading',
-  'reverseFlow',
-  'deadOutlet',
-];
-
 export function troubleWith(
   job: Job,
   { form, to }: Source,
@@ -66,11 +66,7 @@ export function troubleWith(
   if (!isFilled(values[to])) {
     return 'sourceIsBlank';
   }
-  if (
-    solutionOf(form, sheet, settings)?.notes.some(({ id }) =>
-      DOUBTS.includes(id),
-    )
-  ) {
+  if (isDoubtful(job, form, settings)) {
     return 'sourceIsDoubtful';
   }
   return sheet.values.density && !values.temp1
