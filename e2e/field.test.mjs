@@ -60,6 +60,53 @@ check(
 );
 
 check(
+  'a unit that is spelt out on the keyboard is that unit',
+  async ({ page, tap, shows }) => {
+    for (const [typed, display] of [
+      ['5ft 3in + 2 Inches=', '5 FT 5 IN'],
+      ['2 feet + 1 3/16in=', '2 FT 1-3/16 IN'],
+      ['300mm + 20MM=', '320 MM'],
+      ['2 meters + 30cm=', '2.3 M'],
+      ['10in=vmm', '254 MM'],
+      ['3m m=', '3 SQ M'],
+      ['7i n=', '-7 IN'],
+    ]) {
+      await page.keyboard.type(typed);
+      await shows({ display });
+    }
+    await tap('open-offset', 'field-offset');
+    await page.keyboard.type('300mm+30=');
+    await shows({ 'field-travel': '600 MM' });
+  },
+);
+
+check(
+  'Back and Esc ask before they drop what was typed in a dialog',
+  async ({ page, tap, pad, find, counts, shows }) => {
+    await tap('open-fan', 'tab-outlets');
+    await pad('250');
+    await tap('field-tags-0');
+    const text = page.getByRole('textbox').first();
+    await text.fill('Lobby');
+    await page.keyboard.press('Escape');
+    await shows({ 'save-typed': 'Save what you typed?', cancel: 'Discard' });
+    await tap('cancel');
+    await shows({ 'field-tags-0': '1' });
+
+    await tap('panel-save');
+    await text.fill('AHU-2');
+    await page.goBack();
+    await find('save-typed').waitFor();
+    await tap('save-confirm');
+    await page.getByRole('heading', { name: 'AHU-2' }).waitFor();
+    await counts('save-name', 0);
+    await tap('tab-unit');
+    await page.goBack();
+    await shows({ display: '0' });
+  },
+);
+
+check(
   'Help explains a key without pressing it, and Back leaves each screen',
   async ({ page, keys, tap, find, shows }) => {
     await keys('12 + 3 help sin');

@@ -25,6 +25,8 @@ async function calculator({ page, tap, keys, pad, find }, stop) {
   await find('save-name').fill('Plenum A');
   await find('save-note').fill('Hanger spacing');
   await stop('naming');
+  await find('save-note').press('Escape');
+  await stop('save-typed');
   await tap('save-confirm');
   await stop('notice');
   await keys('5 ft + 2 ft ft = fn');

@@ -1,6 +1,7 @@
 /** A dialog is a screen of the stack, so that every kind of Back closes it and nothing else. */
-import { ReactElement, useEffect } from 'react';
+import { ReactElement, useEffect, useRef } from 'react';
 import { create } from 'zustand';
+import { BackContext } from '../components/dialogs/Dialog';
 import { ScreenProps, stack } from './routes';
 
 const useDialog = create<{ element: ReactElement | null }>(() => ({
@@ -19,19 +20,26 @@ export const isDialogOpen = (element: ReactElement): boolean =>
 
 export function closeDialog(): void {
   if (stack.getCurrentRoute()?.name === 'Dialog') {
+    useDialog.setState({ element: null });
     stack.goBack();
   }
 }
 
 export function DialogScreen({
   navigation,
-}: ScreenProps<'Dialog'>): ReactElement | null {
+}: ScreenProps<'Dialog'>): ReactElement {
   const { element } = useDialog();
+  const onBack = useRef<() => void>(null);
   useEffect(
     () =>
-      navigation.addListener('beforeRemove', () =>
-        useDialog.setState({ element: null }),
-      ),
+      navigation.addListener('beforeRemove', event => {
+        if (useDialog.getState().element && onBack.current) {
+          event.preventDefault();
+          onBack.current();
+        } else {
+          useDialog.setState({ element: null });
+        }
+      }),
     [navigation],
   );
   // A browser's Forward comes back to a dialog that is over.
@@ -40,5 +48,5 @@ export function DialogScreen({
       closeDialog();
     }
   }, [element]);
-  return element;
+  return <BackContext value={onBack}>{element}</BackContext>;
 }

@@ -1,10 +1,19 @@
-import { ReactElement, ReactNode } from 'react';
+import {
+  createContext,
+  ReactElement,
+  ReactNode,
+  RefObject,
+  use,
+  useImperativeHandle,
+  useState,
+} from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../../state/stores/data';
 import { TextButton } from '../Button';
 import { Overlay } from '../platform/Overlay';
 import { MAX_WIDTH, RADIUS, themed, usePageWidth } from '../theme';
+import { useAnnouncement } from '../useAnnouncement';
 import { Words } from '../Words';
 
 interface Props {
@@ -16,8 +25,17 @@ interface Props {
   readonly typing?: boolean;
   /** With nothing to decide, Cancel reads Close. */
   readonly informs?: boolean;
+  /** It holds typed text that is not saved, so Back and Esc ask first. */
+  readonly isEdited?: boolean;
   readonly onCancel: () => void;
 }
+
+/** What Back must do in place of closing the open dialog, if anything. */
+type OnBack = (() => void) | null;
+
+export const BackContext = createContext<RefObject<OnBack>>({
+  current: null,
+});
 
 const MARGIN = 14;
 const PADDING = 16;
@@ -31,8 +49,13 @@ export function Dialog(props: Props): ReactElement {
   const styles = useStyles();
   const { common } = useStrings();
   const { top, bottom } = useSafeAreaInsets();
+  const [triedToLeave, setTriedToLeave] = useState(false);
+  const ask = props.isEdited ? () => setTriedToLeave(true) : null;
+  const question = ask && triedToLeave ? common.saveTyped : '';
+  useImperativeHandle<OnBack, OnBack>(use(BackContext), () => ask);
+  useAnnouncement(question, null);
   return (
-    <Overlay label={props.title} onEscape={props.onCancel}>
+    <Overlay label={props.title} onEscape={ask ?? props.onCancel}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View
           style={[
@@ -53,10 +76,26 @@ export function Dialog(props: Props): ReactElement {
               </Words>
               {props.children}
             </ScrollView>
+            {question !== '' && (
+              <Words
+                testID="save-typed"
+                bold
+                tone="amber"
+                style={styles.question}
+              >
+                {question}
+              </Words>
+            )}
             <View style={styles.buttons}>
               <TextButton
                 testID="cancel"
-                label={props.informs ? common.close : common.cancel}
+                label={
+                  question
+                    ? common.discard
+                    : props.informs
+                      ? common.close
+                      : common.cancel
+                }
                 onPress={props.onCancel}
               />
               {props.action}
@@ -112,6 +151,7 @@ const useStyles = themed(theme => ({
   },
   scroll: { flexGrow: 0 },
   body: { gap: 10, padding: PADDING, paddingBottom: 4 },
+  question: { paddingHorizontal: PADDING, paddingTop: 6 },
   buttons: {
     paddingHorizontal: 12,
     paddingTop: 4,

@@ -23,8 +23,9 @@ interface Props {
 export function NameDialog(props: Props): ReactElement {
   const strings = useStrings();
   const { saved, common } = strings;
-  const [name, setName] = useState(props.naming?.name ?? '');
-  const [note, setNote] = useState(props.naming?.note ?? '');
+  const given = props.naming ?? { name: '', note: '' };
+  const [name, setName] = useState(given.name);
+  const [note, setNote] = useState(given.note);
   const [tried, setTried] = useState(false);
   const naming = { name: tidied(name), note: note.trim() };
   const updates =
@@ -48,6 +49,7 @@ export function NameDialog(props: Props): ReactElement {
   return (
     <Dialog
       typing
+      isEdited={name !== given.name || note !== given.note}
       title={props.title}
       onCancel={props.onClose}
       action={

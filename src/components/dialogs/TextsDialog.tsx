@@ -90,6 +90,7 @@ export function TextsDialog<Id extends string>(props: Props<Id>): ReactElement {
   return (
     <Dialog
       typing
+      isEdited={props.questions.some(({ id }) => texts[id] !== props.texts[id])}
       title={props.title}
       onCancel={props.onClose}
       action={

@@ -36,6 +36,12 @@ function keyOf(event: KeyboardEvent): KeyboardKey | undefined {
   );
 }
 
+/** The first letter of each is its key, and the rest would be other keys: the n of 12in is ±. */
+const UNIT_NAMES = ['inches', 'feet', 'cm', 'mm', 'meters', 'metres'];
+
+const spellsUnit = (letters: string): boolean =>
+  UNIT_NAMES.some(name => name.startsWith(letters));
+
 const MOST_REMEMBERED = 50;
 
 const isDigit = (key?: string): boolean => /^\d$/.test(key ?? '');
@@ -47,6 +53,8 @@ export function listenToKeyboard(
   /** Since the last tap, less those that Backspace took back. */
   let typed: KeyboardKey[] = [];
   let spaceAfterDigit = false;
+  /** As much of a unit's name as has just been typed. */
+  let unit = '';
   /** Someone who tabs to a button means Enter to press it. */
   let tabbing = false;
 
@@ -59,7 +67,21 @@ export function listenToKeyboard(
     tabbing ||= tab;
     const activates = event.key === 'Enter' || event.key === ' ';
     const key = endsValue ? tabKey : keyOf(event);
-    if (inDialog || shortcut || (tabbing && activates) || !(key || activates)) {
+    if (
+      inDialog ||
+      shortcut ||
+      (tabbing && activates) ||
+      event.key === 'Shift'
+    ) {
+      return;
+    }
+    const letter = event.key.toLowerCase();
+    unit = [unit + letter, letter].find(spellsUnit) ?? '';
+    if (unit === 'mm') {
+      onKey('back');
+      onKey('mm');
+    }
+    if (unit.length > 1 || !(key || activates)) {
       return;
     }
     event.preventDefault();
@@ -82,6 +104,7 @@ export function listenToKeyboard(
   function onPointerDown(): void {
     tabbing = false;
     spaceAfterDigit = false;
+    unit = '';
     typed = [];
   }
 

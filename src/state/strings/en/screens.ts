@@ -5,6 +5,8 @@ export const screens = {
     close: 'Close',
     cancel: 'Cancel',
     save: 'Save',
+    saveTyped: 'Save what you typed?',
+    discard: 'Discard',
     delete: 'Delete',
     share: 'Share',
     undo: 'Undo',

@@ -7,6 +7,8 @@ export const screens: typeof english = {
     close: 'Cerrar',
     cancel: 'Cancelar',
     save: 'Guardar',
+    saveTyped: '¿Guardar lo que escribió?',
+    discard: 'Descartar',
     delete: 'Eliminar',
     share: 'Compartir',
     undo: 'Deshacer',
