@@ -138,5 +138,5 @@ const useStyles = themed(theme => ({
   focused: { padding: 0, borderWidth: 3, borderColor: theme.blue },
   selected: { backgroundColor: theme.blueWash },
   lowered: { marginTop: 8 },
-  caption: { marginTop: 0.5, marginLeft: 1.5 },
+  caption: { marginTop: 1, marginLeft: 2 },
 }));

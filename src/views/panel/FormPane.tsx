@@ -17,7 +17,10 @@ import { PadKey } from '../../state/forms/edit/pad';
 import { AnswerTexts } from '../../state/forms/present/answers';
 import { inSpeech, Message } from '../../state/forms/present/messages';
 import { placeName } from '../../state/forms/present/names';
-import { differOnlyInHand } from '../../state/forms/present/redraw';
+import {
+  differOnlyInCells,
+  differOnlyInHand,
+} from '../../state/forms/present/redraw';
 import { answersAsText, listingsOf } from '../../state/forms/present/tables';
 import { cellOf, FormView, viewOf } from '../../state/forms/present/view';
 import { workingOf } from '../../state/forms/present/working';
@@ -99,31 +102,32 @@ function useButtons({ form, buttons }: PaneProps, view: FormView): Buttons {
   );
 }
 
-function LiveBody(props: PaneProps): ReactElement {
+function LiveBody(props: PaneProps): ReactNode {
   const { form, drawAnswers, drawTable, afterAnswers } = props;
   const strings = useStrings();
   const { view, messages, docked } = useFormView(form);
   const { answers, answered, editor } = view;
   const actions = useMemo(() => formActions(form, strings), [form, strings]);
-  const { more } = useButtons(props, view);
   useAnnouncement(inSpeech(messages, answers, strings), editor.solve);
   useScrollToTop(answered && editor.solve);
-  return (
-    <>
-      {drawAnswers && answered && answers ? (
-        drawAnswers(answers, messages, actions)
-      ) : (
-        <FormBody
-          view={view}
-          actions={actions}
-          messages={messages.filter(message => message !== docked)}
-          drawTable={drawTable}
-          afterAnswers={afterAnswers}
-        />
-      )}
-      <MoreButtons actions={more} />
-    </>
+  return drawAnswers && answered && answers ? (
+    drawAnswers(answers, messages, actions)
+  ) : (
+    <FormBody
+      view={view}
+      actions={actions}
+      messages={messages.filter(message => message !== docked)}
+      drawTable={drawTable}
+      afterAnswers={afterAnswers}
+    />
   );
+}
+
+/** Apart from the body, since a table's first digit brings a button to clear it. */
+function LiveMore(props: PaneProps): ReactElement {
+  const { form } = props;
+  const view = viewOf(form, useEditor(form, differOnlyInCells), useSettings());
+  return <MoreButtons actions={useButtons(props, view).more} />;
 }
 
 /** The cell being typed, whose table's headings may have scrolled away. */
@@ -181,6 +185,7 @@ export function FormPane(props: PaneProps): ReactElement {
       <RevealingScroll>
         {banner}
         <LiveBody {...props} />
+        <LiveMore {...props} />
       </RevealingScroll>
       <Notices />
       <LiveFoot {...props} />

@@ -26,7 +26,6 @@ const surroundings = remembered(
       isSolved(editor) && editor.solve,
       sheet.choices,
       sheet.defaultsFor,
-      Object.keys(sheet.columns).length,
       lastMetricUnit(variantOf(form, sheet.choices), sheet, settings),
       ...choicesIn(form.layout).map(choice => isOverridden(choice, sheet)),
       ...Object.entries(sheet.values).flatMap(entry =>
@@ -42,6 +41,12 @@ export const differOnlyInTyping: Likeness = (one, other, form, settings) =>
     surroundings(one, form, settings),
     surroundings(other, form, settings),
   );
+
+/** No column has gained its first cell, or lost its last. */
+export const differOnlyInCells: Likeness = (one, other, form, settings) =>
+  Object.keys(one.sheet.columns).length ===
+    Object.keys(other.sheet.columns).length &&
+  differOnlyInTyping(one, other, form, settings);
 
 function differOnlyAt(one: Cells = [], other: Cells = [], row = -1): boolean {
   const longer = one.length > other.length ? one : other;
@@ -77,4 +82,5 @@ export const differOnlyInDigits: Likeness = (one, other, form, settings) =>
   typeof one.focus !== 'string' &&
   isFilled(valueAt(one.sheet, one.focus)) ===
     isFilled(valueAt(other.sheet, one.focus)) &&
+  differOnlyInCells(one, other, form, settings) &&
   differOnlyInHand(one, other, form, settings);
