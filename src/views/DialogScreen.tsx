@@ -1,7 +1,7 @@
 /** A dialog is a screen of the stack, so that every kind of Back closes it and nothing else. */
 import { ReactElement, useEffect, useRef } from 'react';
 import { create } from 'zustand';
-import { BackContext } from '../components/dialogs/Dialog';
+import { BackContext } from '../components/dialogs/BackContext';
 import { ScreenProps, stack } from './routes';
 
 const useDialog = create<{ element: ReactElement | null }>(() => ({

@@ -1,8 +1,6 @@
 import {
-  createContext,
   ReactElement,
   ReactNode,
-  RefObject,
   use,
   useImperativeHandle,
   useState,
@@ -15,6 +13,7 @@ import { Overlay } from '../platform/Overlay';
 import { MAX_WIDTH, RADIUS, themed, usePageWidth } from '../theme';
 import { useAnnouncement } from '../useAnnouncement';
 import { Words } from '../Words';
+import { BackContext, OnBack } from './BackContext';
 
 interface Props {
   readonly title: string;
@@ -29,13 +28,6 @@ interface Props {
   readonly isEdited?: boolean;
   readonly onCancel: () => void;
 }
-
-/** What Back must do in place of closing the open dialog, if anything. */
-type OnBack = (() => void) | null;
-
-export const BackContext = createContext<RefObject<OnBack>>({
-  current: null,
-});
 
 const MARGIN = 14;
 const PADDING = 16;

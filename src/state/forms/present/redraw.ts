@@ -43,10 +43,12 @@ export const differOnlyInTyping: Likeness = (one, other, form, settings) =>
   );
 
 /** No column has gained its first cell, or lost its last. */
-export const differOnlyInCells: Likeness = (one, other, form, settings) =>
+const hasSameColumns = (one: Editor, other: Editor): boolean =>
   Object.keys(one.sheet.columns).length ===
-    Object.keys(other.sheet.columns).length &&
-  differOnlyInTyping(one, other, form, settings);
+  Object.keys(other.sheet.columns).length;
+
+export const differOnlyInCells: Likeness = (one, other, form, settings) =>
+  hasSameColumns(one, other) && differOnlyInTyping(one, other, form, settings);
 
 function differOnlyAt(one: Cells = [], other: Cells = [], row = -1): boolean {
   const longer = one.length > other.length ? one : other;
@@ -82,5 +84,5 @@ export const differOnlyInDigits: Likeness = (one, other, form, settings) =>
   typeof one.focus !== 'string' &&
   isFilled(valueAt(one.sheet, one.focus)) ===
     isFilled(valueAt(other.sheet, one.focus)) &&
-  differOnlyInCells(one, other, form, settings) &&
+  hasSameColumns(one, other) &&
   differOnlyInHand(one, other, form, settings);
