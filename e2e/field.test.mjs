@@ -38,6 +38,17 @@ check(
 );
 
 check(
+  'the display holds still as units come and go',
+  async ({ keys, find, shows }) => {
+    await keys('5');
+    const box = await find('display').boundingBox();
+    await keys('ft');
+    await shows({ display: '5 FT' });
+    assert.deepEqual(await find('display').boundingBox(), box);
+  },
+);
+
+check(
   'the keyboard works, and Enter is = even after a click',
   async ({ page, find, shows }) => {
     await page.keyboard.type("5'3 1/2 + 1 3/16");

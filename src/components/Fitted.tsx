@@ -1,8 +1,8 @@
 import { memo, ReactElement } from 'react';
-import { Text } from 'react-native';
+import { Platform, Text } from 'react-native';
 import { emsOf } from '../state/format/textWidth';
 import { textScale } from './platform/textScale';
-import { declared, useTheme } from './theme';
+import { declared, FLAT, useTheme } from './theme';
 import { Words, WordsProps } from './Words';
 
 /** Below this, text wraps and shrinks no further. */
@@ -32,6 +32,23 @@ export const Fitted = memo(({ size, width, ...rest }: Props): ReactElement => {
 /** Splits a value's text into figures, at even places, and units. */
 const UNITS = /( °[FC]| IN\/100 FT| [A-Z](?:[A-Z/ ]*[A-Z])?)/;
 
+/** A browser centres small letters in a line of their own, which would lift the figures beside them. */
+const WITHIN_LINE = { ...FLAT, ...Platform.select({ web: { lineHeight: 0 } }) };
+
+const Unit = memo(
+  (props: { readonly size: number; readonly text: string }): ReactElement => (
+    <Text
+      style={declared({
+        ...WITHIN_LINE,
+        color: useTheme().muted,
+        fontSize: props.size,
+      })}
+    >
+      {props.text}
+    </Text>
+  ),
+);
+
 /** A value, with its units smaller than its figures. */
 export function Figure({
   children,
@@ -39,7 +56,6 @@ export function Figure({
   width,
   ...rest
 }: Props): ReactElement {
-  const { muted } = useTheme();
   const parts = children.split(UNITS);
   const unitShare = size > 30 ? 0.48 : 0.6;
   const ems = parts.reduce(
@@ -47,14 +63,11 @@ export function Figure({
     0,
   );
   const fitted = fit(size, width, ems);
-  const unit = declared({ color: muted, fontSize: fitted * unitShare });
   return (
     <Words {...rest} size={fitted} allowFontScaling={false}>
       {parts.map((part, index) =>
         index % 2 ? (
-          <Text key={index} style={unit}>
-            {part}
-          </Text>
+          <Unit key={index} size={fitted * unitShare} text={part} />
         ) : (
           part
         ),
