@@ -119,6 +119,20 @@ test.each([
   );
 });
 
+test.each([
+  [14.02, '14.02 IN', '16 IN'],
+  [14.06, '14.1 IN', '16 IN'],
+  [13.98, '14 IN', '14 IN'],
+])(
+  'a duct of %d in reads %s beside its stock size, %s',
+  (inches, diameter, stock) => {
+    const friction = keysFor(frictionOf(1100, inches, 'metal'));
+    expect(solved('ductSize', { cfm: '1100', friction })).toMatchObject({
+      results: { diameter, stock },
+    });
+  },
+);
+
 test('a size that was typed, or that is past the largest made, has no stock size', () => {
   expect(
     solved('ductSize', { cfm: '400', diameter: '10' }).results.stock,

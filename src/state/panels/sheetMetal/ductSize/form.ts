@@ -1,4 +1,5 @@
 import { across, defineForm, fields, pills } from '../../../forms/define/form';
+import { filledIn } from '../../../forms/define/rule';
 import {
   dimension,
   moved,
@@ -15,6 +16,7 @@ import {
   shape,
 } from './fields';
 import { sizingRules } from './rules';
+import { isJustOver } from './stock';
 import { words } from './words';
 
 export const ductSize = defineForm({
@@ -29,11 +31,21 @@ export const ductSize = defineForm({
     pills(material),
   ],
   rules: sizingRules,
-  notes: ({ values, typed, choices }) => [
-    hasSides(choices) &&
-      !values.height &&
-      typed('velocity') && { id: 'needsSide', tone: 'amber', wants: 'height' },
-  ],
+  notes: ({ values, columns, typed, choices }) => {
+    const passed = filledIn(columns.stockSizes).find(
+      size => values.diameter && isJustOver(values.diameter, size),
+    );
+    return [
+      hasSides(choices) &&
+        !values.height &&
+        typed('velocity') && {
+          id: 'needsSide',
+          tone: 'amber',
+          wants: 'height',
+        },
+      passed && { id: 'justOver', tone: 'good', passes: ['diameter', passed] },
+    ];
+  },
   goal: ['cfm', 'friction', 'velocity'],
   otherGoals: [['equivalent']],
   lead: ['fitWidth', 'diameter', 'width', 'height', 'friction', 'cfm'],

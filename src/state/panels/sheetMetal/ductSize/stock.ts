@@ -28,6 +28,10 @@ export function roundsBeside(diameter: Real, isMetric: boolean): Real[] {
     : [...below.slice(-1), ...above];
 }
 
+/** By so little that, to a tenth of an inch, the two would read alike. */
+export const isJustOver = (diameter: Real, size: Real): boolean =>
+  diameter.exceeds(size) && size.plus(METRES.in.over(20)).exceeds(diameter);
+
 /** Rectangles with no more friction, from the squarest to the flattest. */
 export function equalRectangles(
   diameter: Real,

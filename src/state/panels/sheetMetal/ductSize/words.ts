@@ -57,6 +57,10 @@ export const words = defineWords(
     },
     notes: {
       needsSide: ['Still needed: one side', 'Type the width or the height.'],
+      justOver: [
+        'Just over a stock size',
+        'The table gives the friction in the smaller one.',
+      ],
     },
   },
   {
@@ -118,6 +122,12 @@ export const words = defineWords(
       tooSlow:
         'El aire va muy lento en este ducto para calcularlo por fricción',
     },
-    notes: { needsSide: ['Aún falta: un lado', 'Escriba el ancho o el alto.'] },
+    notes: {
+      needsSide: ['Aún falta: un lado', 'Escriba el ancho o el alto.'],
+      justOver: [
+        'Pasa por poco una medida comercial',
+        'La tabla da la fricción en la menor.',
+      ],
+    },
   },
 );
