@@ -290,6 +290,9 @@ test('"Saved" waits for the write, and the item is there after a kill, to share 
   keys('24 next 12 next next .25', 'pad');
   mockDisk.rejects.writes = true;
   tap('panel-save');
+  expect(read('save-subject')).toMatch(
+    /4005 CFM.*readings don't match the points/,
+  );
   library.fireEvent.changeText(find('save-name'), '\u200B\u3164');
   tap('save-confirm');
   library.fireEvent.changeText(find('save-name'), 'Niño');

@@ -1,7 +1,9 @@
 import { ReactElement, useState } from 'react';
+import { View } from 'react-native';
 import { isVisible, MAX_NAME, MAX_NOTE, tidied } from '../../state/naming';
 import { Naming } from '../../state/storage/rows';
 import { useStrings } from '../../state/stores/data';
+import { Summary } from '../../state/stores/summaries';
 import { lengthProblem } from '../../state/strings/describe';
 import { TextButton } from '../Button';
 import { TextField } from '../TextField';
@@ -11,7 +13,7 @@ import { Dialog } from './Dialog';
 interface Props {
   readonly title: string;
   /** What is being named. */
-  readonly subject: string;
+  readonly subject: Summary;
   readonly advice?: string | false;
   readonly naming?: Naming | null;
   /** While it keeps its name, it takes the place of the item that it came from, unless saved as new. */
@@ -23,6 +25,7 @@ interface Props {
 export function NameDialog(props: Props): ReactElement {
   const strings = useStrings();
   const { saved, common } = strings;
+  const { answer, warning } = props.subject;
   const given = props.naming ?? { name: '', note: '' };
   const [name, setName] = useState(given.name);
   const [note, setNote] = useState(given.note);
@@ -61,7 +64,14 @@ export function NameDialog(props: Props): ReactElement {
         />
       }
     >
-      <Words tone="muted">{props.subject}</Words>
+      <View testID="save-subject">
+        <Words tone="muted">{answer}</Words>
+        {warning && (
+          <Words bold size={13} tone={warning.tone}>
+            {warning.text}
+          </Words>
+        )}
+      </View>
       <TextField
         testID="save-name"
         label={saved.name}

@@ -1,7 +1,6 @@
 import { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { cutTo, emsOf, phrasesWithin } from '../../state/format/textWidth';
-import { sentencesOf } from '../../state/panels/fan/report/findings';
 import { useStrings } from '../../state/stores/data';
 import { Summary } from '../../state/stores/summaries';
 import { Figure, Fitted, grown } from '../Fitted';
@@ -36,8 +35,7 @@ export function useSummaryLines(
         )
         .join('\n')
     : cutTo(title, (width - timeWidth) / SMALL);
-  const warned =
-    warning && cutTo(sentencesOf(warning.text).headline, width / 10);
+  const warned = warning && cutTo(warning.text, width / 10);
   const last = phrasesWithin(
     [unsaved ? lists.unsaved : '', ...phrases],
     ems * 1.06,

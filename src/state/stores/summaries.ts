@@ -14,6 +14,7 @@ import {
 import { solutionOf } from '../forms/solve/solve';
 import { formById, panelOf } from '../panels';
 import { JOB_WORDS } from '../panels/fan/job/words';
+import { sentencesOf } from '../panels/fan/report/findings';
 import { reportOf } from '../panels/fan/report/report';
 import { remembered } from '../remembered';
 import { Settings } from '../settings';
@@ -139,11 +140,15 @@ function fanSummary(
         : [];
     },
   );
+  const [finding] = report.findings;
   return {
     answer: report.ofDesign
       ? JOB_WORDS[strings.language].ofDesign(report.ofDesign)
       : (measured ?? strings.panels.fan),
-    warning: report.findings[0],
+    warning: finding && {
+      ...finding,
+      text: sentencesOf(finding.text).headline,
+    },
     phrases: [dayText(report.date, strings), report.details.project, item.note],
   };
 }

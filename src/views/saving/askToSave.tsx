@@ -18,12 +18,12 @@ import {
   save,
   ToSave,
 } from '../../state/stores/saving';
-import { savedSummary } from '../../state/stores/summaries';
+import { savedSummary, Summary } from '../../state/stores/summaries';
 import { closeDialog, showDialog } from '../DialogScreen';
 import { askToReplace, update } from './askToUpdate';
 
-/** The main answer of what is being named. */
-export function useSubject(content: SavedContent): string {
+/** What is being named, as Saved will show it. */
+export function useSubject(content: SavedContent): Summary {
   const time = new Date().toISOString();
   const item = {
     ...content,
@@ -32,7 +32,7 @@ export function useSubject(content: SavedContent): string {
     createdAt: time,
     updatedAt: time,
   };
-  return savedSummary(item, useSettings(), useStrings()).answer;
+  return savedSummary(item, useSettings(), useStrings());
 }
 
 async function saveAs(toSave: ToSave, naming: Naming): Promise<void> {
