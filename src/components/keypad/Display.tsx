@@ -124,9 +124,7 @@ export function Display({
       >
         {lines.detail || NO_TEXT}
       </Fitted>
-      {lines.expression.length > 0 && (
-        <TapeOpener height={room} onSave={onSave} onOpenTape={onOpenTape} />
-      )}
+      <TapeOpener height={room} onSave={onSave} onOpenTape={onOpenTape} />
       {phase === 'finished' && (
         <IconButton
           testID="save-result"
